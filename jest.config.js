@@ -1,0 +1,60 @@
+import { fileURLToPath } from 'node:url';
+
+/** Packages published as ES modules only, which jest has to compile to CommonJS. */
+const esmPackages = [
+  '@remix-run',
+  'get-port',
+  'jose',
+  'kdbush',
+  'ky',
+  'osm-pbf-parser-node',
+  'p-[a-z-]+',
+  'pbf',
+  'supercluster',
+  'yocto-queue',
+];
+const reactNativePackages = [
+  '[^/]*react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+];
+
+const ignoreAllExcept = (packages) => [
+  `/node_modules/(?!(.*/node_modules/)?(${packages.join('|')})/)`,
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  globalSetup: '<rootDir>/dev/testing/create-template-database.ts',
+  globalTeardown: '<rootDir>/dev/testing/drop-template-database.ts',
+  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: ignoreAllExcept(esmPackages),
+};
+
+export default {
+  testTimeout: 60_000,
+  // Each worker holds about 15 of PostgreSQL's default 100 connections.
+  maxWorkers: 3,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{core,server,app,dev}/**/*.test.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/{app,dev}/**/*.test.tsx'],
+      transform: {
+        '\\.(m?js|tsx?)$': [
+          'babel-jest',
+          { configFile: fileURLToPath(new URL('app/babel.config.cjs', import.meta.url)) },
+        ],
+      },
+      transformIgnorePatterns: ignoreAllExcept([...esmPackages, ...reactNativePackages]),
+    },
+    { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/e2e/phone/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'faults', testMatch: ['<rootDir>/e2e/faults/**/*.test.ts'] },
+  ],
+};
