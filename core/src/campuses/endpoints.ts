@@ -1,0 +1,3 @@
+import type { EndpointTable } from '../contract/endpoint';
+
+export const campusEndpoints = {} as const satisfies EndpointTable;

@@ -1,0 +1,2 @@
+export const listingStatuses = ['draft', 'active', 'paused', 'rented', 'removed'] as const;
+export type ListingStatus = (typeof listingStatuses)[number];

@@ -1,0 +1,53 @@
+/** The colour tokens. They are in core because the server's pages and mail use them too. */
+export const lightColors = {
+  background: '#FAF8F4',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F0ECE4',
+  border: '#E3DED3',
+  borderStrong: '#8C867A',
+  text: '#1C1B18',
+  textMuted: '#625D53',
+  accent: '#14573F',
+  accentTint: '#E0EEE6',
+  onAccent: '#FFFFFF',
+  danger: '#B0271D',
+  dangerTint: '#FBE9E6',
+  warning: '#744A00',
+  warningTint: '#FCF0D6',
+  rental: '#1D4A7A',
+  rentalTint: '#E1ECF8',
+  sublet: '#823C0E',
+  subletTint: '#FCE8D7',
+  roommate: '#5B3588',
+  roommateTint: '#EEE5F8',
+  scrim: 'rgba(18, 17, 15, 0.64)',
+  onScrim: '#FFFFFF',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  background: '#151412',
+  surface: '#201F1C',
+  surfaceMuted: '#2C2A26',
+  border: '#38352F',
+  borderStrong: '#837D71',
+  text: '#F4F1EA',
+  textMuted: '#B3AC9F',
+  accent: '#7ED0A9',
+  accentTint: '#1B3529',
+  onAccent: '#0A2418',
+  danger: '#FF9C90',
+  dangerTint: '#41201C',
+  warning: '#F1C66F',
+  warningTint: '#3A2E14',
+  rental: '#A9CDF5',
+  rentalTint: '#1C2F45',
+  sublet: '#F7BE93',
+  subletTint: '#432916',
+  roommate: '#D2B8F3',
+  roommateTint: '#332548',
+  scrim: 'rgba(0, 0, 0, 0.68)',
+  onScrim: '#FFFFFF',
+};
