@@ -1,0 +1,6 @@
+import type { Command } from 'commander';
+
+// TODO: add the commands.
+export function registerCampusesCommands(program: Command): void {
+  program.name();
+}

@@ -1,0 +1,25 @@
+export const accountsSchema = `
+create table users (
+  id uuid primary key default gen_random_uuid(),
+  email text not null,
+  "emailKey" text not null,
+  "emailVerified" boolean not null default false,
+  "passwordHash" text not null,
+  "displayName" text not null check (char_length("displayName") between 2 and 40),
+  "universityId" uuid references universities,
+  "createdAt" timestamptz(3) not null,
+  "bannedAt" timestamptz(3),
+  "deletedAt" timestamptz(3)
+);
+-- An unverified sign-up reserves nothing, so only verified addresses are unique.
+create unique index users_verified_email on users ("emailKey") where "emailVerified" and "deletedAt" is null;
+create index on users ("universityId");
+
+create table sessions (
+  id uuid primary key default gen_random_uuid(),
+  "userId" uuid not null references users on delete cascade,
+  "createdAt" timestamptz(3) not null,
+  "expiresAt" timestamptz(3) not null
+);
+create index on sessions ("userId");
+`;

@@ -1,0 +1,41 @@
+import { hash } from 'node:crypto';
+import { sql, type Compilable, type CompiledQuery, type Kysely, type RawBuilder } from 'kysely';
+import type { Tables } from './tables/tables';
+
+/** Returns the SQL placeholder for the named parameter. */
+export type BindParameter<Parameters> = <Name extends keyof Parameters>(
+  name: Name,
+) => RawBuilder<Parameters[Name]>;
+
+class Placeholder {
+  constructor(readonly name: PropertyKey) {}
+}
+
+/** Reads the name that `prepareQuery` writes in a leading comment. */
+export function getStatementName(statement: string): string | undefined {
+  return /^\/\* (\w+) \*\//.exec(statement)?.[1];
+}
+
+/**
+ * For hot paths: Kysely compiles the query once, and PostgreSQL parses it once per connection.
+ * `buildQuery` runs on the first call only, so every value that varies must come from `bind`.
+ */
+export function prepareQuery<Parameters extends object, Row>(
+  buildQuery: (db: Kysely<Tables>, bind: BindParameter<Parameters>) => Compilable<Row>,
+): (db: Kysely<Tables>, parameters: Parameters) => Promise<Row[]> {
+  let template: CompiledQuery<Row> | undefined;
+
+  function compileTemplate(db: Kysely<Tables>): CompiledQuery<Row> {
+    const query = buildQuery(db, (name) => sql`${new Placeholder(name)}`).compile();
+    return { ...query, sql: `/* ${hash('sha1', query.sql)} */ ${query.sql}` };
+  }
+
+  return async (db, parameters) => {
+    template ??= compileTemplate(db);
+    const values = template.parameters.map((value): unknown =>
+      value instanceof Placeholder ? Reflect.get(parameters, value.name) : value,
+    );
+    const { rows } = await db.executeQuery<Row>({ ...template, parameters: values });
+    return rows;
+  };
+}

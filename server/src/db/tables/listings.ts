@@ -1,0 +1,55 @@
+import type { CalendarDate } from '@quadlet/core/dates';
+import type { Amenity, ListingType, SpaceKind } from '@quadlet/core/listings/attributes';
+import type { ListingStatus } from '@quadlet/core/listings/status';
+import type { Generated } from 'kysely';
+import type { Timestamp } from './common';
+
+export interface ListingsTables {
+  listings: {
+    id: string;
+    ownerId: string;
+    universityId: string;
+    status: Generated<ListingStatus>;
+    /** Incremented by each edit, to detect a stale one. */
+    version: Generated<number>;
+    type: ListingType;
+    needsRoom: Generated<boolean>;
+    space: Generated<SpaceKind>;
+    title: Generated<string>;
+    description: Generated<string>;
+    priceMonthly: number | null;
+    utilitiesIncluded: Generated<boolean>;
+    utilitiesMonthly: number | null;
+    deposit: number | null;
+    bedrooms: number | null;
+    bathrooms: number | null;
+    amenities: Generated<Amenity[]>;
+    landlordAgreed: boolean | null;
+    availableFrom: CalendarDate | null;
+    availableTo: CalendarDate | null;
+    /** `addressText`, `lat` and `lon` are for the owner only. */
+    addressText: Generated<string>;
+    lat: number | null;
+    lon: number | null;
+    approxLat: number | null;
+    approxLon: number | null;
+    /** From the campus to the public point. */
+    distanceMeters: number | null;
+    onBehalfOf: Generated<boolean>;
+    onBehalfName: string | null;
+    photoCount: Generated<number>;
+    /** Copied from the first photo, so that a page of cards needs no join. */
+    coverPhotoId: string | null;
+    coverBlurhash: string | null;
+    /** Set while an operator hides the listing, and shown to its owner. */
+    hiddenReason: string | null;
+    isOwnerBanned: Generated<boolean>;
+    createdAt: Timestamp;
+    updatedAt: Timestamp;
+    /** First publication. Pausing and resuming leave it unchanged. */
+    publishedAt: Timestamp | null;
+    confirmedAt: Timestamp | null;
+    /** Set while "Still available?" is unanswered. */
+    confirmationRequestedAt: Timestamp | null;
+  };
+}

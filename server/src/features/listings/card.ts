@@ -1,0 +1,59 @@
+import { METERS_PER_MILE } from '@quadlet/core/geo';
+import type { ListingCard } from '@quadlet/core/listings/card';
+import { isListingStale } from '@quadlet/core/listings/freshness';
+import { sql, type Expression, type InferResult, type NotNull } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { buildPhotoUrl } from '../photos/photo-url';
+
+/** Selects the card columns of published listings. The caller adds `isVisibleTo`. */
+export function selectListingCards(db: Database, viewerId: string | Expression<string>) {
+  return db
+    .selectFrom('listings')
+    .select([
+      'listings.id',
+      'listings.ownerId',
+      'listings.type',
+      'listings.needsRoom',
+      'listings.space',
+      'listings.title',
+      'listings.priceMonthly',
+      'listings.utilitiesIncluded',
+      'listings.utilitiesMonthly',
+      'listings.bedrooms',
+      'listings.bathrooms',
+      'listings.availableFrom',
+      'listings.availableTo',
+      'listings.distanceMeters',
+      'listings.coverPhotoId',
+      'listings.coverBlurhash',
+      'listings.confirmationRequestedAt',
+      sql<string | null>`case when listings."needsRoom"
+        then (select "displayName" from users where users.id = listings."ownerId") end`.as(
+        'seekerName',
+      ),
+      sql<boolean>`exists (select from favorites
+        where favorites."userId" = ${viewerId} and favorites."listingId" = listings.id)`.as(
+        'isSaved',
+      ),
+    ])
+    .$narrowType<{
+      priceMonthly: NotNull;
+      availableFrom: NotNull;
+      distanceMeters: NotNull;
+      coverPhotoId: NotNull;
+      coverBlurhash: NotNull;
+    }>();
+}
+
+type ListingCardRow = InferResult<ReturnType<typeof selectListingCards>>[number];
+
+export function buildListingCard(context: Context, row: ListingCardRow): ListingCard {
+  const coverPhoto = { listingId: row.id, photoId: row.coverPhotoId };
+  return {
+    ...row,
+    distanceMiles: Math.round((row.distanceMeters / METERS_PER_MILE) * 10) / 10,
+    coverPhoto: { url: buildPhotoUrl(context, coverPhoto, 'card'), blurhash: row.coverBlurhash },
+    isStale: isListingStale(row.confirmationRequestedAt, context.clock.now()),
+  };
+}
