@@ -1,0 +1,42 @@
+import type { Profile, Session } from '@quadlet/core/accounts/profile';
+import type { University } from '@quadlet/core/campuses/university';
+import { getDateInTimeZone, type CalendarDate } from '@quadlet/core/dates';
+import { createRequiredContext } from '../../required-context';
+
+export interface SessionActions {
+  startSession: (session: Session) => void;
+  /** Ignored when `profile` belongs to an account that has since signed out. */
+  updateProfile: (profile: Profile) => void;
+  /** Forgets the session on this device, unless `token` has been replaced. Stored data stays. */
+  endSession: (token: string) => void;
+}
+
+export const [SessionContext, useSessionState] = createRequiredContext<{ session: Session | null }>(
+  'SessionContext',
+);
+
+export const [SessionActionsContext, useSessionActions] =
+  createRequiredContext<SessionActions>('SessionActionsContext');
+
+/** For screens that are reachable only when signed in. */
+export function useSession(): Session {
+  const { session } = useSessionState();
+  if (!session) throw new Error('useSession was called while session is null');
+  return session;
+}
+
+export function useProfile(): Profile {
+  return useSession().profile;
+}
+
+/** For screens that are reachable only after Campus Confirm. */
+export function useCampus(): University {
+  const { university } = useProfile();
+  if (!university) throw new Error('useCampus was called while profile.university is null');
+  return university;
+}
+
+/** Returns the date at the campus. */
+export function useToday(): CalendarDate {
+  return getDateInTimeZone(new Date(), useCampus().timeZone);
+}

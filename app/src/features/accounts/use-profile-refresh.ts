@@ -1,0 +1,2 @@
+// TODO: implement the hook.
+export function useProfileRefresh(): void {}

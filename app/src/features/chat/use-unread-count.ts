@@ -1,0 +1,4 @@
+// TODO: implement the hook.
+export function useUnreadCount(): number {
+  return 0;
+}

@@ -1,0 +1,51 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type PropsWithChildren } from 'react';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Heading, Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Section({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <Column>
+      <Heading>{title}</Heading>
+      {children}
+    </Column>
+  );
+}
+
+interface CollapsibleSectionProps {
+  title: string;
+  hint?: string;
+  /** Keeps the section open, for example while a field inside has an error. */
+  isForcedOpen?: boolean;
+}
+
+export function CollapsibleSection({
+  title,
+  hint,
+  isForcedOpen = false,
+  children,
+}: PropsWithChildren<CollapsibleSectionProps>) {
+  const [isOpen, setIsOpen] = useState(false);
+  if (isForcedOpen && !isOpen) setIsOpen(true);
+  return (
+    <Column>
+      <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
+        <Row>
+          <Column gap="none" isFlexible>
+            <Text variant="title">{title}</Text>
+            {hint !== undefined && (
+              <Text variant="small" color="textMuted">
+                {hint}
+              </Text>
+            )}
+          </Column>
+          <Icon icon={isOpen ? ChevronUp : ChevronDown} />
+        </Row>
+      </Touchable>
+      {isOpen && children}
+    </Column>
+  );
+}

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles, radii, sizes, spacing } from './theme';
+import { Touchable } from './Touchable';
+
+/** Five labels share the width, so they scale less than other text, as the platforms' own do. */
+const MAX_LABEL_SCALE = 1.25;
+const MAX_SHOWN_COUNT = 99;
+
+export function TabBar({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {children}
+    </View>
+  );
+}
+
+interface TabBarItemProps extends Action {
+  icon: LucideIcon;
+  isSelected: boolean;
+  unreadCount: number;
+}
+
+export function TabBarItem({ label, icon, isSelected, unreadCount, onPress }: TabBarItemProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <View collapsable={false} style={[styles.icon, isSelected && styles.selectedIcon]}>
+        <Icon icon={icon} color={color} />
+        {unreadCount > 0 && (
+          <View style={styles.count}>
+            <Text variant="caption" color="onAccent" isStrong isCentered allowFontScaling={false}>
+              {Math.min(unreadCount, MAX_SHOWN_COUNT)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        color={color}
+        isStrong={isSelected}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  item: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  icon: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: radii.lg },
+  selectedIcon: { backgroundColor: colors.accentTint },
+  count: {
+    position: 'absolute',
+    top: -spacing.xs,
+    right: spacing.xs,
+    minWidth: sizes.iconSmall,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
+}));
