@@ -1,0 +1,3 @@
+export const DEMO_STUDENT_EMAILS = ['seeker@example.edu', 'poster@example.edu'] as const;
+export const DEMO_OPERATOR_EMAIL = 'operator@example.edu';
+export const DEMO_PASSWORD = 'campus-demo-2027';

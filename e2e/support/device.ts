@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test';
+import type { DeviceCommand, DeviceSettings } from '@quadlet/dev/web/device-state';
+
+function sendCommand(page: Page, command: DeviceCommand) {
+  return page.evaluate((message) => postMessage(message), command);
+}
+
+/** Hands `url` to the running app, as a phone does when a link is tapped. */
+export function openLink(page: Page, url: string) {
+  return sendCommand(page, { type: 'open-url', url });
+}
+
+export function updateDeviceSettings(page: Page, settings: Partial<DeviceSettings>) {
+  return sendCommand(page, { type: 'update-settings', settings });
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Screens that are not on top stay mounted, so their text is left out. */
+export function getText(page: Page, text: string | RegExp) {
+  return page.getByText(text).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+}
+
+export function getNotification(page: Page) {
+  return page.getByRole('button', { name: /^Notification:/ });
+}
+
+export function openTab(page: Page, name: 'Browse' | 'Map' | 'Saved' | 'Chats' | 'Profile') {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function goBack(page: Page) {
+  return page
+    .getByRole('button', { name: /back$/i })
+    .or(page.getByRole('link', { name: /back$/i }))
+    .click();
+}
