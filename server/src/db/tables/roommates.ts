@@ -1,1 +1,5 @@
-export type RoommatesTables = object;
+import type { RoommateProfile } from '@quadlet/core/roommates/roommate-profile';
+
+export interface RoommatesTables {
+  roommate_profiles: RoommateProfile & { userId: string };
+}

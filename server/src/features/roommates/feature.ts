@@ -1,8 +1,8 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createRoommateRoutes } from './routes';
+import { roommateUserData } from './user-data';
 
-// TODO: implement the feature.
 export function createRoommatesFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return { routes: createRoommateRoutes(context), userData: roommateUserData };
 }

@@ -1,0 +1,36 @@
+import { createNotFoundError } from '@quadlet/core/contract/errors';
+import { roommateEndpoints } from '@quadlet/core/roommates/endpoints';
+import type { Context } from '../../context';
+import { createRoute, type Route } from '../../http/route';
+import { getFitsByUserId } from './fit';
+import {
+  deleteRoommateProfile,
+  findRoommateProfile,
+  findVisibleStudent,
+  saveRoommateProfile,
+} from './roommate-profiles';
+
+export function createRoommateRoutes({ db }: Context): Route[] {
+  return [
+    createRoute(roommateEndpoints.getOwnRoommateProfile, async ({ viewer }) => ({
+      profile: await findRoommateProfile(db, viewer.userId),
+    })),
+
+    createRoute(roommateEndpoints.saveRoommateProfile, async ({ viewer, body }) => {
+      await saveRoommateProfile(db, viewer.userId, body);
+      return { profile: body };
+    }),
+
+    createRoute(roommateEndpoints.deleteRoommateProfile, ({ viewer }) =>
+      deleteRoommateProfile(db, viewer.userId),
+    ),
+
+    createRoute(roommateEndpoints.getRoommateProfile, async ({ viewer, params }) => {
+      const student = await findVisibleStudent(db, viewer, params.id);
+      if (!student) throw createNotFoundError();
+      const profile = await findRoommateProfile(db, params.id);
+      const fits = await getFitsByUserId(db, viewer.userId, [params.id]);
+      return { ...student, profile, fit: fits.get(params.id) ?? null };
+    }),
+  ];
+}
