@@ -1,0 +1,103 @@
+import type { Point } from '@quadlet/core/geo';
+import { MAX_ADDRESS_LENGTH } from '@quadlet/core/places/geocode';
+import Check from 'lucide-react-native/icons/check';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import type { FieldProps } from '../../ui/form/Field';
+import { TextField } from '../../ui/form/TextField';
+import { Column } from '../../ui/Layout';
+import { AddressSuggestions } from './AddressSuggestions';
+import { PinMap } from './PinMap';
+import { useGeocodeQuery } from './queries';
+import { useAddressPin, type AddressValue } from './use-address-pin';
+
+const MIN_QUERY_LENGTH = 3;
+
+interface AddressFieldProps extends FieldProps {
+  value: AddressValue;
+  onChange: (value: AddressValue) => void;
+  /** Where placing by hand starts. The default shows the whole country. */
+  center?: Point;
+}
+
+export function AddressField({ value, onChange, center, ...fieldProps }: AddressFieldProps) {
+  const [isEditing, setIsEditing] = useState(false);
+  const queryText = value.addressText.trim();
+  const isSearching = isEditing && queryText.length >= MIN_QUERY_LENGTH;
+  const query = useGeocodeQuery(isSearching ? queryText : null);
+  const { point, unappliedResult, ...pin } = useAddressPin(value, onChange);
+
+  function closeSuggestions() {
+    setIsEditing(false);
+    Keyboard.dismiss();
+  }
+
+  return (
+    <Column gap="sm">
+      <TextField
+        {...fieldProps}
+        value={value.addressText}
+        onChangeText={(addressText) => {
+          setIsEditing(true);
+          onChange({ addressText, point: value.point });
+        }}
+        maxLength={MAX_ADDRESS_LENGTH}
+        autoCapitalize="words"
+        autoComplete="street-address"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
+      {isSearching && (
+        <AddressSuggestions
+          query={query}
+          onSelect={(result) => {
+            closeSuggestions();
+            pin.selectResult(result);
+          }}
+        />
+      )}
+      {unappliedResult && !isSearching && (
+        <Banner
+          message="The pin is still where you put it."
+          action={{ label: 'Move it here', onPress: () => pin.movePinToResult(unappliedResult) }}
+        />
+      )}
+      {point && !value.point && (
+        <Banner
+          tone="warning"
+          message="This pin is approximate. Drag it to the right spot, or confirm it."
+        />
+      )}
+      {point && (
+        <PinMap
+          key={pin.mapKey}
+          point={point}
+          initialRadiusMeters={pin.radiusMeters}
+          onMove={pin.setPin}
+        />
+      )}
+      {point && !value.point && (
+        <Button
+          label="Confirm pin"
+          variant="secondary"
+          icon={Check}
+          onPress={() => pin.setPin(point)}
+        />
+      )}
+      {!point && (
+        <Button
+          label="Place the pin by hand"
+          variant="secondary"
+          icon={MapPin}
+          onPress={() => {
+            closeSuggestions();
+            pin.startManualPlacement(center);
+          }}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,36 @@
+import { COUNTRY_SUFFIX, MAX_ADDRESS_LENGTH, type GeocodeResult } from './geocode';
+
+const UNIT_DESIGNATOR = 'apartment|apt|unit|suite|ste|room|rm|building|bldg|floor|flr|lot|spc|trlr';
+/** "3B", "B-12" or a single letter. A word is not one, so "Ste Genevieve" stays a name. */
+const UNIT_IDENTIFIER = '[a-z]{0,2}-?\\d[a-z\\d-]*|[a-z]';
+const UNIT_PATTERN = new RegExp(
+  `\\b\\d+(?:st|nd|rd|th) (?:floor|flr|fl)\\b|(?:\\b(?:${UNIT_DESIGNATOR})(?![a-z])[.:# ]*|# ?)(?:${UNIT_IDENTIFIER})\\b`,
+  'gi',
+);
+
+/** Separates "Apt 3B", "#12" or "2nd floor" from the rest of an address. */
+export function splitUnits(addressText: string): { units: string[]; remainder: string } {
+  return {
+    units: addressText.match(UNIT_PATTERN) ?? [],
+    remainder: addressText.replace(UNIT_PATTERN, ' ').replace(/^[\s,]+/, ''),
+  };
+}
+
+/** Splits a `display_name` into "12 Sample Street" and "Springfield, IL". */
+export function splitDisplayName(displayName: string): { name: string; locality: string } {
+  const [name = '', ...localityParts] = displayName.replace(COUNTRY_SUFFIX, '').split(', ');
+  return { name, locality: localityParts.join(', ') };
+}
+
+/** Completes `typedText` from a chosen result. The typed house number and unit are kept. */
+export function completeAddressText(typedText: string, result: GeocodeResult): string {
+  const { units, remainder } = splitUnits(typedText);
+  const houseNumber = /^\d+(?:-\d+|[a-z]| 1\/2)?(?=,? +\S)/i.exec(remainder)?.[0];
+  if (result.precision === 'place' && houseNumber) return typedText;
+
+  const { name, locality } = splitDisplayName(result.display_name);
+  const street = result.precision === 'address' && houseNumber ? name.replace(/^\S+ /, '') : name;
+  const streetLine = [houseNumber, street, ...units].filter(Boolean).join(' ');
+  const completedText = [streetLine, locality].filter(Boolean).join(', ');
+  return completedText.length > MAX_ADDRESS_LENGTH ? typedText : completedText;
+}
