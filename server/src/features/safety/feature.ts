@@ -1,8 +1,13 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createJobHandler } from '../../jobs/job';
+import { listingReviewJob } from './listing-review';
+import { createSafetyRoutes } from './routes';
 
-// TODO: implement the feature.
 export function createSafetyFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return {
+    routes: createSafetyRoutes(context),
+    // TODO: review the listing.
+    jobs: [createJobHandler(listingReviewJob, () => Promise.resolve())],
+  };
 }

@@ -1,0 +1,21 @@
+import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../../services';
+
+export function useBlockedUsers() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['blocked-users'],
+    queryFn: () => api.request(safetyEndpoints.listBlockedUsers),
+  });
+}
+
+export function useBlockMutation(operation: 'blockUser' | 'unblockUser') {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) => api.request(safetyEndpoints[operation], { params: { id } }),
+    // A block changes Browse, Map, Saved and Chats.
+    onSuccess: () => void queryClient.invalidateQueries(),
+  });
+}
