@@ -1,4 +1,4 @@
-import { createDiskFileStore } from '@quadlet/server/adapters/disk-file-store';
+import { createFileStore } from '@quadlet/server/adapters/file-store';
 import { createSmtpMailer } from '@quadlet/server/adapters/smtp-mailer';
 import { parseConfig } from '@quadlet/server/config';
 import type { ServerDependencies } from '@quadlet/server/context';
@@ -28,9 +28,9 @@ export async function startLocalServer(
   });
   const dependencies = {
     config,
-    db: connectDatabase(config.DATABASE_URL, MAX_CONNECTIONS),
+    db: connectDatabase(config.DATABASE_URL, { maxConnections: MAX_CONNECTIONS }),
     mailer: createSmtpMailer(config),
-    files: createDiskFileStore(config.MEDIA_DIR),
+    files: createFileStore(config),
     ...standIns,
   };
   const server = await createServer(dependencies);

@@ -1,9 +1,11 @@
+import { DatabaseUnavailableError } from '@quadlet/server/db/pool-adapter';
 import { z } from 'zod';
 
 const systemErrorSchema = z.object({ code: z.string(), port: z.number().optional() });
 
 /** Returns one line that says what failed and what to do about it. */
 export function describeStartupError(error: unknown): string {
+  if (error instanceof DatabaseUnavailableError) return describeStartupError(error.cause);
   const message = error instanceof Error ? error.message : String(error);
   const { code, port } = systemErrorSchema.safeParse(error).data ?? {};
   const occupiedPort =

@@ -1,19 +1,22 @@
 import { z } from 'zod';
 
 const requiredString = z.string('is required').min(1, 'is required');
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 const portSchema = z.coerce.number('must be a port number').int().min(0).max(65_535);
 
 const settingsSchema = z.object({
   DATABASE_URL: requiredString.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: z.coerce.number('must be a number').int().min(2).default(10),
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(3000),
-  PUBLIC_URL: requiredString
-    .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }))
-    .transform((url) => url.replace(/\/$/, '')),
+  PUBLIC_URL: requiredString.pipe(httpUrlSchema).transform((url) => url.replace(/\/$/, '')),
   SESSION_SECRET: requiredString.min(32, 'must have at least 32 characters'),
   SMTP_URL: requiredString.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: requiredString,
-  MEDIA_DIR: requiredString,
+  MEDIA_DIR: z.string().optional(),
+  S3_URL: httpUrlSchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   /** Comma-separated origins of browser clients that may call the API. Phones need none. */
   CORS_ORIGINS: z.string().optional(),

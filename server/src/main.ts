@@ -1,5 +1,5 @@
 import closeWithGrace from 'close-with-grace';
-import { createDiskFileStore } from './adapters/disk-file-store';
+import { createFileStore } from './adapters/file-store';
 import { createPushSender } from './adapters/push-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { parseConfig } from './config';
@@ -7,18 +7,24 @@ import { connectDatabase } from './db/database';
 import { prepareDatabase } from './prepare-database';
 import { createServer } from './server';
 
+const QUERY_TIMEOUT_MS = 20_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 try {
   const config = parseConfig(process.env);
+  const files = createFileStore(config);
+  const push = await createPushSender(config);
   await prepareDatabase(config.DATABASE_URL);
-  const db = connectDatabase(config.DATABASE_URL);
+  const db = connectDatabase(config.DATABASE_URL, {
+    maxConnections: config.DATABASE_POOL_SIZE,
+    queryTimeoutMs: QUERY_TIMEOUT_MS,
+  });
   const server = await createServer({
     config,
     db,
     mailer: createSmtpMailer(config),
-    files: createDiskFileStore(config.MEDIA_DIR),
-    push: await createPushSender(config),
+    files,
+    push,
     clock: { now: () => new Date() },
   });
   await server.start();

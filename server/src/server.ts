@@ -1,12 +1,14 @@
-import { pino } from 'pino';
 import type { Context, ServerDependencies } from './context';
 import { createEventListener } from './db/events';
 import { createAuthenticator } from './features/accounts/authenticate';
 import { createFeatures } from './features/features';
 import { createHttpServer } from './http/http-server';
 import { mountRoute } from './http/route';
+import { createUnlockJobsHandler } from './jobs/queue';
 import { startJobRunner, type JobRunner } from './jobs/runner';
+import { createLogger } from './log';
 import { createSendMailHandler } from './mail/send-mail-job';
+import { createMetricsServer } from './metrics';
 import { createSweepThrottlesHandler } from './throttle';
 
 export interface Server {
@@ -18,13 +20,14 @@ export interface Server {
 
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const { config } = dependencies;
-  const log = pino({ level: config.LOG_LEVEL });
+  const log = createLogger(config.LOG_LEVEL);
   const events = createEventListener(config.DATABASE_URL, log);
   const context: Context = { ...dependencies, log, events };
   const features = createFeatures(context);
   const authenticate = createAuthenticator(context);
 
   const http = await createHttpServer(context);
+  const metrics = config.METRICS_PORT ? createMetricsServer(http, context.db) : undefined;
   for (const { routes, registerPlugin } of features) {
     for (const route of routes) mountRoute(http, route, authenticate);
     if (registerPlugin) await http.register(async (scope) => registerPlugin(scope));
@@ -33,6 +36,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const jobHandlers = [
     createSendMailHandler(context),
     createSweepThrottlesHandler(context),
+    createUnlockJobsHandler(context),
     ...features.flatMap((feature) => feature.jobs ?? []),
   ];
   let jobRunner: JobRunner | undefined;
@@ -41,12 +45,14 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     async start() {
       await events.start();
       jobRunner = await startJobRunner(context, jobHandlers);
+      await metrics?.listen({ host: config.METRICS_HOST, port: config.METRICS_PORT });
       await http.listen({ host: config.HOST, port: config.PORT });
     },
     async stop() {
       await http.close();
       await jobRunner?.stop();
       await events.stop();
+      await metrics?.close();
     },
   };
 }

@@ -20,6 +20,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Responses are parsed through this schema, which drops undeclared fields. Omitted means 204. */
   output?: z.ZodType;
+  /** Gzips the response. Worth its CPU time only for large ones. */
+  isCompressed?: boolean;
   errors?: readonly ErrorDefinition[];
 }
 

@@ -51,7 +51,9 @@ export function createEventListener(databaseUrl: string, log: FastifyBaseLogger)
     client = new pg.Client({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      // This connection only listens, so TCP probes are what detects a silent loss of it.
       keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     });
     client.on('notification', dispatchEvent);
     client.on('error', (error) => log.warn({ err: error }, 'LISTEN connection failed'));

@@ -1,19 +1,36 @@
 import { Logger, runMigrations } from 'graphile-worker';
-import { Migrator, sql, type Migration } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
+import { ifError } from 'node:assert';
 import { withDatabase, type Database } from './database';
 import { initialMigration } from './migrations/001-initial/migration';
 import { createPool } from './pool';
 
 const migrations: Record<string, Migration> = { '001-initial': initialMigration };
 
+async function assertSchemaIsKnown(db: Database): Promise<void> {
+  const history =
+    await sql`select from pg_tables where tablename = ${DEFAULT_MIGRATION_TABLE}`.execute(db);
+  if (history.rows.length === 0) return;
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from ${sql.id(DEFAULT_MIGRATION_TABLE)}`.execute(db);
+  const unknownMigration = rows.find(({ name }) => !(name in migrations));
+  if (unknownMigration) {
+    throw new Error(
+      `The database schema is newer than this server: migration ${unknownMigration.name} is unknown. Deploy a newer release.`,
+    );
+  }
+}
+
 async function migrateTables(db: Database): Promise<void> {
+  await assertSchemaIsKnown(db);
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw new Error(`Migration failed: ${(error as Error).message}`, { cause: error });
+  ifError(error);
 }
 
 async function migrateJobQueue(databaseUrl: string): Promise<void> {
-  const pgPool = createPool(databaseUrl, 2);
+  const pgPool = createPool(databaseUrl);
   try {
     await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
   } finally {

@@ -20,12 +20,22 @@ types.setTypeParser(NUMERIC, Number);
 /** A dropped connection rejects its query and leaves the pool. Unhandled, it would also crash. */
 function ignoreConnectionError(): void {}
 
-export function createPool(databaseUrl: string, maxConnections: number): pg.Pool {
+export interface PoolOptions {
+  maxConnections?: number;
+  /** Enforced by the client, so it also ends a query on a connection that went silent. */
+  queryTimeoutMs?: number;
+}
+
+export function createPool(
+  databaseUrl: string,
+  { maxConnections, queryTimeoutMs }: PoolOptions = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     types,
   });

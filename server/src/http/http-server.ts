@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import {
@@ -6,18 +7,26 @@ import {
   getFieldErrors,
 } from '@quadlet/core/contract/errors';
 import { APP_NAME } from '@quadlet/core/links';
-import { fastify, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import type { Context } from '../context';
+import { registerHealthChecks } from './health';
 import { sendProblem } from './problem';
+import { registerRequestLog } from './request-log';
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** The time to receive a whole request: enough for a photo on a weak signal. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Creates the Fastify instance with what all features share: validation, errors and OpenAPI. */
-export async function createHttpServer({ config, log }: Context): Promise<FastifyInstance> {
+export async function createHttpServer({ config, db, log }: Context): Promise<FastifyInstance> {
   const http = fastify({
     loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXY ?? false,
     frameworkErrors: sendProblem,
@@ -38,6 +47,8 @@ export async function createHttpServer({ config, log }: Context): Promise<Fastif
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler((request, reply) => sendProblem(createNotFoundError(), request, reply));
 
+  registerRequestLog(http);
+  await http.register(compress, { global: false });
   if (config.CORS_ORIGINS) {
     await http.register(cors, {
       origin: config.CORS_ORIGINS.split(','),
@@ -55,6 +66,6 @@ export async function createHttpServer({ config, log }: Context): Promise<Fastif
   });
 
   http.get('/openapi.json', { schema: { hide: true } }, () => http.swagger());
-  http.get('/health', () => ({ status: 'ok' }));
+  registerHealthChecks(http, db);
   return http;
 }

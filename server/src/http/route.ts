@@ -58,6 +58,7 @@ export function mountRoute(http: FastifyInstance, route: Route, authenticate: Au
     method: endpoint.method,
     url: endpoint.path,
     schema: buildSchema(endpoint),
+    ...(endpoint.isCompressed && { compress: { encodings: ['gzip'] } }),
     // Runs before the body is read, so a caller without access costs and learns nothing.
     onRequest: async (request) => {
       request.setDecorator('viewer', await getViewer(getBearerToken(request)));

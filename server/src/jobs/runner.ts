@@ -16,7 +16,7 @@ export async function startJobRunner(
   { config, log }: Context,
   handlers: JobHandler[],
 ): Promise<JobRunner> {
-  const pgPool = createPool(config.DATABASE_URL, CONCURRENCY);
+  const pgPool = createPool(config.DATABASE_URL, { maxConnections: CONCURRENCY });
   const runner = await run({
     pgPool,
     concurrency: CONCURRENCY,
