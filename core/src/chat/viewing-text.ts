@@ -1,0 +1,33 @@
+import type { Viewing, ViewingMode } from './viewing';
+
+export const viewingTitles: Record<ViewingMode, string> = {
+  in_person: 'In-person viewing',
+  video: 'Video viewing',
+};
+
+/** "Tue, Jun 1, 5:30 PM CDT". Without `timeZone`, in the zone of the device. */
+export function formatViewingTime(time: string, timeZone?: string): string {
+  const instant = new Date(time);
+  const date = instant.toLocaleDateString('en-US', {
+    timeZone,
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+  });
+  const clockTime = instant.toLocaleTimeString('en-US', {
+    timeZone,
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  });
+  // Some ICU versions put a narrow no-break space before AM and PM.
+  return `${date}, ${clockTime.replace(/\s/g, ' ')}`;
+}
+
+/** The text of a viewing message, as Chats, pushes and reports show it. */
+export function describeViewing(viewing: Viewing, campusTimeZone: string): string {
+  const { mode, status, acceptedTime } = viewing;
+  const times = acceptedTime === null ? viewing.times : [acceptedTime];
+  const timeList = times.map((time) => formatViewingTime(time, campusTimeZone)).join(' or ');
+  return `${viewingTitles[mode]} ${status}: ${timeList}`;
+}
