@@ -1,0 +1,86 @@
+import { HOUR_MS, SECOND_MS } from '@quadlet/core/dates';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
+import { deleteDeviceTokens, getTokensBySessionId } from './device-tokens';
+import type { MessageReference } from './message-notifications';
+import { sendPushesJob, type QueuedPush } from './notification-job';
+import { recordPushedMessages } from './unread-messages';
+
+const FIRST_BACKOFF_MS = 10 * SECOND_MS;
+const MAX_BACKOFF_MS = HOUR_MS;
+const MAX_JITTER_RATIO = 0.25;
+/** The retries span about 4.5 hours. */
+const MAX_RETRY_COUNT = 12;
+
+interface PushOutcome {
+  pushedMessages: MessageReference[];
+  deadTokens: string[];
+  failedPushes: QueuedPush[];
+  /** The longest delay that the push service asked for. */
+  retryAfterMs: number;
+}
+
+async function sendPushes({ db, clock, push, log }: Context, pushes: QueuedPush[]) {
+  const sessionIds = pushes.map(({ sessionId }) => sessionId);
+  const tokensBySessionId = await getTokensBySessionId(db, sessionIds, clock.now());
+  const outcome: PushOutcome = {
+    pushedMessages: [],
+    deadTokens: [],
+    failedPushes: [],
+    retryAfterMs: 0,
+  };
+
+  async function sendPush(queuedPush: QueuedPush) {
+    const token = tokensBySessionId.get(queuedPush.sessionId);
+    if (token === undefined) return;
+    const result = await push.sendPush(token, queuedPush.notification);
+    switch (result.status) {
+      case 'sent':
+        if (queuedPush.message) outcome.pushedMessages.push(queuedPush.message);
+        break;
+      case 'unregistered':
+        outcome.deadTokens.push(token);
+        break;
+      case 'retry':
+        outcome.failedPushes.push(queuedPush);
+        outcome.retryAfterMs = Math.max(outcome.retryAfterMs, result.retryAfterMs);
+        break;
+      case 'rejected':
+        log.warn({ reason: result.reason }, 'Push was rejected');
+    }
+  }
+
+  await Promise.all(pushes.map(sendPush));
+  return outcome;
+}
+
+/** Queues only `failedPushes`, as a new job. Failing this job would repeat the pushes that were sent. */
+async function enqueueRetry(
+  db: Database,
+  { failedPushes, retryAfterMs }: PushOutcome,
+  retryCount: number,
+) {
+  if (failedPushes.length === 0 || retryCount >= MAX_RETRY_COUNT) return;
+  const backoffMs = Math.min(FIRST_BACKOFF_MS * 2 ** retryCount, MAX_BACKOFF_MS);
+  const jitterFactor = 1 + Math.random() * MAX_JITTER_RATIO;
+  await enqueueJob(
+    db,
+    sendPushesJob,
+    { pushes: failedPushes, retryCount: retryCount + 1 },
+    { delayMs: Math.round(Math.max(backoffMs, retryAfterMs) * jitterFactor) },
+  );
+}
+
+export function createSendPushesHandler(context: Context): JobHandler {
+  const { db, log } = context;
+  return createJobHandler(sendPushesJob, async ({ pushes, retryCount }) => {
+    const outcome = await sendPushes(context, pushes);
+    const failedCount = outcome.failedPushes.length;
+    if (failedCount > 0) log.warn({ failedCount, retryCount }, 'Push service is unavailable');
+
+    await recordPushedMessages(db, outcome.pushedMessages);
+    await deleteDeviceTokens(db, outcome.deadTokens);
+    await enqueueRetry(db, outcome, retryCount);
+  });
+}

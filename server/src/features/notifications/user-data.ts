@@ -1,0 +1,16 @@
+import type { UserDataStep } from '../../feature';
+import { getSettings } from './settings';
+
+/** Device tokens are deleted with their sessions. */
+export const notificationsUserData: UserDataStep = {
+  async exportUserData(db, userId) {
+    return { notificationSettings: await getSettings(db, userId) };
+  },
+  async eraseUserData(transaction, userId) {
+    await transaction.deleteFrom('notification_settings').where('userId', '=', userId).execute();
+    await transaction
+      .deleteFrom('message_notifications')
+      .where('recipientId', '=', userId)
+      .execute();
+  },
+};
