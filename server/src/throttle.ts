@@ -13,6 +13,8 @@ export interface Throttle {
   message?: string;
 }
 
+const getKey = (throttle: Throttle, subject: string) => `${throttle.name}:${subject}`;
+
 /**
  * Counts one attempt by `subject` in a fixed window, and throws `rate_limited` past the limit.
  * The upsert is atomic, so the limit holds across concurrent requests and nodes.
@@ -27,7 +29,7 @@ export async function consumeThrottle(
   const isExpired = sql`throttles."expiresAt" <= ${now}`;
   const { attemptCount, expiresAt } = await db
     .insertInto('throttles')
-    .values({ key: `${throttle.name}:${subject}`, attemptCount: 1, expiresAt: windowEnd })
+    .values({ key: getKey(throttle, subject), attemptCount: 1, expiresAt: windowEnd })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         attemptCount: sql`case when ${isExpired} then 1 else throttles."attemptCount" + 1 end`,
@@ -43,6 +45,14 @@ export async function consumeThrottle(
       retryAfterSeconds: Math.ceil((Date.parse(expiresAt) - now.getTime()) / SECOND_MS),
     });
   }
+}
+
+export async function resetThrottle(
+  db: Database,
+  throttle: Throttle,
+  subject: string,
+): Promise<void> {
+  await db.deleteFrom('throttles').where('key', '=', getKey(throttle, subject)).execute();
 }
 
 export function createSweepThrottlesHandler({ db, clock }: Context): JobHandler {
