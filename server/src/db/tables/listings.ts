@@ -4,13 +4,20 @@ import type { ListingStatus } from '@quadlet/core/listings/status';
 import type { Generated } from 'kysely';
 import type { Timestamp } from './common';
 
+interface PublicSummary {
+  title: string;
+  type: ListingType;
+  priceMonthly: number;
+  coverBlurhash: string;
+}
+
 export interface ListingsTables {
   listings: {
     id: string;
     ownerId: string;
     universityId: string;
     status: Generated<ListingStatus>;
-    /** Incremented by each edit, to detect a stale one. */
+    /** Incremented by each change of content, to detect a stale edit. */
     version: Generated<number>;
     type: ListingType;
     needsRoom: Generated<boolean>;
@@ -41,6 +48,8 @@ export interface ListingsTables {
     /** Copied from the first photo, so that a page of cards needs no join. */
     coverPhotoId: string | null;
     coverBlurhash: string | null;
+    /** As last seen in public: what Saved and chats show once the listing is unavailable. */
+    publicSummary: PublicSummary | null;
     /** Set while an operator hides the listing, and shown to its owner. */
     hiddenReason: string | null;
     isOwnerBanned: Generated<boolean>;
@@ -52,4 +61,6 @@ export interface ListingsTables {
     /** Set while "Still available?" is unanswered. */
     confirmationRequestedAt: Timestamp | null;
   };
+  /** Every public point drawn for an owner. It outlives its listing, so that it can be reused. */
+  public_points: { id: Generated<number>; ownerId: string; lat: number; lon: number };
 }

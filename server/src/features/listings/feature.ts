@@ -1,8 +1,13 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createSweepBlankDraftsHandler } from './drafts';
+import { createListingRoutes } from './routes';
+import { createListingUserDataStep } from './user-data';
 
-// TODO: implement the feature.
 export function createListingsFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return {
+    routes: createListingRoutes(context),
+    jobs: [createSweepBlankDraftsHandler(context)],
+    userData: createListingUserDataStep(context),
+  };
 }

@@ -1,8 +1,13 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createPhotoCleanupHandler } from './cleanup-job';
+import { registerMediaRoutes } from './media-routes';
+import { createPhotoRoutes } from './routes';
 
-// TODO: implement the feature.
 export function createPhotosFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return {
+    routes: createPhotoRoutes(context),
+    registerPlugin: (scope) => registerMediaRoutes(scope, context),
+    jobs: [createPhotoCleanupHandler(context)],
+  };
 }

@@ -1,31 +1,67 @@
-import { DAY_MS } from '@quadlet/core/dates';
+import { DAY_MS, MINUTE_MS } from '@quadlet/core/dates';
+import { z } from 'zod';
 import type { Context } from '../../context';
-import { signValue } from '../../signature';
+import { isSameSignature, signValue } from '../../signature';
 
 /** A URL stays the same for a week, so that image caches hit. */
 const ROTATION_PERIOD_MS = 7 * DAY_MS;
 /** It then stays valid for two more, as long as the app keeps offline cards. */
 const VALID_PERIOD_COUNT = 3;
+const UPLOAD_URL_LIFETIME_MS = 10 * MINUTE_MS;
 
-export type PhotoSize = 'full' | 'card';
+export const photoSizes = ['full', 'card'] as const;
+export type PhotoSize = (typeof photoSizes)[number];
 
 export interface PhotoReference {
   listingId: string;
   photoId: string;
 }
 
+type UrlPurpose = 'photo-download' | 'photo-upload';
+type SigningContext = Pick<Context, 'config' | 'clock'>;
+
+const signedQuerySchema = z.object({ expires: z.coerce.number(), signature: z.string() });
+
 export function getStorageKey({ listingId, photoId }: PhotoReference, size: PhotoSize): string {
   return `listings/${listingId}/${photoId}${size === 'card' ? '.card' : ''}.jpg`;
 }
 
+function signKey({ config }: SigningContext, purpose: UrlPurpose, key: string, expires: number) {
+  return signValue(config.SESSION_SECRET, purpose, `${key}?expires=${expires}`);
+}
+
+function buildUrl(context: SigningContext, purpose: UrlPurpose, key: string, expires: number) {
+  const signature = signKey(context, purpose, key, expires);
+  return `${context.config.PUBLIC_URL}/media/${key}?expires=${expires}&signature=${signature}`;
+}
+
 export function buildPhotoUrl(
-  { config, clock }: Pick<Context, 'config' | 'clock'>,
+  context: SigningContext,
   photo: PhotoReference,
   size: PhotoSize,
 ): string {
-  const period = Math.floor(clock.now().getTime() / ROTATION_PERIOD_MS);
+  const period = Math.floor(context.clock.now().getTime() / ROTATION_PERIOD_MS);
   const expires = (period + VALID_PERIOD_COUNT) * ROTATION_PERIOD_MS;
-  const resource = `${getStorageKey(photo, size)}?expires=${expires}`;
-  const signature = signValue(config.SESSION_SECRET, 'photo-download', resource);
-  return `${config.PUBLIC_URL}/media/${resource}&signature=${signature}`;
+  return buildUrl(context, 'photo-download', getStorageKey(photo, size), expires);
+}
+
+export function buildUploadUrl(context: SigningContext, photo: PhotoReference) {
+  const expires = context.clock.now().getTime() + UPLOAD_URL_LIFETIME_MS;
+  return {
+    uploadUrl: buildUrl(context, 'photo-upload', getStorageKey(photo, 'full'), expires),
+    expiresAt: new Date(expires).toISOString(),
+  };
+}
+
+/** True when `query` holds an unexpired signature of `key` for `purpose`. */
+export function hasValidSignature(
+  context: SigningContext,
+  purpose: UrlPurpose,
+  key: string,
+  query: unknown,
+): boolean {
+  const signedQuery = signedQuerySchema.safeParse(query).data;
+  if (!signedQuery || signedQuery.expires <= context.clock.now().getTime()) return false;
+  const expectedSignature = signKey(context, purpose, key, signedQuery.expires);
+  return isSameSignature(signedQuery.signature, expectedSignature);
 }

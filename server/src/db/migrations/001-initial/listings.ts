@@ -31,6 +31,7 @@ create table listings (
   "photoCount" smallint not null default 0 check ("photoCount" between 0 and 8),
   "coverPhotoId" uuid,
   "coverBlurhash" text,
+  "publicSummary" jsonb,
   "hiddenReason" text,
   "isOwnerBanned" boolean not null default false,
   "createdAt" timestamptz(3) not null,
@@ -39,5 +40,16 @@ create table listings (
   "confirmedAt" timestamptz(3),
   "confirmationRequestedAt" timestamptz(3)
 );
-create index on listings ("ownerId");
+create index on listings ("ownerId", "createdAt", id);
+create index listings_blank_drafts on listings ("createdAt") where version = 0;
+create index listings_awaiting_reminder on listings ("confirmedAt", "availableTo")
+  where status = 'active' and "confirmationRequestedAt" is null;
+
+create table public_points (
+  id bigint generated always as identity primary key,
+  "ownerId" uuid not null references users,
+  lat double precision not null,
+  lon double precision not null
+);
+create index on public_points ("ownerId", lat);
 `;

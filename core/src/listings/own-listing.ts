@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { photoSchema } from '../photos/photo';
+import { listingContentSchema } from './content';
+import { listingStatuses } from './status';
+
+/** A listing as only its owner sees it, with the address and the true point. */
+export const ownListingSchema = listingContentSchema.omit({ photoIds: true }).extend({
+  id: z.string(),
+  /** The effective status, so an expired listing is `paused`. */
+  status: z.enum(listingStatuses),
+  version: z.number(),
+  hiddenReason: z.string().nullable(),
+  /** "Still available?" was sent and is unanswered. */
+  needsConfirmation: z.boolean(),
+  approxLat: z.number().nullable(),
+  approxLon: z.number().nullable(),
+  photoCount: z.number(),
+  photos: z.array(photoSchema),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+});
+export type OwnListing = z.infer<typeof ownListingSchema>;
+
+/** A row of My Listings. */
+export const ownListingSummarySchema = ownListingSchema
+  .pick({
+    id: true,
+    type: true,
+    needsRoom: true,
+    title: true,
+    priceMonthly: true,
+    availableTo: true,
+    status: true,
+    hiddenReason: true,
+    needsConfirmation: true,
+  })
+  .extend({
+    coverPhoto: z.object({ url: z.string(), blurhash: z.string() }).nullable(),
+    saveCount: z.number(),
+    enquiryCount: z.number(),
+  });
+export type OwnListingSummary = z.infer<typeof ownListingSummarySchema>;

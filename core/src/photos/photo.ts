@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+export const photoSchema = z.object({
+  id: z.string(),
+  url: z.string(),
+  /** A smaller copy, cropped to 4:3. */
+  cardUrl: z.string(),
+  blurhash: z.string(),
+  width: z.number(),
+  height: z.number(),
+});
+export type Photo = z.infer<typeof photoSchema>;

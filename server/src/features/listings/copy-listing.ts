@@ -1,0 +1,39 @@
+import { ProblemError } from '@quadlet/core/contract/errors';
+import { listingErrors } from '@quadlet/core/listings/errors';
+import { hasEnded } from '@quadlet/core/listings/status';
+import type { Context } from '../../context';
+import type { Viewer } from '../../http/viewer';
+import { listPhotos } from '../photos/photo-set';
+import { copyPhoto } from '../photos/store-photo';
+import { BLANK_DRAFT_VERSION, findOrCreateListing } from './drafts';
+import { editListing } from './edit-listing';
+import { extractContent, requireOwnListing, withOwnerLock, type ListingRow } from './own-listing';
+
+/** "Post again". The draft stays blank until its photos are stored, so a retry can finish it. */
+export async function copyListing(
+  context: Context,
+  viewer: Viewer,
+  source: ListingRow,
+  draftId: string,
+): Promise<void> {
+  if (source.hiddenReason !== null) throw new ProblemError(listingErrors.hidden);
+  if (source.status !== 'rented') throw new ProblemError(listingErrors.invalidTransition);
+
+  const { db, clock } = context;
+  const { version } = await withOwnerLock(db, viewer, (transaction) =>
+    findOrCreateListing(transaction, viewer, draftId, clock.now()),
+  );
+  if (version !== BLANK_DRAFT_VERSION) return;
+
+  const photos = await listPhotos(db, { listingId: source.id });
+  for (const photo of photos) await copyPhoto(context, photo, draftId);
+
+  const content = {
+    ...extractContent(source, photos),
+    ...(hasEnded(source.availableTo, viewer.today) && { availableFrom: null, availableTo: null }),
+  };
+  await withOwnerLock(db, viewer, async (transaction) => {
+    const draft = await requireOwnListing(transaction, viewer, draftId);
+    await editListing(transaction, viewer, draft, { ...content, version }, clock.now());
+  });
+}

@@ -1,0 +1,75 @@
+import { ProblemError } from '@quadlet/core/contract/errors';
+import { DAY_MS } from '@quadlet/core/dates';
+import { listingErrors } from '@quadlet/core/listings/errors';
+import { MAX_DRAFTS } from '@quadlet/core/listings/limits';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import type { Viewer } from '../../http/viewer';
+import { createScheduledHandler, type JobHandler } from '../../jobs/job';
+import { consumeThrottle, type Throttle } from '../../throttle';
+import { requireOwnListing, type ListingRow } from './own-listing';
+
+/** A draft with no saved content. The editor creates one to upload photos to. It is not listed. */
+export const BLANK_DRAFT_VERSION = 0;
+const BLANK_DRAFT_RETENTION_MS = 7 * DAY_MS;
+
+const creationThrottle: Throttle = {
+  name: 'listing-creation',
+  limit: 200,
+  windowMs: DAY_MS,
+  message: "You've started a lot of listings today. Try again tomorrow",
+};
+
+async function countDrafts(db: Database, ownerId: string): Promise<number> {
+  const { draftCount } = await db
+    .selectFrom('listings')
+    .select((eb) => eb.fn.countAll<number>().as('draftCount'))
+    .where('ownerId', '=', ownerId)
+    .where('status', '=', 'draft')
+    .executeTakeFirstOrThrow();
+  return draftCount;
+}
+
+/** Inserts a blank draft unless `listingId` exists. Call under `withOwnerLock`. */
+export async function findOrCreateListing(
+  transaction: Database,
+  viewer: Viewer,
+  listingId: string,
+  now: Date,
+): Promise<ListingRow> {
+  const insertedRow = await transaction
+    .insertInto('listings')
+    .values({
+      id: listingId,
+      ownerId: viewer.userId,
+      universityId: viewer.universityId,
+      type: 'sublet',
+      version: BLANK_DRAFT_VERSION,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+
+  if (insertedRow) {
+    await consumeThrottle(transaction, creationThrottle, viewer.userId, now);
+    const draftCount = await countDrafts(transaction, viewer.userId);
+    if (draftCount > MAX_DRAFTS) throw new ProblemError(listingErrors.draftLimit);
+  }
+  return requireOwnListing(transaction, viewer, listingId);
+}
+
+export function createSweepBlankDraftsHandler({ db, clock }: Context): JobHandler {
+  return createScheduledHandler('sweep_blank_drafts', '41 9 * * *', async () => {
+    const cutoff = new Date(clock.now().getTime() - BLANK_DRAFT_RETENTION_MS);
+    await db
+      .deleteFrom('listings')
+      .where('version', '=', BLANK_DRAFT_VERSION)
+      .where('createdAt', '<=', cutoff.toISOString())
+      .where((eb) =>
+        eb.not(eb.exists(eb.selectFrom('photos').whereRef('listingId', '=', 'listings.id'))),
+      )
+      .execute();
+  });
+}

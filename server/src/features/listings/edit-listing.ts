@@ -1,0 +1,86 @@
+import { ProblemError } from '@quadlet/core/contract/errors';
+import type { ListingContent } from '@quadlet/core/listings/content';
+import type { ListingEdit } from '@quadlet/core/listings/endpoints';
+import { listingErrors } from '@quadlet/core/listings/errors';
+import { MAX_ACTIVE_LISTINGS } from '@quadlet/core/listings/limits';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import type { Viewer } from '../../http/viewer';
+import { listPhotos, replacePhotos } from '../photos/photo-set';
+import { extractContent, type ListingRow } from './own-listing';
+import { planEdit } from './plan-edit';
+import { resolvePublicLocation } from './public-location';
+import { isActiveOn } from './visibility';
+
+async function assertBelowActiveLimit(transaction: Database, viewer: Viewer): Promise<void> {
+  const { activeCount } = await transaction
+    .selectFrom('listings')
+    .select((eb) => eb.fn.countAll<number>().as('activeCount'))
+    .where('ownerId', '=', viewer.userId)
+    .where(isActiveOn(viewer.today))
+    .executeTakeFirstOrThrow();
+  if (activeCount >= MAX_ACTIVE_LISTINGS) throw new ProblemError(listingErrors.activeLimit);
+}
+
+async function writeContent(
+  transaction: Database,
+  viewer: Viewer,
+  listing: ListingRow,
+  content: ListingContent,
+): Promise<void> {
+  const { photoIds, ...columns } = content;
+  await replacePhotos(transaction, listing.id, photoIds);
+  const [coverPhoto] = await listPhotos(transaction, { listingId: listing.id });
+  const hasPinMoved = content.lat !== listing.lat || content.lon !== listing.lon;
+  const location = hasPinMoved ? await resolvePublicLocation(transaction, viewer, content) : {};
+
+  await transaction
+    .updateTable('listings')
+    .set({
+      ...columns,
+      ...location,
+      version: listing.version + 1,
+      photoCount: photoIds.length,
+      coverPhotoId: coverPhoto?.id ?? null,
+      coverBlurhash: coverPhoto?.blurhash ?? null,
+    })
+    .where('id', '=', listing.id)
+    .execute();
+}
+
+/** A write that leaves the listing public also confirms that it is still available. */
+async function recordPublication(transaction: Database, listing: ListingRow, now: Date) {
+  await transaction
+    .updateTable('listings')
+    .set({
+      publishedAt: listing.publishedAt ?? now,
+      confirmedAt: now,
+      confirmationRequestedAt: null,
+      publicSummary: sql`jsonb_build_object(
+        'title', title, 'type', type, 'priceMonthly', "priceMonthly", 'coverBlurhash', "coverBlurhash"
+      )`,
+    })
+    .where('id', '=', listing.id)
+    .execute();
+}
+
+/** The only write path for a listing's content and status. Call under `withOwnerLock`. */
+export async function editListing(
+  transaction: Database,
+  viewer: Viewer,
+  listing: ListingRow,
+  edit: ListingEdit,
+  now: Date,
+): Promise<void> {
+  const photos = await listPhotos(transaction, { listingId: listing.id });
+  const plan = planEdit(listing, extractContent(listing, photos), edit, viewer.today);
+  if (plan.isActivation) await assertBelowActiveLimit(transaction, viewer);
+
+  if (plan.hasContentChanged) await writeContent(transaction, viewer, listing, plan.content);
+  await transaction
+    .updateTable('listings')
+    .set({ status: plan.status, updatedAt: now })
+    .where('id', '=', listing.id)
+    .execute();
+  if (plan.isPublic) await recordPublication(transaction, listing, now);
+}

@@ -1,0 +1,49 @@
+import { DAY_MS, HOUR_MS } from '@quadlet/core/dates';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import type { Database } from '../../db/database';
+import { createJobHandler, enqueueJob, type Job, type JobHandler } from '../../jobs/job';
+import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
+
+/** An upload that no edit attaches within this time is abandoned. */
+const UPLOAD_RETENTION_MS = 3 * DAY_MS;
+/** The queue runs on PostgreSQL's clock, which may be ahead of the node's. */
+const CLOCK_SKEW_MARGIN_MS = HOUR_MS;
+
+const photoCleanupJob: Job<PhotoReference> = {
+  name: 'clean_up_photo',
+  payloadSchema: z.object({ listingId: z.string(), photoId: z.string() }),
+};
+
+/** Call in the transaction that deletes the row of `photo`. */
+export function enqueueFileDeletion(transaction: Database, photo: PhotoReference): Promise<void> {
+  return enqueueJob(transaction, photoCleanupJob, photo);
+}
+
+/** Call before writing the files of `photo`, so that an interrupted write is swept too. */
+export function enqueueUploadSweep(db: Database, photo: PhotoReference): Promise<void> {
+  const delayMs = UPLOAD_RETENTION_MS + CLOCK_SKEW_MARGIN_MS;
+  return enqueueJob(db, photoCleanupJob, photo, { delayMs });
+}
+
+/** Deletes the row of a photo if it is abandoned, and then its files if it has no row. */
+export function createPhotoCleanupHandler({ db, files, clock }: Context): JobHandler {
+  return createJobHandler(photoCleanupJob, async (photo) => {
+    const primaryKey = { listingId: photo.listingId, id: photo.photoId };
+    const cutoff = new Date(clock.now().getTime() - UPLOAD_RETENTION_MS);
+    await db
+      .deleteFrom('photos')
+      .where((eb) => eb.and(primaryKey))
+      .where('order', 'is', null)
+      .where('createdAt', '<=', cutoff.toISOString())
+      .execute();
+
+    const remainingRow = await db
+      .selectFrom('photos')
+      .select('id')
+      .where((eb) => eb.and(primaryKey))
+      .executeTakeFirst();
+    if (remainingRow) return;
+    for (const size of photoSizes) await files.deleteFile(getStorageKey(photo, size));
+  });
+}

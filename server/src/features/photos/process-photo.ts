@@ -1,0 +1,85 @@
+import { ProblemError } from '@quadlet/core/contract/errors';
+import { photoErrors } from '@quadlet/core/photos/errors';
+import {
+  MAX_PHOTO_SIDE_PIXELS,
+  MAX_UPLOAD_MEGAPIXELS,
+  PHOTO_JPEG_QUALITY,
+} from '@quadlet/core/photos/limits';
+import { encode } from 'blurhash';
+import sharp, { type Sharp } from 'sharp';
+import { computePerceptualHash } from './perceptual-hash';
+import type { PhotoSize } from './photo-url';
+
+const CARD_SIZE = { width: 720, height: 540 };
+const CARD_JPEG_QUALITY = 60;
+const BLURHASH_SAMPLE_SIDE = 24;
+
+/** JPEG, PNG and WebP, matched against the first bytes read as Latin-1. */
+const SUPPORTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+const HEIC_SIGNATURE = /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
+
+export interface ProcessedPhoto {
+  contentBySize: Record<PhotoSize, Buffer>;
+  width: number;
+  height: number;
+  blurhash: string;
+  perceptualHash: string;
+}
+
+/** Runs before sharp, so that its other decoders (SVG, TIFF, GIF) never see an upload. */
+function assertSupportedFormat(upload: Buffer): void {
+  const header = upload.toString('latin1', 0, 12);
+  if (HEIC_SIGNATURE.test(header)) throw new ProblemError(photoErrors.heic);
+  if (!SUPPORTED_SIGNATURE.test(header)) throw new ProblemError(photoErrors.unsupported);
+}
+
+function throwDamagedError(): never {
+  throw new ProblemError(photoErrors.damaged);
+}
+
+/** Returns upright sRGB pixels on white. Raw pixels carry no metadata, so none can be stored. */
+async function decodePixels(upload: Buffer) {
+  // Some phones write JPEGs that decode fully but with warnings, which sharp refuses by default.
+  const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(throwDamagedError);
+  if (width * height > MAX_UPLOAD_MEGAPIXELS * 1e6) throw new ProblemError(photoErrors.tooLarge);
+  return image
+    .autoOrient()
+    .resize(MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwDamagedError);
+}
+
+async function computeBlurhash(image: Sharp): Promise<string> {
+  const side = BLURHASH_SAMPLE_SIDE;
+  const pixels = await image.resize(side, side, { fit: 'fill' }).ensureAlpha().raw().toBuffer();
+  return encode(new Uint8ClampedArray(pixels), side, side, 4, 3);
+}
+
+export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
+  assertSupportedFormat(upload);
+  const { data, info } = await decodePixels(upload);
+  const { width, height, channels } = info;
+  const openImage = () => sharp(data, { raw: { width, height, channels } });
+
+  const full = await openImage()
+    .jpeg({ quality: PHOTO_JPEG_QUALITY * 100, progressive: true })
+    .toBuffer();
+  const card = await openImage()
+    .resize({ ...CARD_SIZE, withoutEnlargement: true })
+    .jpeg({ quality: CARD_JPEG_QUALITY, mozjpeg: true })
+    .toBuffer();
+  return {
+    contentBySize: { full, card },
+    width,
+    height,
+    blurhash: await computeBlurhash(openImage()),
+    perceptualHash: await computePerceptualHash(openImage()),
+  };
+}

@@ -1,0 +1,53 @@
+import { createNotFoundError } from '@quadlet/core/contract/errors';
+import type { Context } from '../../context';
+import { enqueueUploadSweep } from './cleanup-job';
+import type { PhotoRow } from './photo-set';
+import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
+import type { ProcessedPhoto } from './process-photo';
+
+/**
+ * Stores an unattached photo. Its row commits only after both files are written.
+ * A repeat only extends the retention, so an upload URL cannot replace a published photo.
+ */
+export async function storePhoto(
+  { db, files, clock }: Context,
+  photo: PhotoReference,
+  { contentBySize, width, height, blurhash, perceptualHash }: ProcessedPhoto,
+): Promise<void> {
+  const primaryKey = { listingId: photo.listingId, id: photo.photoId };
+  const createdAt = clock.now();
+  await enqueueUploadSweep(db, photo);
+
+  await db.transaction().execute(async (transaction) => {
+    const insertedRow = await transaction
+      .insertInto('photos')
+      .values({ ...primaryKey, width, height, blurhash, perceptualHash, createdAt })
+      .onConflict((conflict) => conflict.columns(['listingId', 'id']).doNothing())
+      .returning('id')
+      .executeTakeFirst();
+
+    if (insertedRow) {
+      for (const size of photoSizes) {
+        await files.writeFile(getStorageKey(photo, size), contentBySize[size]);
+      }
+    } else {
+      await transaction
+        .updateTable('photos')
+        .set({ createdAt })
+        .where((eb) => eb.and(primaryKey))
+        .where('order', 'is', null)
+        .execute();
+    }
+  });
+}
+
+/** Stores a copy of `source`, with the same id, as an unattached photo of `targetListingId`. */
+export async function copyPhoto(context: Context, source: PhotoRow, targetListingId: string) {
+  const sourceReference = { listingId: source.listingId, photoId: source.id };
+  const full = await context.files.readFile(getStorageKey(sourceReference, 'full'));
+  const card = await context.files.readFile(getStorageKey(sourceReference, 'card'));
+  if (!full || !card) throw createNotFoundError();
+
+  const target = { listingId: targetListingId, photoId: source.id };
+  await storePhoto(context, target, { ...source, contentBySize: { full, card } });
+}
