@@ -1,8 +1,8 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createCampusRoutes } from './routes';
+import { campusUserData } from './user-data';
 
-// TODO: implement the feature.
 export function createCampusesFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return { routes: createCampusRoutes(context), userData: campusUserData };
 }

@@ -8,7 +8,8 @@ create table universities (
   lat double precision not null check (lat between -90 and 90),
   lon double precision not null check (lon between -180 and 180),
   "timeZone" text not null,
-  "isProvisional" boolean not null default false
+  "isProvisional" boolean not null default false,
+  enrollment integer not null default 0
 );
 
 create table university_domains (
@@ -17,4 +18,22 @@ create table university_domains (
   primary key (domain, "universityId")
 );
 create index on university_domains ("universityId");
+
+create table university_sources (
+  "sourceKey" text primary key,
+  "universityId" uuid not null references universities on delete cascade
+);
+create index on university_sources ("universityId");
+
+create table bundled_campus_versions (checksum text primary key);
+
+create table campus_reports (
+  "userId" uuid not null,
+  reason text not null check (reason in ('wrong_name', 'wrong_pin', 'missing_campus')),
+  "universityId" uuid not null references universities on delete cascade,
+  note text not null check (char_length(note) <= 500),
+  "createdAt" timestamptz(3) not null,
+  primary key ("userId", reason)
+);
+create index on campus_reports ("universityId");
 `;

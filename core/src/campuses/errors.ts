@@ -1,0 +1,19 @@
+import { defineError } from '../contract/errors';
+
+export const campusErrors = {
+  alreadyConfirmed: defineError(
+    'campus_already_confirmed',
+    409,
+    'You have already confirmed a campus',
+  ),
+  domainKnown: defineError(
+    'campus_domain_known',
+    409,
+    'Your school is already on Quadlet. Choose it from the list',
+  ),
+  inUse: defineError(
+    'campus_in_use',
+    409,
+    "You can't change your campus once you have listings or chats",
+  ),
+};
