@@ -1,26 +1,52 @@
-import type { Finding, TextFlag, TextKind } from './finding';
+import type { Finding, TextKind } from './finding';
+import { contactRules } from './rules/contact';
+import { discriminationRules } from './rules/discrimination';
+import { isNegatedAt } from './rules/negation';
+import { offensiveRules } from './rules/offensive';
+import type { RuleSet } from './rules/rule';
+import { scamRules } from './rules/scam';
 
-const rules: { flag: TextFlag; pattern: RegExp; reason: string }[] = [
-  {
-    flag: 'scam',
-    pattern: /\b(?:wire|western union|gift cards?|bitcoin)\b/i,
-    reason: "This kind of payment can't be undone.",
-  },
-  {
-    flag: 'discrimination',
-    pattern: /\bno (?:kids|children|international students)\b|\b(?:christians?|whites?) only\b/i,
-    reason: "Fair housing law doesn't allow ads that exclude people this way.",
-  },
-  {
-    flag: 'contact',
-    pattern: /[\w.]{1,64}@\w+\.\w+|\(?\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}/,
-    reason: 'Contact details stay private. Students can reach you in chat.',
-  },
-];
+/** A message is private and is delivered as typed, so it is screened only to warn its recipient. */
+const ruleSetsByKind: Record<TextKind, RuleSet[]> = {
+  listing: [scamRules, discriminationRules, contactRules, offensiveRules],
+  message: [scamRules],
+};
 
-export function screenText(text: string, kind: TextKind): Finding[] {
-  return rules.flatMap(({ flag, pattern, reason }) => {
-    const phrase = kind === 'listing' || flag === 'scam' ? pattern.exec(text)?.[0] : undefined;
-    return phrase ? [{ flag, phrase, reason }] : [];
+const MASK = '…';
+
+/** Also folds full-width letters, invisible characters and curly apostrophes into plain text. */
+function splitSentences(text: string): string[] {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[^\S\n]+/g, ' ')
+    .split(/(?<=\S[.!?]) |\n/);
+}
+
+function findPhrase(sentences: string[], signal: RegExp, isNegatable: boolean): string | undefined {
+  for (const sentence of sentences) {
+    for (const match of sentence.matchAll(signal)) {
+      if (!isNegatable || !isNegatedAt(sentence, match.index)) return match[0];
+    }
+  }
+  return undefined;
+}
+
+function applyRuleSet(sentences: string[], ruleSet: RuleSet): Finding[] {
+  const { flag, lookAlikes, isNegatable, rules } = ruleSet;
+  const maskedSentences = sentences.map((sentence) => sentence.replace(lookAlikes, MASK));
+  const findSignal = (signal: RegExp) => findPhrase(maskedSentences, signal, isNegatable);
+
+  return rules.flatMap(({ signals: [firstSignal, ...otherSignals], exception, reason }) => {
+    const phrase = firstSignal && findSignal(firstSignal);
+    if (!phrase || !otherSignals.every(findSignal)) return [];
+    return exception && findSignal(exception) ? [] : [{ flag, phrase, reason }];
   });
+}
+
+/** Returns one finding for each rule that `text` matches, the most specific of a flag first. */
+export function screenText(text: string, kind: TextKind): Finding[] {
+  const sentences = splitSentences(text);
+  return ruleSetsByKind[kind].flatMap((ruleSet) => applyRuleSet(sentences, ruleSet));
 }

@@ -1,0 +1,60 @@
+import { compileSignal, type RuleSet } from './rule';
+
+const MAILBOX = '[\\w.+-]{1,64}';
+const DOMAIN_LABEL = '[a-z][a-z\\d-]{0,40}';
+const TOP_LEVEL_DOMAIN = '(com|edu|net|org|io|me|co|us)';
+const MAIL_PROVIDER = '(g ?mail|yahoo|hotmail|icloud|proton ?mail|aol|outlook ?\\. ?com)';
+const AT_SYMBOL = '( ?@ ?| ?[\\[\\({<]at[\\]\\)}>] ?|[_-]at[_-])';
+const DOT_WORD = '( dot | ?[\\[\\({<](dot|\\.)[\\]\\)}>] ?|[_-]dot[_-])';
+
+const emailAddress = compileSignal(
+  `${MAILBOX}@([a-z\\d-]{1,40}\\.){1,4}[a-z]{2,12}`,
+  `${MAILBOX}${AT_SYMBOL}(${DOMAIN_LABEL}(\\.| \\. |${DOT_WORD})){1,3}${TOP_LEVEL_DOMAIN}`,
+  `${MAILBOX} at (${DOMAIN_LABEL}${DOT_WORD}){1,3}${TOP_LEVEL_DOMAIN}`,
+  `${MAILBOX}(${AT_SYMBOL}| at | on )${MAIL_PROVIDER}`,
+  `e-?mail ~3 ${MAILBOX} at (${DOMAIN_LABEL}\\.){1,3}${TOP_LEVEL_DOMAIN}`,
+);
+
+const SEPARATOR = '[ ._*/|~•·‐-―\\(\\)-]';
+const DIGIT_WORD = '(zero|oh|one|two|three|four|five|six|seven|eight|nine)';
+
+const phoneNumber = compileSignal(
+  `(\\+?1${SEPARATOR}?)?\\(?\\d[\\do]{2}${SEPARATOR}{0,3}\\d[\\dol]{2}${SEPARATOR}{0,3}[\\dol]{4}`,
+  `\\+\\d(${SEPARATOR}{0,2}\\d){9,13}`,
+  `\\d(${SEPARATOR}{1,3}\\d){9,10}`,
+  `(?=[\\d ,.-]{0,20}${DIGIT_WORD})(\\d|${DIGIT_WORD})([ ,.-]{0,2}(\\d|${DIGIT_WORD})){9,10}`,
+  `(call|text|txt|phone|cell|tel|whatsapp|my number) ~2 \\d([ .-]?\\d){6,12}`,
+);
+
+const PLATFORM =
+  '(instagram|insta|ig|snapchat|snap|telegram|whatsapp|wechat|kakao(talk)?|discord|kik|tiktok|twitter|facebook|fb|groupme|gmail)';
+const HANDLE = '[a-z][\\w.]{1,30}\\w';
+/** Has a digit, dot or underscore, which an ordinary word lacks. */
+const DISTINCT_HANDLE = '[a-z]{1,30}([._#][a-z\\d]|\\d)[\\w.]{0,30}';
+
+const socialHandle = compileSignal(
+  `(${PLATFORM}|dm|follow|add|find|message|contact|reach) ~3 \\(?@${HANDLE}`,
+  `@${HANDLE} on ${PLATFORM}|@${DISTINCT_HANDLE}`,
+  `${PLATFORM}( (id|handle|username)( is|:)?| ?:) ?${HANDLE}`,
+  `my ${PLATFORM} is ${HANDLE}`,
+  `${PLATFORM},?( me)?( at| is| -)? ${DISTINCT_HANDLE}|${DISTINCT_HANDLE} on ${PLATFORM}`,
+  `((wa|t|m)\\.me|discord\\.gg|${PLATFORM}\\.com)/[\\w.+@-]{1,40}`,
+);
+
+const ADVICE = 'stay private here. Students can reach you in chat.';
+
+export const contactRules: RuleSet = {
+  flag: 'contact',
+  isNegatable: false,
+  lookAlikes: compileSignal(
+    // Three round prices, a date, a span of years and a floor area.
+    '\\d\\d[05]( | ?/ ?)\\d\\d[05]( | ?/ ?)[12]\\d\\d[05]|\\$\\d{3,5}',
+    '\\d\\d?[./-]\\d\\d?[./-]20\\d\\d|20\\d\\d-\\d\\d-\\d\\d|20\\d\\d ?- ?20\\d\\d',
+    '\\d{3,4} ?(sq|sf|sqft|square)',
+  ),
+  rules: [
+    { signals: [emailAddress], reason: `Email addresses ${ADVICE}` },
+    { signals: [phoneNumber], reason: `Phone numbers ${ADVICE}` },
+    { signals: [socialHandle], reason: `Social media handles ${ADVICE}` },
+  ],
+};

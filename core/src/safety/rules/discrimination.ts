@@ -1,0 +1,59 @@
+import { NOT } from './negation';
+import { IDENTITY, PERSON, protectedGroups } from './protected-groups';
+import { compileSignal, joinAlternatives, type RuleSet } from './rule';
+
+/** Words that can stand between a refusal and its object: "no [one who uses a] wheelchair". */
+const LINKING_WORD = joinAlternatives(
+  PERSON,
+  'any(one|body)?|some(one|body)|one|those|applications?|inquiries|it|this|the|room|place|unit|out',
+  "an?|to|for|with|from|in|of|who('s)?|that|is|are|be|has|have|having|uses?|using|needs?|wears?",
+  'small|young|little|more|other|history|kind|serious|physical|mental|heavy|strong|thick',
+);
+const EARLIER_LIST_ITEMS = '(([\\w-]{1,15}( \\w{1,15})?(, |/)){0,3}[\\w-]{1,15}(,? n?or |/))';
+
+const REFUSAL_BEFORE = joinAlternatives(
+  'no|nobody|not for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to',
+  `(${NOT}|unable|refuse) ~3 (rent|leas|subleas|sublet|accept|allow|tak|consider|want|liv|shar|room|accommodat|permit|host|deal)(e|t?ing)?`,
+  `${NOT} ~3 (open|available|suitable|suited|appropriate|ideal|fit|place|interested|looking|comfortable)`,
+  "(must not|should not|shouldn't|cannot|can't|rather not|prefer not to) (be|have)",
+);
+const REFUSAL_AFTER = joinAlternatives(
+  `${NOT} (be )?(allowed|welcome|accepted|permitted|considered|wanted|eligible|a (good )?fit)`,
+  `${NOT} (apply|bother|message|contact|inquire|ask|reply|respond|(the place )?for you)`,
+  '(look|go|apply) (elsewhere|somewhere else)|stay away|keep (looking|scrolling)',
+  '(be|are) (rejected|ignored|declined|denied|turned away|prohibited|banned)',
+);
+const PREFERENCE_BEFORE = joinAlternatives(
+  '(prefer(s|red|ably|ence)?|ideally|looking for|seek(s|ing)?|wants?|wanted|priority) ~5 ',
+  '(only|exclusively|strictly|(must|needs? to|ha(s|ve) to|should)( be)?|(reserved|restricted|limited) (for|to)) ~3 ',
+  '(ideal|perfect|best|suited) for ~2 ',
+);
+const PREFERENCE_AFTER = `( ${PERSON})?[ -]((is|are) )?(strongly |highly )?(only(?! \\d| an? )|preferred|wanted|required|(get|given) (priority|preference))`;
+
+function compileExclusion(excluded: string, preferred: string): RegExp {
+  return compileSignal(
+    `${REFUSAL_BEFORE} (${LINKING_WORD} ){0,6}${EARLIER_LIST_ITEMS}?(${LINKING_WORD} ){0,3}${excluded}`,
+    `${excluded} ~3 ${REFUSAL_AFTER}`,
+    `${PREFERENCE_BEFORE}${preferred}`,
+    `${preferred}${PREFERENCE_AFTER}`,
+  );
+}
+
+export const discriminationRules: RuleSet = {
+  flag: 'discrimination',
+  isNegatable: true,
+  lookAlikes: compileSignal(
+    // The writers describe themselves.
+    `(i'm|i am|we're|we are) ((an?|two|three|four|both|all|\\d) ~2 )?${IDENTITY}`,
+    "((i|we) (have|don't have)|there are|(i'm|i am|we're|we are) (an?|two|\\d{1,2}) ~3 with) (no )?(pets or )?(kids|children)",
+    // The words describe a place or a thing.
+    '(wheelchair|handicap(ped)?|disability|disabled|kid|child|baby)[ -](access\\w{0,7}|friendly|ramps?|lift|parking|proof\\w{0,3}|care|gates?|locks?)',
+    `(children|kid)[']s|kids[']|${IDENTITY} students? (center|association|union|office|services)`,
+    '(walls?|paint\\w{0,3}|curtains|furniture|sheets|wash|load) ~3 (white|black|brown)s?|black and white',
+    `${NOT} (allowed|permitted) (in|on|to use) the (pool|gym|hot tub|roof|sauna)`,
+  ),
+  rules: protectedGroups.map(({ label, excluded, preferred }) => ({
+    signals: [compileExclusion(excluded, preferred)],
+    reason: `Fair housing law doesn't allow an ad that excludes people ${label}.`,
+  })),
+};
