@@ -41,38 +41,42 @@ async function buildCatalogRows(db: Database, records: CampusRecord[]): Promise<
   return rows;
 }
 
-/** Returns the number of rows inserted. */
-async function insertMissingRows<Table extends CatalogTable>(
+async function insertMissingRows(
   db: Database,
-  table: Table,
-  rows: CatalogRows[Table],
-): Promise<number> {
-  let insertedCount = 0;
+  table: CatalogTable,
+  rows: CatalogRows[CatalogTable],
+): Promise<void> {
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    const result = await db
-      .insertInto<CatalogTable>(table)
+    await db
+      .insertInto(table)
       .values(rows.slice(offset, offset + INSERT_BATCH_SIZE))
       .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirstOrThrow();
-    insertedCount += Number(result.numInsertedOrUpdatedRows);
+      .execute();
   }
-  return insertedCount;
+}
+
+async function countDomains(db: Database): Promise<number> {
+  const { domainCount } = await db
+    .selectFrom('university_domains')
+    .select((eb) => eb.fn.count<number>('domain').distinct().as('domainCount'))
+    .executeTakeFirstOrThrow();
+  return domainCount;
 }
 
 /**
- * Adds the campuses and domains of `records` that are missing. It only inserts, so it cannot move
- * a student or undo an operator's edit. The caller holds the catalog lock.
+ * Adds the campuses and domains of `records` that are missing, and counts them. It only inserts, so
+ * it cannot move a student or undo an operator's edit. The caller holds the catalog lock.
  */
 export async function addCampuses(transaction: Database, records: CampusRecord[]) {
   // Of several records for one site, the largest names the campus.
   const sortedRecords = records.toSorted((first, second) => second.enrollment - first.enrollment);
   const rows = await buildCatalogRows(transaction, sortedRecords);
-  const campusCount = await insertMissingRows(transaction, 'universities', rows.universities);
-  const domainCount = await insertMissingRows(
-    transaction,
-    'university_domains',
-    rows.university_domains,
-  );
+  const initialDomainCount = await countDomains(transaction);
+  await insertMissingRows(transaction, 'universities', rows.universities);
+  await insertMissingRows(transaction, 'university_domains', rows.university_domains);
   await insertMissingRows(transaction, 'university_sources', rows.university_sources);
-  return { campusCount, domainCount };
+  return {
+    campusCount: rows.universities.length,
+    domainCount: (await countDomains(transaction)) - initialDomainCount,
+  };
 }
