@@ -17,7 +17,9 @@ export async function hasListingsOrChats(db: Database, userId: string): Promise<
     .selectFrom('listings')
     .select('id')
     .where('ownerId', '=', userId)
-    .where('status', '!=', 'removed');
+    .where('status', '!=', 'removed')
+    // Version 0 is a blank draft that only holds uploads.
+    .where('version', '>', 0);
   const conversations = db
     .selectFrom('conversation_members')
     .select('conversationId as id')
