@@ -1,7 +1,89 @@
+import { z } from 'zod';
 import type { EndpointTable } from '../contract/endpoint';
-import { profileSchema } from './profile';
+import { accountErrors } from './errors';
+import {
+  changePasswordSchema,
+  credentialsSchema,
+  emailInputSchema,
+  nameInputSchema,
+  passwordInputSchema,
+  resetPasswordSchema,
+  signUpSchema,
+} from './inputs';
+import { profileSchema, sessionSchema } from './profile';
 
 export const accountEndpoints = {
+  signUp: {
+    method: 'POST',
+    path: '/users',
+    summary: 'Start an unverified account and mail its verification link',
+    access: 'public',
+    body: signUpSchema,
+    output: sessionSchema,
+  },
+  resendVerificationMail: {
+    method: 'POST',
+    path: '/me/verification-mails',
+    summary: 'Mail another verification link',
+    access: 'session',
+    errors: [accountErrors.alreadyVerified],
+  },
+  correctEmail: {
+    method: 'PUT',
+    path: '/me/email',
+    summary: 'Correct the address of an unverified account and mail a new link',
+    access: 'session',
+    body: emailInputSchema,
+    output: profileSchema,
+    errors: [accountErrors.alreadyVerified],
+  },
+  verifyEmail: {
+    method: 'POST',
+    path: '/me/verification',
+    summary: 'Verify the email with the mailed token and the session of that sign-up',
+    access: 'session',
+    body: z.object({ token: z.string().max(100) }),
+    output: profileSchema,
+    errors: [accountErrors.invalidLink, accountErrors.banned],
+  },
+  signIn: {
+    method: 'POST',
+    path: '/sessions',
+    summary: 'Start a session',
+    access: 'public',
+    body: credentialsSchema,
+    output: sessionSchema,
+    errors: [accountErrors.wrongCredentials, accountErrors.banned],
+  },
+  signOut: {
+    method: 'DELETE',
+    path: '/sessions/current',
+    summary: 'End this session',
+    access: 'session',
+  },
+  requestResetCode: {
+    method: 'POST',
+    path: '/password-reset-codes',
+    summary: 'Mail a code that resets the password',
+    access: 'public',
+    body: emailInputSchema,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/password-resets',
+    summary: 'Set a password with the mailed code, end all sessions and start a new one',
+    access: 'public',
+    body: resetPasswordSchema,
+    output: sessionSchema,
+    errors: [accountErrors.banned],
+  },
+  changePassword: {
+    method: 'PUT',
+    path: '/me/password',
+    summary: 'Change the password and end the other sessions',
+    access: 'verifiedEmail',
+    body: changePasswordSchema,
+  },
   getProfile: {
     method: 'GET',
     path: '/me',
@@ -9,10 +91,26 @@ export const accountEndpoints = {
     access: 'session',
     output: profileSchema,
   },
-  signOut: {
-    method: 'DELETE',
-    path: '/sessions/current',
-    summary: 'End this session',
-    access: 'session',
+  changeName: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the display name',
+    access: 'verifiedEmail',
+    body: nameInputSchema,
+    output: profileSchema,
+  },
+  createDataExportLink: {
+    method: 'POST',
+    path: '/me/data-exports',
+    summary: 'Get a short-lived URL from which a browser downloads all data of this account',
+    access: 'verifiedEmail',
+    output: z.object({ url: z.string() }),
+  },
+  deleteAccount: {
+    method: 'POST',
+    path: '/me/deletion',
+    summary: 'Delete this account',
+    access: 'verifiedEmail',
+    body: passwordInputSchema,
   },
 } as const satisfies EndpointTable;

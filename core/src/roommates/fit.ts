@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { answerDefinitions, habitLabels, habits, habitSchema } from './habits';
-import type { Habit } from './habits';
+import { answerDefinitions, habitLabels, habits, habitSchema, type Habit } from './habits';
 import type { RoommateProfile } from './roommate-profile';
 
 /** In the order that they are shown. */

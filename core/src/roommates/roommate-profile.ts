@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../contract/fields';
+import { createPublicTextSchema } from '../safety/public-text';
 import { habitAnswersSchema, habits, habitSchema } from './habits';
 
 export const MAX_BIO_LENGTH = 300;
@@ -24,7 +24,7 @@ export const roommateProfileSchema = z.object({
 export type RoommateProfile = z.infer<typeof roommateProfileSchema>;
 
 export const roommateProfileInputSchema = roommateProfileSchema.extend({
-  bio: createTextSchema({ label: 'Bio', min: 0, max: MAX_BIO_LENGTH }),
+  bio: createPublicTextSchema({ label: 'Bio', max: MAX_BIO_LENGTH }),
   answers: habitAnswersSchema.refine(
     (answers) => habits.some((habit) => answers[habit]),
     'Choose at least one habit',

@@ -17,4 +17,12 @@ export interface AccountsTables {
     deletedAt: Timestamp | null;
   };
   sessions: { id: Generated<string>; userId: string; createdAt: Timestamp; expiresAt: Timestamp };
+  account_tokens: {
+    tokenHash: string;
+    purpose: 'verification' | 'password_reset' | 'data_export';
+    userId: string;
+    /** The address that the account had when the token was issued. */
+    emailKey: string;
+    expiresAt: Timestamp;
+  };
 }

@@ -13,6 +13,7 @@ create table users (
 );
 -- An unverified sign-up reserves nothing, so only verified addresses are unique.
 create unique index users_verified_email on users ("emailKey") where "emailVerified" and "deletedAt" is null;
+create index users_unverified_email on users ("emailKey") where not "emailVerified";
 create index on users ("universityId");
 
 create table sessions (
@@ -22,4 +23,14 @@ create table sessions (
   "expiresAt" timestamptz(3) not null
 );
 create index on sessions ("userId");
+create index on sessions ("expiresAt");
+
+create table account_tokens (
+  "tokenHash" text primary key,
+  purpose text not null check (purpose in ('verification', 'password_reset', 'data_export')),
+  "userId" uuid not null references users on delete cascade,
+  "emailKey" text not null,
+  "expiresAt" timestamptz(3) not null
+);
+create index on account_tokens ("userId");
 `;

@@ -1,12 +1,17 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
-import { getProfile } from './profile';
+import { requireCredentials } from './credentials';
 import { revokeSessions } from './sessions';
+import { startSession } from './start-session';
 
-export function createAccountRoutes({ db }: Context): Route[] {
+export function createSessionRoutes(context: Context): Route[] {
+  const { db } = context;
   return [
-    createRoute(accountEndpoints.getProfile, ({ viewer }) => getProfile(db, viewer.userId)),
+    createRoute(accountEndpoints.signIn, async ({ body, ip }) => {
+      const account = await requireCredentials(context, body, ip);
+      return db.transaction().execute((transaction) => startSession(transaction, context, account));
+    }),
 
     createRoute(accountEndpoints.signOut, ({ viewer }) =>
       db
