@@ -14,12 +14,13 @@ const ruleSetsByKind: Record<TextKind, RuleSet[]> = {
 
 const MASK = '…';
 
-/** Also folds full-width letters, invisible characters and curly apostrophes into plain text. */
+/** Also folds full-width letters, invisible characters, curly apostrophes and "u" into plain text. */
 function splitSentences(text: string): string[] {
   return text
     .normalize('NFKC')
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[‘’]/g, "'")
+    .replace(/\bu\b(?!\.)/g, 'you')
     .replace(/[^\S\n]+/g, ' ')
     .split(/(?<=\S[.!?]) |\n/);
 }

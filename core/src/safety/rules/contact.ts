@@ -19,7 +19,7 @@ const SEPARATOR = '[ ._*/|~•·‐-―\\(\\)-]';
 const DIGIT_WORD = '(zero|oh|one|two|three|four|five|six|seven|eight|nine)';
 
 const phoneNumber = compileSignal(
-  `(\\+?1${SEPARATOR}?)?\\(?\\d[\\do]{2}${SEPARATOR}{0,3}\\d[\\dol]{2}${SEPARATOR}{0,3}[\\dol]{4}`,
+  `(\\+?1${SEPARATOR}?)?\\(?\\d[\\do]{2}${SEPARATOR}{0,3}\\d[\\dol]{2}${SEPARATOR}{0,3}[\\dol]{2}[ -]?[\\dol]{2}`,
   `\\+\\d(${SEPARATOR}{0,2}\\d){9,13}`,
   `\\d(${SEPARATOR}{1,3}\\d){9,10}`,
   `(?=[\\d ,.-]{0,20}${DIGIT_WORD})(\\d|${DIGIT_WORD})([ ,.-]{0,2}(\\d|${DIGIT_WORD})){9,10}`,
@@ -47,10 +47,11 @@ export const contactRules: RuleSet = {
   flag: 'contact',
   isNegatable: false,
   lookAlikes: compileSignal(
-    // Three round prices, a date, a span of years and a floor area.
+    // Three round prices, a date, a span of years, a floor area and an employer.
     '\\d\\d[05]( | ?/ ?)\\d\\d[05]( | ?/ ?)[12]\\d\\d[05]|\\$\\d{3,5}',
     '\\d\\d?[./-]\\d\\d?[./-]20\\d\\d|20\\d\\d-\\d\\d-\\d\\d|20\\d\\d ?- ?20\\d\\d',
     '\\d{3,4} ?(sq|sf|sqft|square)',
+    '(work|works|working|intern|interning|internship|job) at (yahoo|aol)',
   ),
   rules: [
     { signals: [emailAddress], reason: `Email addresses ${ADVICE}` },

@@ -6,27 +6,30 @@ import { compileSignal, joinAlternatives, type RuleSet } from './rule';
 const LINKING_WORD = joinAlternatives(
   PERSON,
   'any(one|body)?|some(one|body)|one|those|applications?|inquiries|it|this|the|room|place|unit|out',
-  "an?|to|for|with|from|in|of|who('s)?|that|is|are|be|has|have|having|uses?|using|needs?|wears?",
+  "an?|to|for|with|from|in|on|of|if|me|us|you('re)?|who('s)?|that|is|are|be|has|have|having|uses?|using|needs?|wears?",
   'small|young|little|more|other|history|kind|serious|physical|mental|heavy|strong|thick',
 );
 const EARLIER_LIST_ITEMS = '(([\\w-]{1,15}( \\w{1,15})?(, |/)){0,3}[\\w-]{1,15}(,? n?or |/))';
 
+const RESPOND = '(apply|bother|messag|contact|inquir|ask|reply|respond|reach)(e|ing)?';
+
 const REFUSAL_BEFORE = joinAlternatives(
   'no|nobody|not for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to',
   `(${NOT}|unable|refuse) ~3 (rent|leas|subleas|sublet|accept|allow|tak|consider|want|liv|shar|room|accommodat|permit|host|deal)(e|t?ing)?`,
+  `${NOT} ${RESPOND}( ${RESPOND})?`,
   `${NOT} ~3 (open|available|suitable|suited|appropriate|ideal|fit|place|interested|looking|comfortable)`,
   "(must not|should not|shouldn't|cannot|can't|rather not|prefer not to) (be|have)",
 );
 const REFUSAL_AFTER = joinAlternatives(
   `${NOT} (be )?(allowed|welcome|accepted|permitted|considered|wanted|eligible|a (good )?fit)`,
-  `${NOT} (apply|bother|message|contact|inquire|ask|reply|respond|(the place )?for you)`,
-  '(look|go|apply) (elsewhere|somewhere else)|stay away|keep (looking|scrolling)',
+  `${NOT} (${RESPOND}|(the place )?for you)`,
+  '(look|go|apply) (elsewhere|somewhere else)|stay away|skip this|move along|keep (looking|scrolling)',
   '(be|are) (rejected|ignored|declined|denied|turned away|prohibited|banned)',
 );
 const PREFERENCE_BEFORE = joinAlternatives(
   '(prefer(s|red|ably|ence)?|ideally|looking for|seek(s|ing)?|wants?|wanted|priority) ~5 ',
   '(only|exclusively|strictly|(must|needs? to|ha(s|ve) to|should)( be)?|(reserved|restricted|limited) (for|to)) ~3 ',
-  '(ideal|perfect|best|suited) for ~2 ',
+  '(ideal|perfect|best|suited) for (?!brown students)(an? ~2 )?',
 );
 const PREFERENCE_AFTER = `( ${PERSON})?[ -]((is|are) )?(strongly |highly )?(only(?! \\d| an? )|preferred|wanted|required|(get|given) (priority|preference))`;
 
@@ -36,6 +39,7 @@ function compileExclusion(excluded: string, preferred: string): RegExp {
     `${excluded} ~3 ${REFUSAL_AFTER}`,
     `${PREFERENCE_BEFORE}${preferred}`,
     `${preferred}${PREFERENCE_AFTER}`,
+    `${preferred} ~8 (keep it that way|(for|want|seeking|expect) the same)`,
   );
 }
 
@@ -50,6 +54,8 @@ export const discriminationRules: RuleSet = {
     '(wheelchair|handicap(ped)?|disability|disabled|kid|child|baby)[ -](access\\w{0,7}|friendly|ramps?|lift|parking|proof\\w{0,3}|care|gates?|locks?)',
     `(children|kid)[']s|kids[']|${IDENTITY} students? (center|association|union|office|services)`,
     '(walls?|paint\\w{0,3}|curtains|furniture|sheets|wash|load) ~3 (white|black|brown)s?|black and white',
+    `(${IDENTITY},? ~3 )?${IDENTITY} (food|cooking|cuisine|restaurants?|grocer\\w{0,3}|markets?)`,
+    'no (kids|children) (live|living|next door|upstairs|in the building so)',
     `${NOT} (allowed|permitted) (in|on|to use) the (pool|gym|hot tub|roof|sauna)`,
   ),
   rules: protectedGroups.map(({ label, excluded, preferred }) => ({

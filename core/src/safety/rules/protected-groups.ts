@@ -2,7 +2,7 @@ import { joinAlternatives } from './rule';
 
 export const PERSON = joinAlternatives(
   '(person|student|tenant|renter|(room|house|flat)mate|roomie|applicant|subletter|resident|individual)s?',
-  '(girl|guy|boy|male|female|couple|professional|national|household|undergrad|grad)s?',
+  '(girl|guy|boy|sister|brother|male|female|couple|professional|national|household|undergrad|grad)s?',
   'people|folks|(wo)?m[ae]n|lad(y|ies)|famil(y|ies)|descent|background|origin|heritage|faith',
 );
 
@@ -31,8 +31,8 @@ export const IDENTITY = joinAlternatives(RACE, RELIGION, NATIONALITY, 'internati
 
 /** An adjective names people in "Indian students", "Indians" or "must be Indian", not "Indian food". */
 function buildPeoplePattern(adjective: string): string {
-  const phraseEnd = '(?= ?($|[,.;!/\\)])| (only|preferred|please|like|too|to|and|or) ?\\b)';
-  return `(non-?)?${adjective}(( (grad|graduate|college|male|female))? ${PERSON}|s|${phraseEnd})`;
+  const phraseEnd = '(?= ?($|[,.;!/\\)–—-])| (only|preferred|please|pls|like|too|to|and|or|as|since|because)\\b)';
+  return `(non-?)?${adjective}(( (grad|graduate|college|male|female|vegetarian|veg|international))? ${PERSON}|s|${phraseEnd})`;
 }
 
 interface ProtectedGroup {
@@ -64,10 +64,11 @@ export const protectedGroups: ProtectedGroup[] = [
     excluded: joinAlternatives(
       buildPeoplePattern(`(${NATIONALITY}|international|foreign|overseas|exchange)`),
       `(foreigner|immigrant|refugee|non-?(us )?citizen|visa holder|accent)s?|(${PERSON}|one|anyone|nobody) from ${REGION}`,
-      `on (an? )?(student |f-?1 )?visas?|f-?1 students|non[ -](native|english)[ -](english )?speak(ers|ing)|from ${REGION}`,
+      `on (an? )?(student |f-?1 )?visas?|f-?1 students|non[ -](native|english)[ -](english )?speak(ers|ing)|from ${REGION}|${LANGUAGE} speakers`,
     ),
     preferred: joinAlternatives(
-      buildPeoplePattern(NATIONALITY),
+      buildPeoplePattern(`(${NATIONALITY}|domestic)`),
+ `${LANGUAGE} as ~1 (first|native) language|your (first|native) language`,
       `(?<!senior )citizens?|(us|u\\.s\\.|american|native)[ -]born|born (and raised )?(here|in (the usa?|the united states|america|this country))`,
       `${LANGUAGE}[ -]speak(ers?|ing)|speak ~1 ${LANGUAGE}|(${PERSON}|someone) from ${REGION}`,
     ),
@@ -76,7 +77,7 @@ export const protectedGroups: ProtectedGroup[] = [
     label: 'by disability',
     excluded: joinAlternatives(
       buildPeoplePattern('(disabled|handicapped|deaf|blind(?!s)|autistic|bipolar|mentally ill)'),
-      'disabilit(y|ies)|handicaps|wheelchairs?( users?)?|autism|depression|anxiety|ptsd|adhd|schizophrenia|hiv',
+      'disabilit(y|ies)|handicaps|wheelchairs?( users?)?|autism|depression|anxiety|ptsd|adhd|schizophrenia|hiv|(psych\\w{0,6} )(meds|medications?)|special needs',
       '(mental|psychiatric|medical|mobility|chronic|health)( health)? (illness(es)?|(issue|problem|condition|disorder|aid|impairment)s?)',
       '(service|guide|assistance|(emotional )?support) (animal|dog)s?|esas?',
     ),
@@ -87,9 +88,9 @@ export const protectedGroups: ProtectedGroup[] = [
     label: 'with children',
     excluded: joinAlternatives(
       '(kid|toddler|infant|newborn|teenager|little one)s?|child(ren)?|bab(y|ies)|minors|families',
-      'single (mom|mother|dad|father|parent)s?|student parents|pregnan(t|cy)|expecting mothers',
+      'single (mom|mother|dad|father|parent)s?|student parents|pregnan(t|cy)|expecting mothers|under (18|eighteen)',
     ),
     preferred:
-      '(adults(?= only)|adult(?=[ -]only)|(?<=only )adults|child-?less|(child|kid)[ -]?free|empty nesters)',
+      '(adults(?= only)|adult(?=[ -]only)|(?<=only )adults|child-?less|(child|kid)[ -]?free|empty nesters|(no|without) (kids|children))',
   },
 ];
