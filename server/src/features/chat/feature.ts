@@ -1,8 +1,17 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createChatRoutes } from './routes';
+import { registerChatSocket } from './socket/socket-plugin';
+import { chatUserData } from './user-data';
+import { createViewingReminderHandler } from './viewing-reminder-job';
+import { createChatWriter } from './write/chat-writer';
 
-// TODO: implement the feature.
 export function createChatFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  const writer = createChatWriter(context);
+  return {
+    routes: createChatRoutes(context, writer),
+    registerPlugin: (scope) => registerChatSocket(scope, context, writer),
+    jobs: [createViewingReminderHandler(context)],
+    userData: chatUserData,
+  };
 }

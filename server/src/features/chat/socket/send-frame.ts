@@ -1,0 +1,11 @@
+import type { ServerFrame } from '@quadlet/core/chat/frames';
+import type { WebSocket } from 'ws';
+
+const MAX_BUFFERED_BYTES = 512 * 1024;
+
+/** Drops a reader that has fallen behind. It catches up over HTTP when it reconnects. */
+export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
+  if (socket.readyState !== socket.OPEN) return;
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+  else socket.send(JSON.stringify(frame));
+}

@@ -1,0 +1,66 @@
+import type { Database } from '../../../db/database';
+import { enqueueMessageNotifications } from '../../notifications/message-notifications';
+import { publishDeliveries, type Delivery } from '../deliveries';
+import { getViewings } from '../messages';
+import { enqueueViewingReminders } from '../viewing-reminder-job';
+import type { ChatWrite, MessageWrite, ReadWrite, WriteResult } from './chat-write';
+import { createMessageSequencer, type NewMessage } from './message-sequencer';
+import { advanceReadState, getMessagesById, insertMessages, lockConversations } from './queries';
+
+function getViewingIds(writes: MessageWrite[]): string[] {
+  return writes.flatMap(({ content }) => ('viewingId' in content ? [content.viewingId] : []));
+}
+
+async function storeMessages(
+  transaction: Database,
+  newMessages: NewMessage[],
+): Promise<Delivery[]> {
+  if (newMessages.length === 0) return [];
+  const messages = newMessages.map(({ message }) => message);
+  await insertMessages(transaction, messages);
+  await enqueueViewingReminders(transaction, messages);
+  await enqueueMessageNotifications(
+    transaction,
+    newMessages.map(({ message: { conversationId, sequence }, recipientId }) => ({
+      conversationId,
+      sequence,
+      recipientId,
+    })),
+  );
+  return newMessages.map(({ message, recipientId, socketId }) => ({
+    userIds: [recipientId, message.senderId],
+    frame: { type: 'message', message },
+    excludedSocketId: socketId,
+  }));
+}
+
+async function storeReads(transaction: Database, reads: ReadWrite[]): Promise<Delivery[]> {
+  if (reads.length === 0) return [];
+  const changes = await advanceReadState(transaction, reads);
+  return changes.map(({ userIds, ...read }) => ({ userIds, frame: { type: 'read', ...read } }));
+}
+
+/** Returns one result for each of `writes`, in the same order. */
+export async function writeBatch(
+  transaction: Database,
+  writes: ChatWrite[],
+  now: Date,
+): Promise<WriteResult[]> {
+  const messageWrites = writes.filter((write) => write.type === 'send');
+  const readWrites = writes.filter((write) => write.type === 'read');
+  const conversationIds = writes.map((write) => write.conversationId);
+  const messageIds = messageWrites.map((write) => write.id);
+
+  const conversations = await lockConversations(transaction, { conversationIds });
+  // These reads follow the locks, so they see what any other node committed before.
+  const storedMessages = await getMessagesById(transaction, { messageIds });
+  const viewings = await getViewings(transaction, getViewingIds(messageWrites));
+
+  const sequencer = createMessageSequencer({ conversations, storedMessages, viewings }, now);
+  const results = writes.map((write) => (write.type === 'send' ? sequencer.addWrite(write) : null));
+
+  const messageDeliveries = await storeMessages(transaction, sequencer.newMessages);
+  const readDeliveries = await storeReads(transaction, readWrites);
+  await publishDeliveries(transaction, [...messageDeliveries, ...readDeliveries]);
+  return results;
+}
