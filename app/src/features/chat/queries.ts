@@ -1,0 +1,101 @@
+import type { Conversation, ConversationSettings } from '@quadlet/core/chat/conversation';
+import { chatEndpoints } from '@quadlet/core/chat/endpoints';
+import type { Page } from '@quadlet/core/contract/page';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import type { ApiClient } from '../../client/api-client';
+import { persistedQueryOptions } from '../../client/query-cache';
+import { useApi } from '../../services';
+import { useShowError } from '../../ui/ToastProvider';
+
+export interface ChatsFilter {
+  view: 'inbox' | 'archived';
+  listingId?: string;
+}
+
+export const chatKeys = {
+  conversations: ['conversations'],
+  conversation: ['conversation'],
+  unreadCount: ['unread-count'],
+  enquiredListings: ['enquired-listings'],
+  waitingEnquiries: ['waiting-enquiries'],
+  recentMessages: ['recent-messages'],
+} as const;
+
+/** Refetches every query that a new message, a read or a changed setting can affect. */
+export async function refreshChatQueries(queryClient: QueryClient): Promise<void> {
+  const { conversations, conversation, unreadCount, enquiredListings } = chatKeys;
+  await Promise.all(
+    [conversations, conversation, unreadCount, enquiredListings].map(async (queryKey) => {
+      // Invalidating alone would join a first load that is in flight and predates the change.
+      await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries({ queryKey });
+    }),
+  );
+}
+
+const flattenPages = ({ pages }: InfiniteData<Page<Conversation>>) =>
+  pages.flatMap((page) => page.items);
+
+export function useConversations(filter: ChatsFilter) {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...persistedQueryOptions,
+    queryKey: [...chatKeys.conversations, filter],
+    queryFn: ({ pageParam }) =>
+      api.request(chatEndpoints.listConversations, { query: { ...filter, cursor: pageParam } }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+export function cacheConversation(queryClient: QueryClient, conversation: Conversation): void {
+  queryClient.setQueryData([...chatKeys.conversation, conversation.id], conversation);
+}
+
+export function useConversation(id: string) {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: [...chatKeys.conversation, id],
+    queryFn: () => api.request(chatEndpoints.getConversation, { params: { id } }),
+    // No socket frame reports a change to the listing or to the other account.
+    staleTime: 0,
+  });
+}
+
+export function useUpdateConversation(id: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: ConversationSettings) =>
+      api.request(chatEndpoints.updateConversation, { params: { id }, body }),
+    onSuccess: () => refreshChatQueries(queryClient),
+    onError: useShowError(),
+  });
+}
+
+export function useEnquiredListings() {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: chatKeys.enquiredListings,
+    queryFn: () => api.request(chatEndpoints.listEnquiredListings),
+  });
+}
+
+export function createWaitingEnquiriesQuery(api: ApiClient, listingId: string) {
+  return queryOptions({
+    queryKey: [...chatKeys.waitingEnquiries, listingId],
+    queryFn: () => api.request(chatEndpoints.listWaitingEnquiries, { params: { id: listingId } }),
+    staleTime: 0,
+  });
+}
