@@ -1,4 +1,5 @@
 import { COUNTRY_SUFFIX, MAX_ADDRESS_LENGTH, type GeocodeResult } from './geocode';
+import { splitHouseNumber } from './house-number';
 
 const UNIT_DESIGNATOR = 'apartment|apt|unit|suite|ste|room|rm|building|bldg|floor|flr|lot|spc|trlr';
 /** "3B", "B-12" or a single letter. A word is not one, so "Ste Genevieve" stays a name. */
@@ -25,12 +26,13 @@ export function splitDisplayName(displayName: string): { name: string; locality:
 /** Completes `typedText` from a chosen result. The typed house number and unit are kept. */
 export function completeAddressText(typedText: string, result: GeocodeResult): string {
   const { units, remainder } = splitUnits(typedText);
-  const houseNumber = /^\d+(?:-\d+|[a-z]| 1\/2)?(?=,? +\S)/i.exec(remainder)?.[0];
-  if (result.precision === 'place' && houseNumber) return typedText;
+  const { houseNumber, remainder: street } = splitHouseNumber(remainder);
+  // A number with no street after it is a ZIP code.
+  if (result.precision === 'place' && houseNumber && street) return typedText;
 
   const { name, locality } = splitDisplayName(result.display_name);
-  const street = result.precision === 'address' && houseNumber ? name.replace(/^\S+ /, '') : name;
-  const streetLine = [houseNumber, street, ...units].filter(Boolean).join(' ');
+  const missingNumber = result.precision === 'street' ? houseNumber?.label : undefined;
+  const streetLine = [missingNumber, name, ...units].filter(Boolean).join(' ');
   const completedText = [streetLine, locality].filter(Boolean).join(', ');
   return completedText.length > MAX_ADDRESS_LENGTH ? typedText : completedText;
 }

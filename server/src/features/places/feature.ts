@@ -1,8 +1,7 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createPlaceRoutes } from './routes';
 
-// TODO: implement the feature.
 export function createPlacesFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return { routes: createPlaceRoutes(context) };
 }

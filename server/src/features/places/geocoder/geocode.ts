@@ -1,0 +1,84 @@
+import type { Point } from '@quadlet/core/geo';
+import type { GeocodeResult } from '@quadlet/core/places/geocode';
+import type { Database } from '../../../db/database';
+import { costs } from './costs';
+import {
+  findCampuses,
+  findLocalities,
+  findNearestRanges,
+  findPlaces,
+  formatOrigin,
+  type Place,
+} from './find-places';
+import { locateHouse } from './locate-house';
+import { parseQuery, type AddressQuery } from './parse-query';
+import { rankResults, sortMatches, type Match } from './rank-results';
+import type { SearchArea } from './search-area';
+import { getLocalityKeys, getNameKeys } from './search-keys';
+import { getTextCost } from './text-cost';
+
+/** House numbers are looked up for this many of the best matches. */
+const MAX_MATCH_COUNT = 30;
+
+async function findSearchArea(
+  db: Database,
+  { tokens, zip }: AddressQuery,
+  near?: Point,
+): Promise<SearchArea> {
+  const places = await findLocalities(db, { keys: getLocalityKeys(tokens).concat(zip ?? []) });
+  const zipPlace = places.find(({ kind, name }) => kind === 'zip' && name === zip);
+  return {
+    center: zipPlace ?? near,
+    zipPlace,
+    localities: places.filter(({ kind }) => kind !== 'zip'),
+  };
+}
+
+async function findCandidates(
+  db: Database,
+  { tokens, houseNumber }: AddressQuery,
+  area: SearchArea,
+): Promise<Place[]> {
+  const origin = area.center ? formatOrigin(area.center) : null;
+  const origins = area.localities.map(formatOrigin).concat(origin ?? []);
+  const places = await findPlaces(db, { ...getNameKeys(tokens), origins });
+  const text = tokens.map((token) => token.text).join(' ');
+  const campuses = houseNumber ? [] : await findCampuses(db, { text, origin });
+  const placeById = new Map(
+    [...places, ...campuses, ...area.localities].map((place) => [place.id, place]),
+  );
+  return [...placeById.values()];
+}
+
+async function addHouseLocations(
+  db: Database,
+  matches: Match[],
+  { houseNumber, zip }: AddressQuery,
+): Promise<Match[]> {
+  if (!houseNumber) return matches;
+  const streetIds = matches.map(({ place }) => place.id);
+  const ranges = await findNearestRanges(db, { streetIds, houseNumber: houseNumber.value });
+  return matches.map((match) => {
+    const streetRanges = ranges.filter(({ streetId }) => streetId === match.place.id);
+    return { ...match, house: locateHouse(streetRanges, houseNumber.value, zip) };
+  });
+}
+
+/** Returns the best matches for `text`, preferring those close to `near`. */
+export async function geocodeText(
+  db: Database,
+  text: string,
+  near?: Point,
+): Promise<GeocodeResult[]> {
+  const query = parseQuery(text);
+  const area = await findSearchArea(db, query, near);
+  const candidates = await findCandidates(db, query, area);
+
+  const matches: Match[] = candidates
+    .map((place) => ({ place, textCost: getTextCost(query, place, area) }))
+    .filter(({ textCost }) => textCost < Infinity);
+  if (area.zipPlace) matches.push({ place: area.zipPlace, textCost: costs.onlyZipMatches });
+
+  const bestMatches = sortMatches(matches, query, area).slice(0, MAX_MATCH_COUNT);
+  return rankResults(await addHouseLocations(db, bestMatches, query), query, area);
+}
