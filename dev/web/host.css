@@ -131,3 +131,8 @@ div.map {
     filter: invert(1) hue-rotate(180deg) brightness(0.9);
   }
 }
+
+/* A multiline TextInput grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

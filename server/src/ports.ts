@@ -30,7 +30,7 @@ export type PushResult =
   | { status: 'unregistered' }
   /** A permanent failure that says nothing about the token. */
   | { status: 'rejected'; reason: string }
-  | { status: 'retry'; retryAfterMs: number };
+  | { status: 'retry'; retryAfterMs: number; reason?: string };
 
 export interface PushSender {
   sendPush(deviceToken: string, notification: PushNotification): Promise<PushResult>;
