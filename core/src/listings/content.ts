@@ -3,6 +3,7 @@ import { createTextSchema, idSchema } from '../contract/fields';
 import { calendarDateSchema } from '../dates';
 import { latitudeSchema, longitudeSchema } from '../geo';
 import { MAX_PHOTOS, PHOTO_LIMIT_MESSAGE } from '../photos/limits';
+import { MAX_ADDRESS_LENGTH } from '../places/geocode';
 import { amenities, listingTypes, spaceKinds } from './attributes';
 import { createDollarsSchema } from './dollars';
 import {
@@ -31,7 +32,7 @@ export const listingContentSchema = z.object({
   landlordAgreed: z.boolean().nullable(),
   availableFrom: calendarDateSchema.nullable(),
   availableTo: calendarDateSchema.nullable(),
-  addressText: createTextSchema({ label: 'Address', max: 200 }),
+  addressText: createTextSchema({ label: 'Address', max: MAX_ADDRESS_LENGTH }),
   lat: latitudeSchema.nullable(),
   lon: longitudeSchema.nullable(),
   onBehalfOf: z.boolean(),

@@ -3,6 +3,9 @@ import { photoSchema } from '../photos/photo';
 import { listingContentSchema } from './content';
 import { listingStatuses } from './status';
 
+/** A draft with no saved content. The editor creates one to upload photos to. It is not listed. */
+export const BLANK_DRAFT_VERSION = 0;
+
 /** A listing as only its owner sees it, with the address and the true point. */
 export const ownListingSchema = listingContentSchema.omit({ photoIds: true }).extend({
   id: z.string(),

@@ -1,6 +1,6 @@
 import type { FieldErrors } from '../contract/errors';
-import { createTextSchema as createPublicTextSchema } from '../contract/fields';
 import type { CalendarDate } from '../dates';
+import { createPublicTextSchema } from '../safety/public-text';
 import type { ListingContent } from './content';
 import {
   MAX_DESCRIPTION_LENGTH,

@@ -1,11 +1,12 @@
 import { ProblemError } from '@quadlet/core/contract/errors';
 import { listingErrors } from '@quadlet/core/listings/errors';
+import { BLANK_DRAFT_VERSION } from '@quadlet/core/listings/own-listing';
 import { hasEnded } from '@quadlet/core/listings/status';
 import type { Context } from '../../context';
 import type { Viewer } from '../../http/viewer';
 import { listPhotos } from '../photos/photo-set';
 import { copyPhoto } from '../photos/store-photo';
-import { BLANK_DRAFT_VERSION, findOrCreateListing } from './drafts';
+import { findOrCreateListing } from './drafts';
 import { editListing } from './edit-listing';
 import { extractContent, requireOwnListing, withOwnerLock, type ListingRow } from './own-listing';
 

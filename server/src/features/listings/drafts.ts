@@ -2,6 +2,7 @@ import { ProblemError } from '@quadlet/core/contract/errors';
 import { DAY_MS } from '@quadlet/core/dates';
 import { listingErrors } from '@quadlet/core/listings/errors';
 import { MAX_DRAFTS } from '@quadlet/core/listings/limits';
+import { BLANK_DRAFT_VERSION } from '@quadlet/core/listings/own-listing';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
@@ -9,8 +10,6 @@ import { createScheduledHandler, type JobHandler } from '../../jobs/job';
 import { consumeThrottle, type Throttle } from '../../throttle';
 import { requireOwnListing, type ListingRow } from './own-listing';
 
-/** A draft with no saved content. The editor creates one to upload photos to. It is not listed. */
-export const BLANK_DRAFT_VERSION = 0;
 const BLANK_DRAFT_RETENTION_MS = 7 * DAY_MS;
 
 const creationThrottle: Throttle = {

@@ -1,13 +1,14 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
 import { createSweepBlankDraftsHandler } from './drafts';
+import { createReminderHandler } from './reminder-job';
 import { createListingRoutes } from './routes';
 import { createListingUserDataStep } from './user-data';
 
 export function createListingsFeature(context: Context): Feature {
   return {
     routes: createListingRoutes(context),
-    jobs: [createSweepBlankDraftsHandler(context)],
+    jobs: [createReminderHandler(context), createSweepBlankDraftsHandler(context)],
     userData: createListingUserDataStep(context),
   };
 }

@@ -1,13 +1,12 @@
 import { idSchema, timestampSchema } from '@quadlet/core/contract/fields';
 import { PAGE_SIZE, type Page } from '@quadlet/core/contract/page';
-import type { OwnListingSummary } from '@quadlet/core/listings/own-listing';
+import { BLANK_DRAFT_VERSION, type OwnListingSummary } from '@quadlet/core/listings/own-listing';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { buildPage, decodeCursor } from '../../db/cursor';
 import type { Viewer } from '../../http/viewer';
 import { buildPhotoUrl } from '../photos/photo-url';
-import { BLANK_DRAFT_VERSION } from './drafts';
 import { getOwnerStatus, type ListingRow } from './own-listing';
 
 const sortKeySchema = z.tuple([timestampSchema, idSchema]);

@@ -1,0 +1,67 @@
+import { addDays } from '@quadlet/core/dates';
+import { spaceKindLabels } from '@quadlet/core/listings/attributes';
+import { isRoomRequest } from '@quadlet/core/listings/content';
+import { StyleSheet } from 'react-native';
+import { SingleChoice } from '../../../ui/form/ChipGroup';
+import { DateField } from '../../../ui/form/DateField';
+import { TextField } from '../../../ui/form/TextField';
+import { Column, Row } from '../../../ui/Layout';
+import { Section } from '../../../ui/Section';
+import { useToday } from '../../accounts/session';
+import type { EditorForm } from './use-editor-form';
+
+export function TermsSection({ form }: { form: EditorForm }) {
+  const today = useToday();
+  const { values } = form;
+  const needsRoom = isRoomRequest(values);
+  const isSublet = values.type === 'sublet';
+  const dayAfterStart = addDays(values.availableFrom ?? today, 1);
+  return (
+    <Section title={needsRoom ? 'Budget and dates' : 'Price and dates'}>
+      <TextField
+        label={needsRoom ? 'Budget per month' : 'Price per month'}
+        hint={
+          needsRoom
+            ? 'The most you would pay.'
+            : `For the ${spaceKindLabels[values.space].toLowerCase()}.`
+        }
+        placeholder="$"
+        inputMode="numeric"
+        enterKeyHint="done"
+        {...form.getTextProps('priceMonthly')}
+      />
+      <Row gap="md" style={styles.dates}>
+        <Column isFlexible>
+          <DateField
+            label={needsRoom ? 'Needed from' : 'Available from'}
+            value={values.availableFrom}
+            minDate={today}
+            error={form.getError('availableFrom')}
+            onChange={(date) => form.setValue('availableFrom', date)}
+          />
+        </Column>
+        <Column isFlexible>
+          <DateField
+            label={needsRoom ? 'Needed to' : 'Available to'}
+            placeholder={isSublet ? 'Choose' : 'Optional'}
+            value={values.availableTo}
+            minDate={dayAfterStart > today ? dayAfterStart : today}
+            error={form.getError('availableTo')}
+            onChange={(date) => form.setValue('availableTo', date)}
+          />
+        </Column>
+      </Row>
+      {isSublet && (
+        <SingleChoice
+          label="Has your landlord agreed to the sublet?"
+          options={[true, false]}
+          getLabel={(hasAgreed) => (hasAgreed ? 'Yes' : 'Not yet')}
+          value={values.landlordAgreed}
+          onChange={(hasAgreed) => form.setValue('landlordAgreed', hasAgreed)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ dates: { alignItems: 'flex-start' } });

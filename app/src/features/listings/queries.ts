@@ -1,0 +1,58 @@
+import { commonErrors, isProblem } from '@quadlet/core/contract/errors';
+import type { ListingCard } from '@quadlet/core/listings/card';
+import { listingEndpoints } from '@quadlet/core/listings/endpoints';
+import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '../../client/api-client';
+import { persistedQueryOptions } from '../../client/query-cache';
+import { useApi } from '../../services';
+
+export const getOpenedCardKey = (listingId: string) => ['opened-listing-card', listingId];
+
+/** Caching a 404 as null replaces the cached listing, which an error would leave on screen. */
+function convertNotFoundToNull(error: unknown): null {
+  if (isProblem(error, commonErrors.notFound)) return null;
+  throw error;
+}
+
+/** `data` is null when the listing is no longer available. */
+export function useListing(id: string) {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: ['listing', id],
+    queryFn: () =>
+      api.request(listingEndpoints.getListing, { params: { id } }).catch(convertNotFoundToNull),
+  });
+}
+
+export function useOpenedCard(listingId: string): ListingCard | undefined {
+  return useQueryClient().getQueryData(getOpenedCardKey(listingId));
+}
+
+/** `data` is null when the listing was deleted. */
+export function createOwnListingQuery(api: ApiClient, id: string) {
+  return queryOptions({
+    ...persistedQueryOptions,
+    queryKey: ['own-listing', id],
+    queryFn: () =>
+      api.request(listingEndpoints.getOwnListing, { params: { id } }).catch(convertNotFoundToNull),
+    staleTime: 0,
+  });
+}
+
+export function useOwnListing(listingId: string) {
+  return useQuery(createOwnListingQuery(useApi(), listingId));
+}
+
+export function useOwnListings() {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...persistedQueryOptions,
+    queryKey: ['own-listings'],
+    queryFn: ({ pageParam: cursor }) =>
+      api.request(listingEndpoints.listOwnListings, { query: { cursor } }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
