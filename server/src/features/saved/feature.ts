@@ -1,8 +1,13 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createPriceDropHandler } from './price-drop';
+import { createSavedRoutes } from './routes';
+import { savedUserData } from './user-data';
 
-// TODO: implement the feature.
 export function createSavedFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return {
+    routes: createSavedRoutes(context),
+    jobs: [createPriceDropHandler(context)],
+    userData: savedUserData,
+  };
 }

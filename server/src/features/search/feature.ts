@@ -1,8 +1,14 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
+import { createMatchListingHandler } from './alerts';
+import { createPushAlertsHandler } from './push-alerts-job';
+import { createSearchRoutes } from './routes';
+import { searchUserData } from './user-data';
 
-// TODO: implement the feature.
 export function createSearchFeature(context: Context): Feature {
-  context.log.debug('No routes');
-  return { routes: [] };
+  return {
+    routes: createSearchRoutes(context),
+    jobs: [createMatchListingHandler(context), createPushAlertsHandler(context)],
+    userData: searchUserData,
+  };
 }

@@ -1,1 +1,68 @@
-export const searchSchema = ``;
+/** The part of `isVisibleTo` that is the same for every viewer and date. */
+const isPublic = `status = 'active' and "hiddenReason" is null and not "isOwnerBanned"`;
+
+/** Each sort's index holds every filter column, so that only a page's own rows are fetched. */
+const filterColumns = `"ownerId", "availableFrom", "availableTo", "approxLat", "approxLon",
+  bathrooms, bedrooms, "needsRoom", "utilitiesIncluded", type, space, amenities`;
+
+export const searchSchema = `
+create index listings_by_newest on listings ("universityId", "publishedAt", id)
+  include ("priceMonthly", "distanceMeters", ${filterColumns}) where ${isPublic};
+create index listings_by_price on listings ("universityId", "priceMonthly", id)
+  include ("distanceMeters", ${filterColumns}) where ${isPublic};
+create index listings_by_distance on listings ("universityId", "distanceMeters", id)
+  include ("priceMonthly", ${filterColumns}) where ${isPublic};
+
+-- Without this, PostgreSQL's parser reads "washer/dryer" as one file path.
+create function normalize_search_text(content text) returns text immutable parallel safe
+return regexp_replace(unaccent('unaccent', content), '[[:punct:]]+', ' ', 'g');
+
+-- Stems match plurals. Whole words match a prefix that is longer than the stem, such as "parki".
+create function build_search_vector(content text) returns tsvector immutable parallel safe
+return strip(to_tsvector('english', normalize_search_text(content))
+  || to_tsvector('simple', normalize_search_text(content)));
+
+-- Requires the stem of each word that is not a stop word. The last word may be a prefix instead.
+create function build_search_query(keywords text) returns tsquery immutable strict parallel safe
+return (
+  with words as (
+    select
+      cardinality(ts_lexize('english_stem', lexeme)) = 0 as "isStopWord",
+      quote_literal((ts_lexize('english_stem', lexeme))[1]) as stem,
+      quote_literal(lexeme) || ':*' as prefix,
+      rank() over (order by positions[cardinality(positions)] desc) = 1 as "isLast"
+    from unnest(to_tsvector('simple', normalize_search_text(keywords)))
+  )
+  select coalesce(
+    string_agg(case when "isLast" then format('(%s | %s)', stem, prefix) else stem end, ' & ')
+      filter (where not "isStopWord"),
+    string_agg(prefix, ' & ')
+  )::tsquery
+  from words
+);
+
+alter table listings add column "searchVector" tsvector
+  generated always as (build_search_vector(title || ' ' || description)) stored;
+create index listings_by_keyword on listings using gin ("universityId", "searchVector")
+  with (fastupdate = off) where ${isPublic};
+
+create table saved_searches (
+  id uuid primary key default gen_random_uuid(),
+  "userId" uuid not null references users,
+  filter jsonb not null,
+  criteria jsonb not null,
+  "keywordQuery" tsquery generated always as (build_search_query(filter ->> 'q')) stored,
+  "createdAt" timestamptz(3) not null
+);
+create index on saved_searches ("userId");
+
+create table matched_listings (
+  "listingId" uuid primary key references listings on delete cascade
+);
+
+create table pending_search_alerts (
+  "savedSearchId" uuid not null references saved_searches on delete cascade,
+  "listingId" uuid not null references listings on delete cascade,
+  primary key ("savedSearchId", "listingId")
+);
+`;

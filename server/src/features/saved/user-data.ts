@@ -1,0 +1,16 @@
+import type { UserDataStep } from '../../feature';
+
+export const savedUserData: UserDataStep = {
+  async exportUserData(db, userId) {
+    const favorites = await db
+      .selectFrom('favorites')
+      .select(['listingId', 'createdAt'])
+      .where('userId', '=', userId)
+      .orderBy('createdAt')
+      .execute();
+    return { favorites };
+  },
+  async eraseUserData(transaction, userId) {
+    await transaction.deleteFrom('favorites').where('userId', '=', userId).execute();
+  },
+};

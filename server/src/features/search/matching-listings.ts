@@ -1,0 +1,10 @@
+import type { ListingFilter } from '@quadlet/core/search/filter';
+import type { Database } from '../../db/database';
+import type { Viewer } from '../../http/viewer';
+import { isVisibleTo } from '../listings/visibility';
+import { matchesFilter } from './conditions';
+
+/** Starts a query over the listings that Browse shows to `viewer` for `filter`. */
+export function selectMatchingListings(db: Database, viewer: Viewer, filter: ListingFilter) {
+  return db.selectFrom('listings').where(isVisibleTo(viewer)).where(matchesFilter(filter));
+}
