@@ -1,9 +1,15 @@
-/**
- * @format
- */
-
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { devicePorts } from './native/device-ports';
+import { createFirebasePushGateway } from './native/firebase-push-gateway';
+import { App } from './src/App';
 
-AppRegistry.registerComponent(appName, () => App);
+const ports = { ...devicePorts, push: createFirebasePushGateway() };
+
+/** `serverUrl` is a build setting, which MainActivity and SceneDelegate pass as a root prop. */
+function Root({ serverUrl }) {
+  return createElement(App, { serverUrl, ports });
+}
+
+AppRegistry.registerComponent(appName, () => Root);

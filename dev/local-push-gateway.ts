@@ -26,7 +26,7 @@ export function createLocalPushGateway({
   let tokenPromise: Promise<string> | undefined;
   let currentSocket: WebSocket | undefined;
 
-  function connectToRelay(token: string): void {
+  function connectToRelay(token: string): WebSocket {
     const socket = new WebSocket(`${mailboxUrl.replace(/^http/, 'ws')}/push/${token}`);
     currentSocket = socket;
     // The relay forwards the server's notification unchanged.
@@ -36,12 +36,18 @@ export function createLocalPushGateway({
         if (currentSocket === socket) connectToRelay(token);
       }, RECONNECT_DELAY_MS);
     };
+    return socket;
   }
 
   async function registerDevice(): Promise<string> {
     const token = (await storage.getItem(TOKEN_KEY)) ?? createId();
     await storage.setItem(TOKEN_KEY, token);
-    connectToRelay(token);
+    const socket = connectToRelay(token);
+    // The relay drops a push for a token that is registered before its socket is open.
+    await new Promise((resolve) => {
+      socket.onopen = resolve;
+      socket.onerror = resolve;
+    });
     return token;
   }
 
