@@ -10,6 +10,8 @@ export type Restriction = z.infer<typeof restrictionSchema>;
 const conversationListingSchema = z.object({
   id: z.string(),
   availability: z.enum(['active', 'paused', 'rented', 'removed', 'unavailable']),
+  /** Whether its detail screen opens for me. An owner can also view a paused or rented one. */
+  isViewable: z.boolean(),
   title: z.string(),
   type: z.enum(listingTypes),
   needsRoom: z.boolean(),

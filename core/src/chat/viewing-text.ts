@@ -1,4 +1,4 @@
-import type { Viewing, ViewingMode } from './viewing';
+import { getViewingTimes, type Viewing, type ViewingMode } from './viewing';
 
 export const viewingTitles: Record<ViewingMode, string> = {
   in_person: 'In-person viewing',
@@ -26,8 +26,6 @@ export function formatViewingTime(time: string, timeZone?: string): string {
 
 /** The text of a viewing message, as Chats, pushes and reports show it. */
 export function describeViewing(viewing: Viewing, campusTimeZone: string): string {
-  const { mode, status, acceptedTime } = viewing;
-  const times = acceptedTime === null ? viewing.times : [acceptedTime];
-  const timeList = times.map((time) => formatViewingTime(time, campusTimeZone)).join(' or ');
-  return `${viewingTitles[mode]} ${status}: ${timeList}`;
+  const times = getViewingTimes(viewing).map((time) => formatViewingTime(time, campusTimeZone));
+  return `${viewingTitles[viewing.mode]} ${viewing.status}: ${times.join(' or ')}`;
 }

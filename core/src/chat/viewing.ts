@@ -62,6 +62,11 @@ export function isViewingOpen({ status }: Viewing): boolean {
   return status === 'proposed' || status === 'accepted';
 }
 
+/** Returns the agreed time, or all proposed times when none was agreed. */
+export function getViewingTimes({ acceptedTime, times }: Viewing): string[] {
+  return acceptedTime === null ? times : [acceptedTime];
+}
+
 export function proposeViewing(proposal: ViewingProposal, header: MessageHeader): Viewing {
   for (const time of proposal.times) assertUpcomingTime(time, header.sentAt);
   return {

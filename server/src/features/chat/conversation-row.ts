@@ -69,8 +69,7 @@ type ConversationRow = InferResult<ReturnType<typeof selectConversations>>[numbe
 
 export function buildConversation(context: Context, row: ConversationRow): Conversation {
   const { listingId, coverPhotoId, availability, publicSummary } = row;
-  // The owner may have changed the photos since the listing stopped being public.
-  const isPhotoVisible = availability === 'active' || (!row.isSeeker && availability !== 'removed');
+  const isViewable = availability === 'active' || (!row.isSeeker && availability !== 'removed');
   return {
     ...row,
     role: row.isSeeker ? 'seeker' : 'poster',
@@ -79,10 +78,11 @@ export function buildConversation(context: Context, row: ConversationRow): Conve
       ...publicSummary,
       id: listingId,
       availability,
+      isViewable,
       needsRoom: row.needsRoom,
       blurhash: publicSummary.coverBlurhash,
       photoUrl:
-        isPhotoVisible && coverPhotoId
+        isViewable && coverPhotoId
           ? buildPhotoUrl(context, { listingId, photoId: coverPhotoId }, 'card')
           : null,
     },

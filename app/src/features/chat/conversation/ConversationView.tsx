@@ -1,0 +1,55 @@
+import type { Conversation } from '@quadlet/core/chat/conversation';
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { Banner } from '../../../ui/Banner';
+import { Screen } from '../../../ui/Screen';
+import { Composer } from './Composer';
+import { ConversationBanner } from './ConversationBanner';
+import { ConversationMenuButton } from './ConversationMenuButton';
+import { PinnedListing } from './PinnedListing';
+import { ThreadView } from './ThreadView';
+
+export function ConversationView({ conversation }: { conversation: Conversation }) {
+  const navigation = useNavigation();
+  const [isReporting, setIsReporting] = useState(false);
+
+  useLayoutEffect(() => {
+    const headerRight = () => (
+      <ConversationMenuButton
+        conversation={conversation}
+        onReportMessage={() => setIsReporting(true)}
+      />
+    );
+    navigation.setOptions({ headerRight });
+  }, [navigation, conversation]);
+
+  const reportMessage = useCallback(
+    (targetId: string) => {
+      setIsReporting(false);
+      navigation.navigate('Report', { targetKind: 'message', targetId });
+    },
+    [navigation],
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<PinnedListing conversation={conversation} />}
+      footer={<Composer conversation={conversation} />}
+    >
+      {isReporting ? (
+        <Banner
+          isBar
+          tone="accent"
+          icon={Flag}
+          message="Tap the flag beside the message to report."
+          action={{ label: 'Cancel', onPress: () => setIsReporting(false) }}
+        />
+      ) : (
+        <ConversationBanner conversation={conversation} />
+      )}
+      <ThreadView conversation={conversation} onReport={isReporting ? reportMessage : undefined} />
+    </Screen>
+  );
+}

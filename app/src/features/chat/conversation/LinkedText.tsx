@@ -1,0 +1,46 @@
+import { APP_NAME } from '@quadlet/core/links';
+import type { ColorName } from '@quadlet/core/palette';
+import { StyleSheet } from 'react-native';
+import { usePorts } from '../../../services';
+import { useDialogs } from '../../../ui/DialogProvider';
+import { Text } from '../../../ui/Text';
+import { useShowError } from '../../../ui/ToastProvider';
+import { splitLinks, type Link } from './split-links';
+
+/** Selectable text whose links open only after the student has seen where they lead. */
+export function LinkedText({ text, color }: { text: string; color: ColorName }) {
+  const { links } = usePorts();
+  const { askToConfirm } = useDialogs();
+  const showError = useShowError();
+
+  async function confirmAndOpen({ url, host }: Link) {
+    const isConfirmed = await askToConfirm({
+      title: `Open ${host}?`,
+      message: `${url}\n\nThis leaves ${APP_NAME}. Never enter your campus password or pay through a link from a chat.`,
+      confirmLabel: 'Open link',
+    });
+    if (isConfirmed) await links.openExternalUrl(url);
+  }
+
+  return (
+    <Text color={color} selectable>
+      {splitLinks(text).map(({ text: segmentText, link }, index) =>
+        link ? (
+          <Text
+            key={index}
+            role="link"
+            color={color}
+            onPress={() => void confirmAndOpen(link).catch(showError)}
+            style={styles.link}
+          >
+            {segmentText}
+          </Text>
+        ) : (
+          segmentText
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,107 @@
+import type { Conversation } from '@quadlet/core/chat/conversation';
+import type { Message, Thread } from '@quadlet/core/chat/message';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../ui/Chip';
+import { spacing } from '../../../ui/theme';
+import { useShowError } from '../../../ui/ToastProvider';
+import { useProfile } from '../../accounts/session';
+import { useChatClient } from '../chat-context';
+import type { OutboxEntry } from '../client/chat-state';
+import { getLastSequence, getReadSequence } from '../client/thread';
+import { getCurrentViewingMessageIds, getMessageLayout } from './message-layout';
+import { MessageRow } from './MessageRow';
+import { OutboxRow } from './OutboxRow';
+import { useCanSend } from './use-can-send';
+import { useMarkRead } from './use-mark-read';
+import { END_THRESHOLD, useThreadScroll } from './use-thread-scroll';
+
+type ThreadItem = Message | OutboxEntry;
+
+interface MessageListProps {
+  conversation: Conversation;
+  thread: Thread;
+  outbox: OutboxEntry[];
+  onReport: ((messageId: string) => void) | undefined;
+}
+
+const getKey = (item: ThreadItem) => item.id;
+const scrollAnchoring = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+export function MessageList({ conversation, thread, outbox, onReport }: MessageListProps) {
+  const { messages } = thread;
+  const client = useChatClient();
+  const userId = useProfile().uid;
+  const canSend = useCanSend(conversation);
+  const items = useMemo(() => [...messages, ...outbox], [messages, outbox]);
+  const cardIds = useMemo(() => getCurrentViewingMessageIds(messages), [messages]);
+  const sendingId = outbox.findLast((entry) => entry.status !== 'failed')?.id;
+  const { listRef, isAtEnd, handleScroll, scrollToEnd } = useThreadScroll<ThreadItem>(sendingId);
+  const { mutate: loadEarlierMessages } = useMutation({
+    mutationFn: () => client.loadEarlierMessages(conversation.id),
+    networkMode: 'online',
+    onError: useShowError(),
+  });
+  useMarkRead(conversation.id, getLastSequence(thread), isAtEnd);
+
+  const lastOwnMessage = messages.findLast((message) => message.senderId === userId);
+  const lastIncomingMessage = messages.findLast((message) => message.senderId !== userId);
+  const hasUnread = (lastIncomingMessage?.sequence ?? 0) > getReadSequence(thread, userId);
+
+  function renderItem({ item, index }: ListRenderItemInfo<ThreadItem>) {
+    if ('status' in item) return <OutboxRow entry={item} canSend={canSend} />;
+    const isRead = item.sequence <= getReadSequence(thread, conversation.otherUser.id);
+    const receipt = isRead ? 'Read' : 'Sent';
+    return (
+      <MessageRow
+        {...getMessageLayout(messages[index - 1], item, messages[index + 1])}
+        message={item}
+        isOwn={item.senderId === userId}
+        isViewingCard={cardIds.has(item.id)}
+        receipt={item === lastOwnMessage ? receipt : undefined}
+        canSend={canSend}
+        onReport={onReport}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        role="log"
+        aria-label="Conversation"
+        tabIndex={0}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={scrollAnchoring}
+        onScroll={handleScroll}
+        onStartReached={loadEarlierMessages}
+        onStartReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isAtEnd && (
+        <View style={styles.jumpButton}>
+          <Chip
+            icon={ArrowDown}
+            label={hasUnread ? 'New messages' : 'Latest'}
+            isSelected={hasUnread}
+            onPress={scrollToEnd}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  jumpButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+});

@@ -1,0 +1,52 @@
+import type { Conversation } from '@quadlet/core/chat/conversation';
+import { listingTypeLabels } from '@quadlet/core/listings/attributes';
+import { formatMonthlyPrice } from '@quadlet/core/listings/format';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row } from '../../../ui/Layout';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles, sizes, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { ListingThumbnail } from '../ListingThumbnail';
+
+export function PinnedListing({ conversation: { listing } }: { conversation: Conversation }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const typeLabel = listing.needsRoom ? 'Needs a room' : listingTypeLabels[listing.type];
+  const price =
+    listing.priceMonthly === null ? '' : ` · ${formatMonthlyPrice(listing.priceMonthly)}`;
+
+  const summary = (
+    <Row gap="md" style={styles.bar}>
+      <ListingThumbnail listing={listing} size={sizes.touchTarget} />
+      <Column gap="none" isFlexible>
+        <Text variant="small" isStrong numberOfLines={1}>
+          {listing.title}
+        </Text>
+        <Text variant="small" color="textMuted" numberOfLines={1}>
+          {typeLabel + price}
+        </Text>
+      </Column>
+      {listing.isViewable && <Icon icon={ChevronRight} color="textMuted" />}
+    </Row>
+  );
+  if (!listing.isViewable) return summary;
+  return (
+    <Touchable
+      aria-label={`View listing: ${listing.title}`}
+      onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id }, { pop: true })}
+    >
+      {summary}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

@@ -1,0 +1,45 @@
+import { formatViewingTime } from '@quadlet/core/chat/viewing-text';
+import { getDateInTimeZone, MINUTE_MS, type CalendarDate } from '@quadlet/core/dates';
+import dayjs from 'dayjs';
+
+const FIRST_SLOT_TIME = '08:00';
+const SLOT_MINUTES = 30;
+const SLOT_COUNT = 28;
+
+/** Returns how far the clocks of `timeZone` are ahead of UTC at `instant`, in minutes. */
+function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
+  const clockTime = instant.toLocaleTimeString('en-GB', { timeZone });
+  const wallClockMs = Date.parse(`${getDateInTimeZone(instant, timeZone)}T${clockTime}Z`);
+  return Math.round((wallClockMs - instant.getTime()) / MINUTE_MS);
+}
+
+/** Returns the instant at which the clocks of `timeZone` show `wallClock`, in milliseconds. */
+function convertWallClock(wallClock: string, timeZone: string): number {
+  const wallClockMs = Date.parse(`${wallClock}Z`);
+  const subtractOffsetAt = (instantMs: number) =>
+    wallClockMs - getUtcOffsetMinutes(new Date(instantMs), timeZone) * MINUTE_MS;
+  // The first estimate can fall on the other side of a daylight saving change.
+  return subtractOffsetAt(subtractOffsetAt(wallClockMs));
+}
+
+/** Returns the half hours of `date` at the campus that are after `now`, as labels by timestamp. */
+export function getTimeSlots(date: CalendarDate, timeZone: string, now: Date): Map<string, string> {
+  const firstWallClock = `${date}T${FIRST_SLOT_TIME}`;
+  const firstSlotMs = convertWallClock(firstWallClock, timeZone);
+  const labelByTime = new Map<string, string>();
+  for (let index = 0; index < SLOT_COUNT; index += 1) {
+    const offsetMinutes = index * SLOT_MINUTES;
+    const instant = new Date(firstSlotMs + offsetMinutes * MINUTE_MS);
+    const label = dayjs(firstWallClock).add(offsetMinutes, 'minute').format('h:mm A');
+    if (instant > now) labelByTime.set(instant.toISOString(), label);
+  }
+  return labelByTime;
+}
+
+/** Returns null when the clock of the device shows the same as that of the campus. */
+export function formatDeviceTime(time: string, campusTimeZone: string): string | null {
+  const instant = new Date(time);
+  const isSameOffset =
+    getUtcOffsetMinutes(instant, campusTimeZone) === -instant.getTimezoneOffset();
+  return isSameOffset ? null : `Your time: ${formatViewingTime(time)}`;
+}
