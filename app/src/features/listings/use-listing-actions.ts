@@ -12,7 +12,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useAccountStorage, useApi, useIsOnline, usePorts } from '../../services';
 import { useDialogs } from '../../ui/DialogProvider';
 import { useShowError, useShowToast } from '../../ui/ToastProvider';
-import { getDraftKey, discardLocalDraft } from './local-drafts';
+import { useOfferClosingMessage } from '../chat/use-offer-closing-message';
+import { discardLocalDraft, getDraftKey } from './local-drafts';
 
 type ManagedListing = Pick<OwnListing, 'id' | 'type' | 'status' | 'hiddenReason'>;
 
@@ -29,6 +30,7 @@ export function useListingActions(listing: ManagedListing, onClosed?: () => void
   const queryClient = useQueryClient();
   const { askToConfirm } = useDialogs();
   const showToast = useShowToast();
+  const offerClosingMessage = useOfferClosingMessage();
   const mutation = useMutation({
     mutationFn: (runAction: () => Promise<void>) => runAction(),
     onError: useShowError(),
@@ -52,6 +54,7 @@ export function useListingActions(listing: ManagedListing, onClosed?: () => void
     await changeStatus('rented', 'Congratulations! Your listing is closed');
     await discardLocalDraft(storage, photoPicker, getDraftKey(listing.id));
     onClosed?.();
+    offerClosingMessage(listing.id);
   }
 
   async function deleteListing() {

@@ -1,0 +1,72 @@
+import { buildWebLink } from '@quadlet/core/links';
+import type { ListingCard } from '@quadlet/core/listings/card';
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Share from 'lucide-react-native/icons/share';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline, usePorts, useServerUrl } from '../../../services';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/Layout';
+import { createThemedStyles, spacing } from '../../../ui/theme';
+import { useShowError } from '../../../ui/ToastProvider';
+
+interface DetailToolbarProps {
+  listing: ListingCard | null | undefined;
+  /** True once text, and not the photo, scrolls under the toolbar. */
+  isOpaque: boolean;
+}
+
+export function DetailToolbar({ listing, isOpaque }: DetailToolbarProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { shareLink } = usePorts();
+  const serverUrl = useServerUrl();
+  const showError = useShowError();
+  const insets = useSafeAreaInsets();
+  // While offline, the screen's offline bar already clears the status bar.
+  const paddingTop = (useIsOnline() ? insets.top : 0) + spacing.sm;
+
+  function shareListing({ id, title }: ListingCard) {
+    shareLink({ title, url: buildWebLink(serverUrl, { screen: 'listing', id }) }).catch(showError);
+  }
+
+  return (
+    <Row isSpread style={[styles.toolbar, isOpaque && styles.opaque, { paddingTop }]}>
+      <IconButton
+        icon={ArrowLeft}
+        label="Go back"
+        variant="floating"
+        onPress={() => navigation.goBack()}
+      />
+      {listing && (
+        <Row>
+          <IconButton
+            icon={Share}
+            label="Share"
+            variant="floating"
+            onPress={() => shareListing(listing)}
+          />
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toolbar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  opaque: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: 'auto',
+  },
+}));

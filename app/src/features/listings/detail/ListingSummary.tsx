@@ -1,0 +1,52 @@
+import { formatDateRange } from '@quadlet/core/dates';
+import { spaceKindLabels } from '@quadlet/core/listings/attributes';
+import type { ListingCard } from '@quadlet/core/listings/card';
+import { formatBathrooms, formatBedrooms, formatMiles } from '@quadlet/core/listings/format';
+import { formatWalkingTime } from '@quadlet/core/search/walking-time';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { Badge } from '../../../ui/Badge';
+import { Column, Row } from '../../../ui/Layout';
+import { Heading } from '../../../ui/Text';
+import { useToday } from '../../accounts/session';
+import { ListingTypeBadge } from '../ListingTypeBadge';
+import { FactRow } from './FactRow';
+
+function formatSpace({ space, bedrooms, bathrooms }: ListingCard): string {
+  const spaceLabel = spaceKindLabels[space];
+  if (bedrooms === null || bathrooms === null) return `Looking for a ${spaceLabel.toLowerCase()}`;
+  return `${spaceLabel} · ${formatBedrooms(bedrooms)} · ${formatBathrooms(bathrooms)}`;
+}
+
+function formatDistance(miles: number): string {
+  return [`${formatMiles(miles)} from campus`, formatWalkingTime(miles)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** The part of the screen that a card has the data for. */
+export function ListingSummary({ listing }: { listing: ListingCard }) {
+  const today = useToday();
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <Row isWrapping>
+          <ListingTypeBadge listing={listing} />
+          {listing.isStale && <Badge label="Not confirmed recently" tone="warning" />}
+        </Row>
+        <Heading variant="display">{listing.title}</Heading>
+      </Column>
+      <Column>
+        <FactRow icon={BedDouble} text={formatSpace(listing)} />
+        <FactRow
+          icon={Calendar}
+          text={formatDateRange(listing.availableFrom, listing.availableTo, today)}
+        />
+        {!listing.needsRoom && (
+          <FactRow icon={Footprints} text={formatDistance(listing.distanceMiles)} />
+        )}
+      </Column>
+    </Column>
+  );
+}
