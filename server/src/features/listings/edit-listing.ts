@@ -7,8 +7,11 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
 import { listPhotos, replacePhotos } from '../photos/photo-set';
+import { enqueueListingReview } from '../safety/listing-review';
+import { enqueuePriceDropAlert } from '../saved/price-drop';
+import { enqueueListingAlerts } from '../search/alerts';
 import { extractContent, type ListingRow } from './own-listing';
-import { planEdit } from './plan-edit';
+import { planEdit, type EditPlan } from './plan-edit';
 import { resolvePublicLocation } from './public-location';
 import { isActiveOn } from './visibility';
 
@@ -64,6 +67,20 @@ async function recordPublication(transaction: Database, listing: ListingRow, now
     .execute();
 }
 
+/** `listing` is the row from before the edit. */
+async function enqueueFollowUpJobs(transaction: Database, listing: ListingRow, plan: EditPlan) {
+  const isFirstPublication = plan.isPublic && listing.publishedAt === null;
+  const isPublishedEdit = plan.hasContentChanged && plan.status !== 'draft';
+  if (isFirstPublication || isPublishedEdit) await enqueueListingReview(transaction, listing.id);
+  if (isFirstPublication) await enqueueListingAlerts(transaction, listing.id);
+
+  // Compared with the last public price, so a drop made while paused is announced on resuming.
+  const previousPrice = listing.publicSummary?.priceMonthly;
+  if (plan.isPublic && previousPrice !== undefined && previousPrice !== plan.content.priceMonthly) {
+    await enqueuePriceDropAlert(transaction, { listingId: listing.id, previousPrice });
+  }
+}
+
 /** The only write path for a listing's content and status. Call under `withOwnerLock`. */
 export async function editListing(
   transaction: Database,
@@ -83,4 +100,5 @@ export async function editListing(
     .where('id', '=', listing.id)
     .execute();
   if (plan.isPublic) await recordPublication(transaction, listing, now);
+  await enqueueFollowUpJobs(transaction, listing, plan);
 }
