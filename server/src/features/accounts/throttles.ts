@@ -4,7 +4,7 @@ import ipaddr from 'ipaddr.js';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { signValue } from '../../signature';
-import { consumeThrottle, type Throttle } from '../../throttle';
+import { consumeThrottle, resetThrottle, type Throttle } from '../../throttle';
 
 const TOO_MANY_MAILS_MESSAGE = "We've sent several emails to this address. Try again in an hour";
 
@@ -68,9 +68,9 @@ export function countAttempt(
   return consumeThrottle(db, throttle, hashSubject(context, subjectParts), context.clock.now());
 }
 
-export async function resetPasswordAttempts(context: Context, subjectParts: string[]) {
-  const key = `${accountThrottles.passwordAttempts.name}:${hashSubject(context, subjectParts)}`;
-  await context.db.deleteFrom('throttles').where('key', '=', key).execute();
+export function resetPasswordAttempts(context: Context, subjectParts: string[]): Promise<void> {
+  const subject = hashSubject(context, subjectParts);
+  return resetThrottle(context.db, accountThrottles.passwordAttempts, subject);
 }
 
 export function countPublicRequest(context: Context, ip: string): Promise<void> {
