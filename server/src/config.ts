@@ -26,6 +26,7 @@ const settingsSchema = z.object({
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_EMAIL: z.email('must be an email address').optional(),
   FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  FCM_URL: httpUrlSchema.default('https://fcm.googleapis.com'),
   IOS_APP_ID: z.string().optional(),
   ANDROID_PACKAGE: z.string().optional(),
   ANDROID_CERT_FINGERPRINTS: z.string().optional(),

@@ -1,6 +1,7 @@
-import { Logger, runMigrations } from 'graphile-worker';
+import { runMigrations } from 'graphile-worker';
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import { ifError } from 'node:assert';
+import { silentLogger } from '../jobs/runner';
 import { withDatabase, type Database } from './database';
 import { initialMigration } from './migrations/001-initial/migration';
 import { createPool } from './pool';
@@ -32,7 +33,7 @@ async function migrateTables(db: Database): Promise<void> {
 async function migrateJobQueue(databaseUrl: string): Promise<void> {
   const pgPool = createPool(databaseUrl);
   try {
-    await runMigrations({ pgPool, logger: new Logger(() => () => undefined) });
+    await runMigrations({ pgPool, logger: silentLogger });
   } finally {
     await pgPool.end();
   }
