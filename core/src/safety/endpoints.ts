@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { EndpointTable } from '../contract/endpoint';
 import { idParamsSchema } from '../contract/fields';
 import { safetyErrors } from './errors';
+import { reportInputSchema } from './report';
 
 const blockedUserSchema = z.object({ id: z.string(), displayName: z.string() });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;
@@ -25,5 +26,16 @@ export const safetyEndpoints = {
     path: '/blocks/:id',
     summary: 'Remove my block of a student',
     params: idParamsSchema,
+  },
+  createReport: {
+    method: 'POST',
+    path: '/reports',
+    summary: 'Report a listing, a student or a message to the operators',
+    body: reportInputSchema,
+    output: z.object({
+      /** The reported student, unless their account is deleted or I have already blocked them. */
+      blockableUser: blockedUserSchema.nullable(),
+    }),
+    errors: [safetyErrors.ownTarget],
   },
 } as const satisfies EndpointTable;

@@ -31,7 +31,8 @@ export const IDENTITY = joinAlternatives(RACE, RELIGION, NATIONALITY, 'internati
 
 /** An adjective names people in "Indian students", "Indians" or "must be Indian", not "Indian food". */
 function buildPeoplePattern(adjective: string): string {
-  const phraseEnd = '(?= ?($|[,.;!/\\)–—-])| (only|preferred|please|pls|like|too|to|and|or|as|since|because)\\b)';
+  const phraseEnd =
+    '(?= ?($|[,.;!/\\)–—-])| (only|preferred|please|pls|like|too|to|and|or|as|since|because)\\b)';
   return `(non-?)?${adjective}(( (grad|graduate|college|male|female|vegetarian|veg|international))? ${PERSON}|s|${phraseEnd})`;
 }
 
@@ -68,7 +69,7 @@ export const protectedGroups: ProtectedGroup[] = [
     ),
     preferred: joinAlternatives(
       buildPeoplePattern(`(${NATIONALITY}|domestic)`),
- `${LANGUAGE} as ~1 (first|native) language|your (first|native) language`,
+      `${LANGUAGE} as ~1 (first|native) language|your (first|native) language`,
       `(?<!senior )citizens?|(us|u\\.s\\.|american|native)[ -]born|born (and raised )?(here|in (the usa?|the united states|america|this country))`,
       `${LANGUAGE}[ -]speak(ers?|ing)|speak ~1 ${LANGUAGE}|(${PERSON}|someone) from ${REGION}`,
     ),

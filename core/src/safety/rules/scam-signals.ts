@@ -1,7 +1,20 @@
 import { NOT } from './negation';
 import { compileSignal, joinNearby } from './rule';
 import {
-  ADVANCE, AMOUNT, CRYPTO, DEMAND, GIFT_CARD, MONEY, MONEY_TRANSMITTER, PAY, PAYMENT_APP, REMAINDER, SEND, SHOW, TRANSFER, VIEWING,
+  ADVANCE,
+  AMOUNT,
+  CRYPTO,
+  DEMAND,
+  GIFT_CARD,
+  MONEY,
+  MONEY_TRANSMITTER,
+  PAY,
+  PAYMENT_APP,
+  REMAINDER,
+  SEND,
+  SHOW,
+  TRANSFER,
+  VIEWING,
 } from './scam-vocabulary';
 
 // How the money is to be paid.
@@ -25,7 +38,8 @@ export const unprotectedPayment = compileSignal(
 
 // Keys that come by mail.
 
-const CARRIER = '(mail|post|courier|fed ?ex|ups|usps|dhl|(express|overnight|next-day) (delivery|shipping))';
+const CARRIER =
+  '(mail|post|courier|fed ?ex|ups|usps|dhl|(express|overnight|next-day) (delivery|shipping))';
 const SHIP = '(mail|ship|post|courier|fed ?ex|dhl|ups|overnight|dispatch)(s|p?ing)?';
 export const mailedKeys = compileSignal(
   `${SHIP} (you |out |over ){0,2}(((the|your|a|both) ~3 )?keys|(the|your|a) ~1 key)`,
@@ -43,7 +57,8 @@ export const excessPayment = compileSignal(
   'over-?pa(y|id|ying|yment)|too much|more than|double|twice|by (mistake|accident)|accidentally|mistakenly|extra zero|wrong amount',
   `(e-?)?che(ck|que)|money order|bank draft|${AMOUNT} (instead|extra|over|more)|(${SEND}|pay|add|includ\\w{1,3}) ~3 extra`,
 );
-const THIRD_PARTY = '(my|our|the) (movers?|shipper|driver|(travel |shipping |moving )(agent|company)|agent)';
+const THIRD_PARTY =
+  '(my|our|the) (movers?|shipper|driver|(travel |shipping |moving )(agent|company)|agent)';
 export const refundRequest = compileSignal(
   `(refund|return|reimburse|forward|wire|${PAYMENT_APP}) ~3 ${REMAINDER}`,
   `(${SEND}|give|pass|pay) ~3 ${REMAINDER} ~3 (back|to (me|my|our|him|her|them))`,
@@ -91,7 +106,8 @@ export const deferredViewing = compileSignal(
   `${VIEWING} (later|afterwards?|after(?! \\w)|after that|(on|at) move-?in|when (i|we)('m|'re| am| are| get)? (back|return))`,
 );
 
-const DAY = '(today|tonight|tomorrow|this (week|weekend|morning|afternoon|evening)|then|(on )?\\w{3,6}day|at \\d|until|till|before|after)';
+const DAY =
+  '(today|tonight|tomorrow|this (week|weekend|morning|afternoon|evening)|then|(on )?\\w{3,6}day|at \\d|until|till|before|after)';
 export const refusedViewing = compileSignal(
   `(${NOT}|unable|no one|nobody|no way) ~4 (${SHOW}|be (shown|viewed|toured|seen)|meet|(do|give|offer|arrange|allow)(ing)? ~2 ${VIEWING})(?!( \\w{1,9}){0,3} ${DAY})`,
   `no (in-person |(need|time) (to|for)( an?)? )?${VIEWING}(?! fee| needed| necessary| ${DAY})`,

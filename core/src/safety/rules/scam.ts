@@ -1,6 +1,14 @@
 import { compileSignal, type RuleSet } from './rule';
 import * as signals from './scam-signals';
-import { ADVANCE, CRYPTO, GIFT_CARD, MONEY_TRANSMITTER, PAY, REMAINDER, SEND } from './scam-vocabulary';
+import {
+  ADVANCE,
+  CRYPTO,
+  GIFT_CARD,
+  MONEY_TRANSMITTER,
+  PAY,
+  REMAINDER,
+  SEND,
+} from './scam-vocabulary';
 
 const lookAlikes = compileSignal(
   // Advice about scams, and accounts of one.
@@ -59,7 +67,11 @@ export const scamRules: RuleSet = {
       reason: 'A “friends and family” payment has no buyer protection.',
     },
     { signals: [signals.mailedKeys], reason: MAILED_KEYS_REASON },
-    { signals: [signals.sentKeys, signals.advance], ...unlessSafeguarded, reason: MAILED_KEYS_REASON },
+    {
+      signals: [signals.sentKeys, signals.advance],
+      ...unlessSafeguarded,
+      reason: MAILED_KEYS_REASON,
+    },
     { signals: [signals.paymentBeforeViewing], reason: ADVANCE_PAYMENT_REASON },
     { signals: [signals.demand, signals.deferredViewing], ...unlessSafeguarded },
     { signals: [signals.refusedViewing, signals.advance], ...unlessSafeguarded },

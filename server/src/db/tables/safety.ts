@@ -18,15 +18,16 @@ export type AuditAction =
   | 'rename_campus'
   | 'move_campus'
   | 'add_campus_domain'
-  | 'merge_campuses';
+  | 'merge_campuses'
+  | 'dismiss_campus_reports';
 
 /** A copy of a listing, profile or message at the time of a report. */
 export interface Evidence {
   title: string;
   text: string;
   facts: string[];
-  /** Keys into `evidence_photos`. */
-  photoDigests: string[];
+  /** `digest` is a key into `evidence_photos`. */
+  photos: { digest: string; caption: string }[];
 }
 
 export interface SafetyTables {
@@ -65,8 +66,8 @@ export interface SafetyTables {
     /** Copied, so that an entry outlives the operator's account. */
     operatorEmail: string;
     action: AuditAction;
-    /** The id of a case, user or campus, depending on `action`. */
-    targetId: string | null;
+    /** The console path of the case or campus. */
+    targetPath: string | null;
     detail: string;
     createdAt: Timestamp;
   };

@@ -1,6 +1,7 @@
 import { ProblemError } from '@quadlet/core/contract/errors';
 import { MAX_BLOCKED_USERS, safetyErrors } from '@quadlet/core/safety/errors';
 import type { Database } from '../../db/database';
+import { lockUser } from './lock-user';
 
 interface Block {
   blockerId: string;
@@ -17,14 +18,19 @@ export function listBlockedUsers(db: Database, blockerId: string) {
     .execute();
 }
 
-export async function insertBlock(transaction: Database, block: Block, now: Date): Promise<void> {
-  // The row lock makes concurrent blocks by one student count in turn.
-  await transaction
+export function findBlockableUser(db: Database, { blockerId, blockedId }: Block) {
+  const blockedIds = db.selectFrom('blocks').select('blockedId').where('blockerId', '=', blockerId);
+  return db
     .selectFrom('users')
-    .select('id')
-    .where('id', '=', block.blockerId)
-    .forNoKeyUpdate()
-    .execute();
+    .select(['id', 'displayName'])
+    .where('id', '=', blockedId)
+    .where('id', 'not in', blockedIds)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+export async function insertBlock(transaction: Database, block: Block, now: Date): Promise<void> {
+  await lockUser(transaction, block.blockerId);
   await transaction
     .insertInto('blocks')
     .values({ ...block, createdAt: now })

@@ -1,13 +1,22 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
-import { createJobHandler } from '../../jobs/job';
-import { listingReviewJob } from './listing-review';
+import { registerPageSupport } from '../../http/page';
+import { registerConsole } from './console/console';
+import { registerLegalPages } from './legal/legal-pages';
+import { createListingReviewHandler } from './review-job';
 import { createSafetyRoutes } from './routes';
+import { createSweepModerationHandler } from './sweep-job';
+import { createSafetyUserData } from './user-data';
 
 export function createSafetyFeature(context: Context): Feature {
   return {
     routes: createSafetyRoutes(context),
-    // TODO: review the listing.
-    jobs: [createJobHandler(listingReviewJob, () => Promise.resolve())],
+    async registerPlugin(scope) {
+      await registerPageSupport(scope);
+      registerLegalPages(scope, context);
+      await scope.register((consoleScope) => registerConsole(consoleScope, context));
+    },
+    jobs: [createListingReviewHandler(context), createSweepModerationHandler(context)],
+    userData: createSafetyUserData(context),
   };
 }

@@ -65,15 +65,15 @@ create table audit_log (
   id bigint primary key generated always as identity,
   "operatorEmail" text not null,
   action text not null,
-  "targetId" uuid,
+  "targetPath" text,
   detail text not null,
   "createdAt" timestamptz(3) not null
 );
-create index on audit_log ("targetId");
+create index on audit_log ("targetPath", id);
 
 create index users_banned on users ("bannedAt", id) where "bannedAt" is not null;
 
--- The bands that findReusedPhoto searches.
+-- The bands that findEarliestSimilarPhoto searches.
 create index photos_hash_band_1 on photos (substring("perceptualHash" from 1 for 21));
 create index photos_hash_band_2 on photos (substring("perceptualHash" from 22 for 21));
 create index photos_hash_band_3 on photos (substring("perceptualHash" from 43 for 22));

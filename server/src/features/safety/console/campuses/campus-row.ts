@@ -1,0 +1,34 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import type { CampusSummary } from '../../../campuses/summaries';
+import { formatCount, renderBadge } from '../components';
+
+export const CAMPUSES_PATH = '/console/campuses';
+
+/** "Madison, WI · wisc.edu" */
+export function formatLocationAndDomains({ city, state, domains }: CampusSummary): string {
+  const town = [city, state].filter(Boolean).join(', ');
+  return [town, ...domains].filter(Boolean).join(' · ');
+}
+
+export function formatCampusCounts(campus: CampusSummary): string {
+  return [
+    formatCount(campus.studentCount, 'student'),
+    formatCount(campus.listingCount, 'listing'),
+    formatCount(campus.chatCount, 'chat'),
+  ].join(' · ');
+}
+
+export function renderCampusRow(campus: CampusSummary): SafeHtml {
+  const { id, name, isProvisional, reportCount } = campus;
+  return html`<p class="row">
+      <a class="row-link" href="${CAMPUSES_PATH}/${id}">${name}</a>
+      <span>
+        ${isProvisional ? renderBadge('Needs approval', 'warning') : null}
+        ${reportCount > 0 ? renderBadge(formatCount(reportCount, 'report'), 'danger') : null}
+      </span>
+    </p>
+    <p class="row muted">
+      <span>${formatLocationAndDomains(campus)}</span>
+      <span>${formatCampusCounts(campus)}</span>
+    </p>`;
+}

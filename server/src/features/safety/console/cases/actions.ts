@@ -1,0 +1,87 @@
+import { defineError, ProblemError } from '@quadlet/core/contract/errors';
+import { createTextSchema } from '@quadlet/core/contract/fields';
+import { z } from 'zod';
+import type { Context } from '../../../../context';
+import type { Database } from '../../../../db/database';
+import { parseForm } from '../../../accounts/page-forms';
+import { lockUser } from '../../lock-user';
+import { enqueueSanctionMail } from '../../mails';
+import { banUser, setHiddenReason, unbanUser } from '../../sanctions';
+import type { ConsoleAction } from '../resource';
+import { closeCases, findCaseListing, requireCase } from './queries';
+
+export const MAX_REASON_LENGTH = 300;
+
+const reasonFormSchema = z.object({
+  reason: createTextSchema({ label: 'The reason', min: 1, max: MAX_REASON_LENGTH }),
+});
+
+const staleActionError = defineError(
+  'stale_action',
+  409,
+  'That no longer applies. This page now shows the current state',
+);
+
+/** Reads the case under its subject's lock, so that of two identical actions only one applies. */
+async function lockCase(transaction: Database, caseId: string) {
+  const { subjectId } = await requireCase(transaction, caseId);
+  await lockUser(transaction, subjectId);
+  const moderationCase = await requireCase(transaction, caseId);
+  return { ...moderationCase, listing: await findCaseListing(transaction, moderationCase) };
+}
+
+export function createCaseActions({ config, clock }: Context): ConsoleAction[] {
+  return [
+    {
+      name: 'dismiss_case',
+      async run(transaction, id) {
+        const { closedAt } = await lockCase(transaction, id);
+        if (closedAt) throw new ProblemError(staleActionError);
+        await closeCases(transaction, { id }, 'dismissed', clock.now());
+        return { detail: '' };
+      },
+    },
+    {
+      name: 'hide_listing',
+      async run(transaction, id, body) {
+        const { reason } = parseForm(reasonFormSchema, body);
+        const { listing, targetId, subjectId: userId } = await lockCase(transaction, id);
+        if (!listing || listing.hiddenReason) throw new ProblemError(staleActionError);
+        await setHiddenReason(transaction, listing.id, reason);
+        await closeCases(transaction, { targetKind: 'listing', targetId }, 'hidden', clock.now());
+        await enqueueSanctionMail(transaction, config, { userId, kind: 'hidden', reason });
+        return { detail: reason };
+      },
+    },
+    {
+      name: 'unhide_listing',
+      async run(transaction, id) {
+        const { listing } = await lockCase(transaction, id);
+        if (!listing?.hiddenReason) throw new ProblemError(staleActionError);
+        await setHiddenReason(transaction, listing.id, null);
+        return { detail: '' };
+      },
+    },
+    {
+      name: 'ban_user',
+      async run(transaction, id, body) {
+        const { reason } = parseForm(reasonFormSchema, body);
+        const { subjectId: userId, subjectBannedAt } = await lockCase(transaction, id);
+        if (subjectBannedAt) throw new ProblemError(staleActionError);
+        await banUser(transaction, userId, clock.now());
+        await closeCases(transaction, { subjectId: userId }, 'banned', clock.now());
+        await enqueueSanctionMail(transaction, config, { userId, kind: 'banned', reason });
+        return { detail: reason };
+      },
+    },
+    {
+      name: 'unban_user',
+      async run(transaction, id) {
+        const { subjectId, subjectBannedAt } = await lockCase(transaction, id);
+        if (!subjectBannedAt) throw new ProblemError(staleActionError);
+        await unbanUser(transaction, subjectId);
+        return { detail: '' };
+      },
+    },
+  ];
+}

@@ -1,0 +1,66 @@
+import { APP_NAME } from '@quadlet/core/links';
+import type { ReportTargetKind } from '@quadlet/core/safety/report';
+import type { Config } from '../../config';
+import type { Database } from '../../db/database';
+import { composeMail } from '../../mail/compose-mail';
+import { enqueueMail } from '../../mail/send-mail-job';
+import { reasonLabels, targetKindLabels, type CaseReason } from './labels';
+import { getOperatorIdentity } from './operator-identity';
+
+interface ReportSummary {
+  caseId: string;
+  targetKind: ReportTargetKind;
+  reasons: CaseReason[];
+}
+
+/** Mails each operator. What students wrote stays in the console, behind its sign-in. */
+export async function enqueueReportMails(
+  transaction: Database,
+  config: Config,
+  { caseId, targetKind, reasons }: ReportSummary,
+): Promise<void> {
+  const reasonList = [...new Set(reasons)].map((reason) => reasonLabels[reason]).join(', ');
+  for (const { email } of await transaction.selectFrom('operators').select('email').execute()) {
+    const mail = composeMail({
+      to: email,
+      subject: `${targetKindLabels[targetKind]} reported: ${reasonList}`,
+      paragraphs: ['A new report is waiting in the review queue.'],
+      action: { label: 'Review it', url: `${config.PUBLIC_URL}/console/cases/${caseId}` },
+    });
+    await enqueueMail(transaction, mail);
+  }
+}
+
+const sanctionTexts = {
+  hidden: {
+    subject: `Your ${APP_NAME} listing was hidden`,
+    summary: 'We hid one of your listings from other students. You can find it in My Listings.',
+  },
+  banned: {
+    subject: `Your ${APP_NAME} account was banned`,
+    summary: 'We banned your account for breaking the terms of use, and hid your listings.',
+  },
+};
+
+/** Tells the student the reason, and where to appeal. A deleted account has no address to mail. */
+export async function enqueueSanctionMail(
+  transaction: Database,
+  config: Config,
+  sanction: { userId: string; kind: keyof typeof sanctionTexts; reason: string },
+): Promise<void> {
+  const user = await transaction
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', sanction.userId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+  if (!user) return;
+  const { subject, summary } = sanctionTexts[sanction.kind];
+  const mail = composeMail({
+    to: user.email,
+    subject,
+    paragraphs: [summary, `Reason: ${sanction.reason}`],
+    footer: `If you think this is a mistake, write to ${getOperatorIdentity(config).email}`,
+  });
+  await enqueueMail(transaction, mail);
+}
