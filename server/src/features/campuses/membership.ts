@@ -1,5 +1,6 @@
 import { campusErrors } from '@quadlet/core/campuses/errors';
 import { ProblemError } from '@quadlet/core/contract/errors';
+import { BLANK_DRAFT_VERSION } from '@quadlet/core/listings/own-listing';
 import type { Database } from '../../db/database';
 import { getEmailDomain } from './domains';
 
@@ -18,8 +19,7 @@ export async function hasListingsOrChats(db: Database, userId: string): Promise<
     .select('id')
     .where('ownerId', '=', userId)
     .where('status', '!=', 'removed')
-    // Version 0 is a blank draft that only holds uploads.
-    .where('version', '>', 0);
+    .where('version', '!=', BLANK_DRAFT_VERSION);
   const conversations = db
     .selectFrom('conversation_members')
     .select('conversationId as id')
@@ -49,6 +49,7 @@ export async function leaveCampus(transaction: Database, userId: string): Promis
   if (await hasListingsOrChats(transaction, userId)) throw new ProblemError(campusErrors.inUse);
 
   await transaction.deleteFrom('favorites').where('userId', '=', userId).execute();
+  await transaction.deleteFrom('saved_searches').where('userId', '=', userId).execute();
   await transaction
     .updateTable('users')
     .set({ universityId: null })
