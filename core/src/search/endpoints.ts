@@ -3,6 +3,7 @@ import type { EndpointTable } from '../contract/endpoint';
 import { idParamsSchema, idSchema } from '../contract/fields';
 import { createPageSchema, pageQuerySchema } from '../contract/page';
 import { spaceKinds } from '../listings/attributes';
+import { MAX_ROOM_COUNT } from '../listings/limits';
 import { searchErrors } from './errors';
 import { createNumberParamSchema, listingFilterSchema } from './filter';
 import {
@@ -61,7 +62,7 @@ export const searchEndpoints = {
     summary: "Get the price quartiles of the campus's similar listings, if there are enough",
     query: z.object({
       space: z.enum(spaceKinds),
-      bedrooms: createNumberParamSchema(z.int().min(0).max(10)),
+      bedrooms: createNumberParamSchema(z.int().min(0).max(MAX_ROOM_COUNT)),
       excludedListingId: idSchema.optional(),
     }),
     output: z.object({ prices: comparablePricesSchema.nullable() }),

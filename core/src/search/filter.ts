@@ -3,6 +3,8 @@ import { createListParamSchema, createTextSchema } from '../contract/fields';
 import { calendarDateSchema } from '../dates';
 import { latitudeSchema, longitudeSchema } from '../geo';
 import { amenities, listingTypes, spaceKinds } from '../listings/attributes';
+import { createDollarsSchema } from '../listings/dollars';
+import { MAX_ROOM_COUNT } from '../listings/limits';
 
 export const MAX_KEYWORDS_LENGTH = 100;
 const MAX_PRICE_BOUND = 1_000_000;
@@ -22,7 +24,7 @@ function createChoicesSchema<const Option extends string>(options: readonly Opti
 }
 
 const switchSchema = z.union([z.boolean(), z.stringbool()], 'Use true or false');
-const priceBoundSchema = createNumberParamSchema(z.int().min(0).max(MAX_PRICE_BOUND));
+const priceBoundSchema = createNumberParamSchema(createDollarsSchema('Price', 0, MAX_PRICE_BOUND));
 
 const boundingBoxSchema = z
   .union([z.string().transform((text) => text.split(',').map(Number)), z.array(z.number())])
@@ -41,8 +43,8 @@ export const listingFilterSchema = z
     q: createTextSchema({ label: 'Search', max: MAX_KEYWORDS_LENGTH }),
     minPrice: priceBoundSchema,
     maxPrice: priceBoundSchema,
-    minBedrooms: createNumberParamSchema(z.int().min(0).max(10)),
-    minBathrooms: createNumberParamSchema(z.number().min(0).max(10)),
+    minBedrooms: createNumberParamSchema(z.int().min(0).max(MAX_ROOM_COUNT)),
+    minBathrooms: createNumberParamSchema(z.number().min(0).max(MAX_ROOM_COUNT)),
     types: createChoicesSchema(listingTypes),
     from: calendarDateSchema,
     to: calendarDateSchema,
@@ -81,4 +83,8 @@ export function normalizeFilter(filter: ListingFilter): ListingFilter {
     amenities: filter.amenities?.length ? filter.amenities : undefined,
     utilitiesIncluded: filter.utilitiesIncluded || undefined,
   };
+}
+
+export function isEmptyFilter(filter: ListingFilter): boolean {
+  return Object.values<unknown>(normalizeFilter(filter)).every((value) => value === undefined);
 }

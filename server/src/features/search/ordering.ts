@@ -16,7 +16,10 @@ export interface PagePosition {
 }
 
 const integerPositionSchema = z.object({ sortValue: z.int32(), listingId: idSchema });
-const timestampPositionSchema = z.object({ sortValue: timestampSchema.max(30), listingId: idSchema });
+const timestampPositionSchema = z.object({
+  sortValue: timestampSchema.max(30),
+  listingId: idSchema,
+});
 
 /** Rows are ordered by `expression`, then by id in the same direction. */
 export interface Ordering {
@@ -33,11 +36,23 @@ const COVERED_DAY_WEIGHT = 50_000;
 
 function orderByColumn(name: ListingSort, column: string): Ordering {
   const expression = sql.ref<SortValue>(`listings.${column}`);
-  return { name, expression, direction: 'asc', positionSchema: integerPositionSchema, isIndexed: true };
+  return {
+    name,
+    expression,
+    direction: 'asc',
+    positionSchema: integerPositionSchema,
+    isIndexed: true,
+  };
 }
 
 function orderByScore(name: ListingSort, expression: RawBuilder<number>): Ordering {
-  return { name, expression, direction: 'desc', positionSchema: integerPositionSchema, isIndexed: false };
+  return {
+    name,
+    expression,
+    direction: 'desc',
+    positionSchema: integerPositionSchema,
+    isIndexed: false,
+  };
 }
 
 const byPrice = orderByColumn('price', 'priceMonthly');

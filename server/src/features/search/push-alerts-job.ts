@@ -48,7 +48,11 @@ function takePendingAlerts(transaction: Database, campus: ListingCampus): Promis
     .selectFrom('matches')
     .innerJoin('saved_searches', 'saved_searches.id', 'matches.savedSearchId')
     .innerJoin('listings', 'listings.id', 'matches.listingId')
-    .select(['saved_searches.userId', 'saved_searches.id as savedSearchId', 'saved_searches.filter'])
+    .select([
+      'saved_searches.userId',
+      'saved_searches.id as savedSearchId',
+      'saved_searches.filter',
+    ])
     .select(
       sql<SearchAlert['listings']>`json_agg(json_build_object(
         'id', listings.id, 'title', title, 'priceMonthly', "priceMonthly"))`.as('listings'),

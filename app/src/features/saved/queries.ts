@@ -1,0 +1,88 @@
+import type { Page } from '@quadlet/core/contract/page';
+import type { ListingDetail } from '@quadlet/core/listings/detail';
+import { savedEndpoints } from '@quadlet/core/saved/endpoints';
+import type { Favorite } from '@quadlet/core/saved/favorite';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { getErrorMessage } from '../../client/errors';
+import { persistedQueryOptions } from '../../client/query-cache';
+import { useApi } from '../../services';
+import { useShowToast } from '../../ui/ToastProvider';
+import { setResultSaved } from '../search/queries';
+
+type FavoritePages = InfiniteData<Page<Favorite>>;
+
+interface SavedChange {
+  listingId: string;
+  isSaved: boolean;
+}
+
+const favoritesKey = ['favorites'];
+
+const flattenPages = ({ pages }: FavoritePages) => pages.flatMap((page) => page.items);
+
+export function useFavorites() {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...persistedQueryOptions,
+    queryKey: favoritesKey,
+    queryFn: ({ pageParam: cursor }) =>
+      api.request(savedEndpoints.listFavorites, { query: { cursor } }),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    // Any of them can have been rented since the last look.
+    staleTime: 0,
+  });
+}
+
+/** Updates the heart wherever the listing is cached: results, Listing Detail and Saved. */
+function setCachedHeart(queryClient: QueryClient, { listingId, isSaved }: SavedChange): void {
+  setResultSaved(queryClient, listingId, isSaved);
+  queryClient.setQueryData<ListingDetail | null>(
+    ['listing', listingId],
+    (listing) => listing && { ...listing, isSaved },
+  );
+
+  const updateFavorite = (favorite: Favorite) =>
+    favorite.listing?.id === listingId
+      ? { ...favorite, listing: { ...favorite.listing, isSaved } }
+      : favorite;
+  const updatePage = (page: Page<Favorite>) => ({ ...page, items: page.items.map(updateFavorite) });
+  queryClient.setQueryData<FavoritePages>(
+    favoritesKey,
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}
+
+/** Changes the heart at once, and changes it back with a message if the server refuses. */
+export function useSetSaved() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationKey: favoritesKey,
+    // One scope sends the changes in order, so a double tap ends in the state that it shows.
+    scope: { id: 'favorites' },
+    mutationFn: ({ listingId, isSaved }: SavedChange) =>
+      isSaved
+        ? api.request(savedEndpoints.addFavorite, { body: { listingId } })
+        : api.request(savedEndpoints.removeFavorite, { params: { listingId } }),
+    onMutate: (change) => setCachedHeart(queryClient, change),
+    onError(error, change) {
+      setCachedHeart(queryClient, { ...change, isSaved: !change.isSaved });
+      showToast(`Couldn't update Saved. ${getErrorMessage(error)}`);
+    },
+    onSuccess(_output, change) {
+      const isLatestChange = queryClient.isMutating({ mutationKey: favoritesKey }) === 1;
+      // A refresh that was under way can have overwritten the optimistic heart.
+      if (isLatestChange) setCachedHeart(queryClient, change);
+      void queryClient.invalidateQueries({ queryKey: favoritesKey });
+    },
+  });
+}

@@ -1,0 +1,135 @@
+import type { BoundingBox } from '@quadlet/core/geo';
+import type { ListingFilter } from '@quadlet/core/search/filter';
+import type { MapResult } from '@quadlet/core/search/results';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePorts } from '../../../services';
+import { IconButton } from '../../../ui/IconButton';
+import { Column } from '../../../ui/Layout';
+import { spacing, useColors } from '../../../ui/theme';
+import { useCampus } from '../../accounts/session';
+import { useSearchState } from '../search-state';
+import { MapPillButton } from './MapPillButton';
+import { MapStatus } from './MapStatus';
+import { MiniCards } from './MiniCards';
+import {
+  buildCampusMarkers,
+  buildCampusRings,
+  buildOwnLocationMarker,
+  buildPinMarker,
+} from './overlays';
+import type { Pin } from './pin-index';
+import { useMapCamera } from './use-map-camera';
+import { useOwnLocation } from './use-own-location';
+import { usePinIndex } from './use-pin-index';
+
+interface Selection {
+  pin: Pin;
+  bbox: BoundingBox;
+  /** The filter under which `pin` was tapped. Another filter ends the selection. */
+  filter: ListingFilter;
+}
+
+interface ResultsMapProps {
+  result: MapResult | undefined;
+  isLoading: boolean;
+}
+
+export function ResultsMap({ result, isLoading }: ResultsMapProps) {
+  const { Map } = usePorts();
+  const campus = useCampus();
+  const colors = useColors();
+  const { filter, setFilter } = useSearchState();
+  const camera = useMapCamera(campus);
+  const pinIndex = usePinIndex(result, filter, camera.bounds);
+  const { ownLocation, isLocating, locateDevice } = useOwnLocation(camera.centerOn);
+  const [latestSelection, setSelection] = useState<Selection | null>(null);
+  const selection = latestSelection?.filter === filter ? latestSelection : null;
+
+  function openPin(pin: Pin) {
+    const target = pinIndex.getTarget(pin, camera.zoom);
+    setSelection(target.kind === 'listings' ? { pin, bbox: target.bbox, filter } : null);
+    if (target.kind === 'zoom') camera.zoomTo(target.zoom, pin);
+  }
+
+  const markers = [
+    ...buildCampusMarkers(campus),
+    ...(ownLocation ? [buildOwnLocationMarker(ownLocation)] : []),
+    ...pinIndex
+      .getPins(camera.bounds, camera.zoom)
+      .map((pin) => buildPinMarker(pin, pin.id === selection?.pin.id, () => openPin(pin))),
+  ];
+
+  return (
+    <Column isFlexible>
+      <Map
+        {...camera.mapProps}
+        label="Map of listings"
+        markers={markers}
+        circles={buildCampusRings(campus, colors.borderStrong)}
+        onPress={() => setSelection(null)}
+      />
+      <View style={styles.top}>
+        {filter.bbox !== camera.bounds && (
+          <MapPillButton
+            icon={Search}
+            label="Search this area"
+            onPress={() => setFilter({ ...filter, bbox: camera.bounds })}
+          />
+        )}
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          variant="floating"
+          icon={Plus}
+          label="Zoom in"
+          onPress={() => camera.zoomBy(1)}
+        />
+        <IconButton
+          variant="floating"
+          icon={Minus}
+          label="Zoom out"
+          onPress={() => camera.zoomBy(-1)}
+        />
+        <IconButton
+          variant="floating"
+          icon={LocateFixed}
+          label="Show my location"
+          isDisabled={isLocating}
+          onPress={locateDevice}
+        />
+      </View>
+      <View style={styles.bottom}>
+        {selection ? (
+          <MiniCards
+            key={selection.pin.id}
+            filter={{ ...filter, bbox: selection.bbox }}
+            count={selection.pin.count}
+            onClose={() => setSelection(null)}
+          />
+        ) : (
+          <MapStatus result={result} isLoading={isLoading} onShowPoints={camera.showPoints} />
+        )}
+      </View>
+    </Column>
+  );
+}
+
+const overlay = { position: 'absolute', pointerEvents: 'box-none' } as const;
+
+const styles = StyleSheet.create({
+  top: { ...overlay, top: spacing.md, alignSelf: 'center', maxWidth: '60%' },
+  controls: { ...overlay, top: spacing.md, right: spacing.md, gap: spacing.sm },
+  // The margin leaves the map's own attribution in sight.
+  bottom: {
+    ...overlay,
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.xxl,
+    maxHeight: '55%',
+  },
+});

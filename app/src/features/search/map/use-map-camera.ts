@@ -1,0 +1,42 @@
+import { getBoundingBox, METERS_PER_MILE, type BoundingBox, type Point } from '@quadlet/core/geo';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { MapHandle } from '../../../ports';
+import { clampBounds, getEnclosingBounds, getZoom, zoomBounds } from './bounds';
+
+/** Shows the one-mile ring with a margin. */
+const INITIAL_RADIUS_METERS = 1.1 * METERS_PER_MILE;
+/** A map fits bounds approximately, and must not stop just short of the requested level. */
+const ZOOM_MARGIN = 0.3;
+
+export function useMapCamera(campus: Point) {
+  const [map, attachMap] = useState<MapHandle | null>(null);
+  const initialBounds = getBoundingBox(campus, INITIAL_RADIUS_METERS);
+  const [bounds, setBounds] = useState(initialBounds);
+  const zoom = getZoom(bounds, useWindowDimensions().width);
+
+  function showPoints(points: Point[]) {
+    const [west, south, east, north] = initialBounds;
+    const campusCorners = [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ];
+    map?.showBounds(zoomBounds(getEnclosingBounds([...points, ...campusCorners]), -ZOOM_MARGIN));
+  }
+
+  return {
+    mapProps: {
+      ref: attachMap,
+      initialBounds,
+      onBoundsChange: (newBounds: BoundingBox) => setBounds(clampBounds(newBounds)),
+    },
+    bounds,
+    zoom,
+    /** Keeps the campus in view too. */
+    showPoints,
+    centerOn: (center: Point) => map?.showBounds(zoomBounds(bounds, 0, center)),
+    zoomBy: (zoomDelta: number) => map?.showBounds(zoomBounds(bounds, zoomDelta)),
+    zoomTo: (newZoom: number, center: Point) =>
+      map?.showBounds(zoomBounds(bounds, newZoom + ZOOM_MARGIN - zoom, center)),
+  };
+}
