@@ -1,6 +1,47 @@
+import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
+import { changePasswordSchema } from '@quadlet/core/accounts/inputs';
+import type { ScreenProps } from '../../navigation/routes';
+import { useApi } from '../../services';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useForm } from '../../ui/form/use-form';
+import { useNextField } from '../../ui/form/use-next-field';
+import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useShowToast } from '../../ui/ToastProvider';
+import { PasswordField } from './PasswordField';
 
-// TODO: implement the screen.
-export function ChangePasswordScreen() {
-  return <Screen />;
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
+  const api = useApi();
+  const showToast = useShowToast();
+  const [newPasswordRef, focusNewPasswordProps] = useNextField();
+  const form = useForm({
+    schema: changePasswordSchema,
+    initialValues: { password: '', newPassword: '' },
+    async onSubmit(body) {
+      await api.request(accountEndpoints.changePassword, { body });
+      showToast('Password changed');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen submitCount={form.submitCount} footer={<SubmitButton label="Save" form={form} />}>
+      <Text color="textMuted">You stay signed in here. Your other devices are signed out.</Text>
+      <Column gap="lg">
+        <PasswordField
+          label="Current password"
+          {...form.getTextProps('password')}
+          {...focusNewPasswordProps}
+        />
+        <PasswordField
+          ref={newPasswordRef}
+          label="New password"
+          isNew
+          {...form.getTextProps('newPassword')}
+          onSubmitEditing={form.submit}
+        />
+      </Column>
+    </Screen>
+  );
 }

@@ -1,8 +1,15 @@
 import { sessionSchema, type Session } from '@quadlet/core/accounts/profile';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import type { KeyValueStorage } from '../../ports';
-import { usePorts } from '../../services';
-import { SessionActionsContext, SessionContext, type SessionActions } from './session';
+import { useIsOnline, usePorts, useServerUrl } from '../../services';
+import { sendPendingSignOut } from './pending-sign-out';
+import {
+  SessionActionsContext,
+  SessionContext,
+  type SessionActions,
+  type SessionState,
+} from './session';
 
 const SESSION_KEY = 'session';
 
@@ -14,7 +21,7 @@ async function readStoredSession(storage: KeyValueStorage): Promise<Session | nu
 /** Keeps the session in secure storage, profile included, so that the app starts offline. */
 export function SessionProvider({ children }: PropsWithChildren) {
   const { secureStorage } = usePorts();
-  const [state, setState] = useState<{ session: Session | null }>();
+  const [state, setState] = useState<SessionState>();
 
   useEffect(() => {
     void readStoredSession(secureStorage)
@@ -28,17 +35,29 @@ export function SessionProvider({ children }: PropsWithChildren) {
     if (session === null) void secureStorage.removeItem(SESSION_KEY);
   }, [secureStorage, session]);
 
+  const serverUrl = useServerUrl();
+  const isOnline = useIsOnline();
+  const token = session?.token;
+  // `token` changes on sign-out, which queues the request, and on sign-in, when the server is up.
+  useEffect(() => {
+    if (isOnline) void sendPendingSignOut(serverUrl, secureStorage);
+  }, [isOnline, token, serverUrl, secureStorage]);
+
   const actions = useMemo<SessionActions>(
     () => ({
       startSession: (newSession) => setState({ session: newSession }),
+      // An unchanged profile keeps its identity, so a routine refresh re-renders nothing.
       updateProfile: (profile) =>
         setState((current) =>
           current?.session?.profile.uid === profile.uid
-            ? { session: { ...current.session, profile } }
+            ? replaceEqualDeep(current, { session: { ...current.session, profile } })
             : current,
         ),
       endSession: (token) =>
-        setState((current) => (current?.session?.token === token ? { session: null } : current)),
+        setState((current) =>
+          current?.session?.token === token ? { session: null, hasExpired: true } : current,
+        ),
+      clearSession: () => setState({ session: null }),
     }),
     [],
   );

@@ -1,6 +1,45 @@
+import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
+import { credentialsSchema } from '@quadlet/core/accounts/inputs';
+import type { ScreenProps } from '../../navigation/routes';
+import { useApi } from '../../services';
+import { Button } from '../../ui/Button';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useForm } from '../../ui/form/use-form';
+import { useNextField } from '../../ui/form/use-next-field';
+import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
+import { EmailField } from './EmailField';
+import { FormIntro } from './FormIntro';
+import { PasswordField } from './PasswordField';
+import { useSessionActions } from './session';
 
-// TODO: implement the screen.
-export function SignInScreen() {
-  return <Screen />;
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const api = useApi();
+  const { startSession } = useSessionActions();
+  const [passwordRef, focusPasswordProps] = useNextField();
+  const form = useForm({
+    schema: credentialsSchema,
+    initialValues: { email: '', password: '' },
+    onSubmit: async (body) => startSession(await api.request(accountEndpoints.signIn, { body })),
+  });
+
+  return (
+    <Screen submitCount={form.submitCount} footer={<SubmitButton label="Sign In" form={form} />}>
+      <FormIntro title="Welcome back" message="Your saved places and chats are waiting." />
+      <Column gap="lg">
+        <EmailField {...form.getTextProps('email')} {...focusPasswordProps} />
+        <PasswordField
+          ref={passwordRef}
+          label="Password"
+          {...form.getTextProps('password')}
+          onSubmitEditing={form.submit}
+        />
+        <Button
+          label="Forgot password?"
+          variant="plain"
+          onPress={() => navigation.navigate('ResetPassword', { email: form.values.email })}
+        />
+      </Column>
+    </Screen>
+  );
 }

@@ -7,13 +7,20 @@ export interface SessionActions {
   startSession: (session: Session) => void;
   /** Ignored when `profile` belongs to an account that has since signed out. */
   updateProfile: (profile: Profile) => void;
-  /** Forgets the session on this device, unless `token` has been replaced. Stored data stays. */
+  /** Call when the server rejects `token`. Ignored when it has been replaced. Stored data stays. */
   endSession: (token: string) => void;
+  /** Forgets the session because the student is leaving. */
+  clearSession: () => void;
 }
 
-export const [SessionContext, useSessionState] = createRequiredContext<{ session: Session | null }>(
-  'SessionContext',
-);
+export interface SessionState {
+  session: Session | null;
+  /** The server ended the last session, so the student did not choose to sign out. */
+  hasExpired?: boolean;
+}
+
+export const [SessionContext, useSessionState] =
+  createRequiredContext<SessionState>('SessionContext');
 
 export const [SessionActionsContext, useSessionActions] =
   createRequiredContext<SessionActions>('SessionActionsContext');

@@ -1,6 +1,14 @@
+import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { useOwnRoommateProfile } from './queries';
+import { RoommateProfileForm } from './RoommateProfileForm';
 
-// TODO: implement the screen.
 export function RoommateProfileEditorScreen() {
-  return <Screen />;
+  const query = useOwnRoommateProfile();
+  if (query.data) return <RoommateProfileForm profile={query.data.profile} />;
+  return (
+    <Screen>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
 }
