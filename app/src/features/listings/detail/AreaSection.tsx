@@ -7,6 +7,7 @@ import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { radii, useColors } from '../../../ui/theme';
 import { useCampus } from '../../accounts/session';
+import { CampusMarker } from '../../search/map/CampusMarker';
 
 /** Beyond this distance, fitting the campus in would shrink the circle to a dot. */
 const MAX_CAMPUS_DISTANCE_METERS = 3000;
@@ -43,6 +44,7 @@ export function AreaSection({ listing }: { listing: ListingDetail }) {
           isStatic
           initialBounds={getMapBounds(center, campus)}
           circles={[circle]}
+          markers={[{ id: 'campus', point: campus, label: campus.name, content: <CampusMarker /> }]}
         />
       </View>
       {!listing.needsRoom && (

@@ -4,6 +4,8 @@ import { formatDollars, formatMonthlyPrice } from '@quadlet/core/listings/format
 import { Row } from '../../../ui/Layout';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { PriceComparison } from '../../search/PriceComparison';
+import { StayCost } from '../../search/StayCost';
 
 function CostRow({ label, value }: { label: string; value: string | null }) {
   return (
@@ -35,6 +37,13 @@ export function CostSection({ listing }: { listing: ListingDetail }) {
       />
       <CostRow label="Utilities" value={formatUtilities(listing)} />
       <CostRow label="Deposit" value={formatDeposit(listing)} />
+      <PriceComparison
+        space={listing.space}
+        bedrooms={listing.bedrooms}
+        priceMonthly={listing.priceMonthly}
+        listingId={listing.id}
+      />
+      <StayCost listing={listing} />
     </Section>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
 import { createThemedStyles, spacing } from '../../../ui/theme';
 import { useShowError } from '../../../ui/ToastProvider';
+import { SaveButton } from '../../saved/SaveButton';
 
 interface DetailToolbarProps {
   listing: ListingCard | null | undefined;
@@ -46,6 +47,7 @@ export function DetailToolbar({ listing, isOpaque }: DetailToolbarProps) {
             variant="floating"
             onPress={() => shareListing(listing)}
           />
+          <SaveButton listing={listing} />
         </Row>
       )}
     </Row>

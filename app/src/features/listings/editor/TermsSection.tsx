@@ -8,6 +8,8 @@ import { TextField } from '../../../ui/form/TextField';
 import { Column, Row } from '../../../ui/Layout';
 import { Section } from '../../../ui/Section';
 import { useToday } from '../../accounts/session';
+import { PriceComparison } from '../../search/PriceComparison';
+import { parseAmount } from './editor-values';
 import type { EditorForm } from './use-editor-form';
 
 export function TermsSection({ form }: { form: EditorForm }) {
@@ -30,6 +32,14 @@ export function TermsSection({ form }: { form: EditorForm }) {
         enterKeyHint="done"
         {...form.getTextProps('priceMonthly')}
       />
+      {!needsRoom && (
+        <PriceComparison
+          space={values.space}
+          bedrooms={values.bedrooms}
+          priceMonthly={parseAmount(values.priceMonthly)}
+          listingId={form.listingId}
+        />
+      )}
       <Row gap="md" style={styles.dates}>
         <Column isFlexible>
           <DateField

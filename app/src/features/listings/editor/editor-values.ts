@@ -71,7 +71,11 @@ export function convertToEditorValues(listing: OwnListing): EditorValues {
 }
 
 const typedAmountsSchema = z.record(z.string(), typedDollarsSchema);
-const parseAmount = (text: string) => typedDollarsSchema.safeParse(text).data ?? null;
+
+/** Returns null when `text` is empty or malformed. */
+export function parseAmount(text: string): number | null {
+  return typedDollarsSchema.safeParse(text).data ?? null;
+}
 
 /** Skips the amounts whose fields are hidden, because their errors could not be seen or fixed. */
 function getAmountErrors(values: EditorValues) {
