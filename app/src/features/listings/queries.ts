@@ -1,11 +1,18 @@
 import { commonErrors, isProblem } from '@quadlet/core/contract/errors';
 import type { ListingCard } from '@quadlet/core/listings/card';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
-import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  skipToken,
+  type QueryClient,
+} from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useApi } from '../../services';
 
+const getListingKey = (listingId: string) => ['listing', listingId];
 export const getOpenedCardKey = (listingId: string) => ['opened-listing-card', listingId];
 
 /** Caching a 404 as null replaces the cached listing, which an error would leave on screen. */
@@ -19,14 +26,24 @@ export function useListing(id: string) {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
-    queryKey: ['listing', id],
+    queryKey: getListingKey(id),
     queryFn: () =>
       api.request(listingEndpoints.getListing, { params: { id } }).catch(convertNotFoundToNull),
   });
 }
 
 export function useOpenedCard(listingId: string): ListingCard | undefined {
-  return useQueryClient().getQueryData(getOpenedCardKey(listingId));
+  return useQuery<ListingCard>({ queryKey: getOpenedCardKey(listingId), queryFn: skipToken }).data;
+}
+
+/** Updates the heart on Listing Detail, whether it shows the listing or still the card. */
+export function setDetailSaved(queryClient: QueryClient, listingId: string, isSaved: boolean) {
+  for (const queryKey of [getListingKey(listingId), getOpenedCardKey(listingId)]) {
+    queryClient.setQueryData<ListingCard | null>(
+      queryKey,
+      (listing) => listing && { ...listing, isSaved },
+    );
+  }
 }
 
 /** `data` is null when the listing was deleted. */
