@@ -4,6 +4,7 @@ export function createMemoryStorage(): DeviceStorage {
   const items = new Map<string, string>();
   return {
     getItem: (key) => Promise.resolve(items.get(key) ?? null),
+    getAllKeys: () => Promise.resolve([...items.keys()]),
     setItem(key, value) {
       items.set(key, value);
       return Promise.resolve();
@@ -12,6 +13,5 @@ export function createMemoryStorage(): DeviceStorage {
       items.delete(key);
       return Promise.resolve();
     },
-    getAllKeys: () => Promise.resolve([...items.keys()]),
   };
 }

@@ -49,6 +49,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
       await http.listen({ host: config.HOST, port: config.PORT });
     },
     async stop() {
+      log.info('Stopping');
       await http.close();
       await jobRunner?.stop();
       await events.stop();
