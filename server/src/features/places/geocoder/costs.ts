@@ -5,6 +5,7 @@
  */
 export const costs = {
   omittedStreetType: 3,
+  campusShortName: 3,
   omittedDirection: 5,
   differentSpacing: 5,
   ignoredUnit: 5,

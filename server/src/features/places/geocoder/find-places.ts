@@ -8,7 +8,6 @@ export type Place = Omit<Selectable<PlacesTables['places']>, 'sourceId' | 'searc
 export type AddressRange = PlacesTables['address_ranges'];
 
 const MAX_PLACE_COUNT = 250;
-const MAX_CAMPUS_COUNT = 30;
 const MAX_RANGES_PER_STREET = 16;
 
 const placeColumns = ['id', 'kind', 'name', 'city', 'state', 'lat', 'lon', 'zipCount'] as const;
@@ -44,27 +43,8 @@ export const findPlaces = prepareQuery<SearchKeys & { origins: string[] }, Place
     .limit(sql.lit(MAX_PLACE_COUNT));
 });
 
-/** Formats `point` for the `origins` of `findPlaces`. */
+/** Formats `point` as a PostgreSQL point. */
 export const formatOrigin = ({ lat, lon }: Point) => `(${lon},${lat})`;
-
-/** Campuses are read from their own table, so an import or a correction shows at once. */
-export const findCampuses = prepareQuery<{ text: string; origin: string | null }, Place>(
-  (db, bind) =>
-    db
-      .selectFrom('universities')
-      .select(['name', 'city', 'state', 'lat', 'lon'])
-      .select([
-        // Above every id in `places`.
-        sql<number>`hashtext(id::text) + (1::bigint << 32)`.as('id'),
-        sql.lit('area' as const).as('kind'),
-        sql.lit(0).as('zipCount'),
-      ])
-      .where('isProvisional', '=', false)
-      .where(sql<boolean>`${bind('text')} <% name`)
-      .orderBy(sql`${bind('text')} <<-> name`)
-      .orderBy(sql`point(lon, lat) <-> ${bind('origin')}::point`)
-      .limit(sql.lit(MAX_CAMPUS_COUNT)),
-);
 
 /** Finds, on each street, the ranges whose numbers are closest to `houseNumber`. */
 export const findNearestRanges = prepareQuery<

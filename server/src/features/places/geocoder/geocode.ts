@@ -2,14 +2,8 @@ import type { Point } from '@quadlet/core/geo';
 import type { GeocodeResult } from '@quadlet/core/places/geocode';
 import type { Database } from '../../../db/database';
 import { costs } from './costs';
-import {
-  findCampuses,
-  findLocalities,
-  findNearestRanges,
-  findPlaces,
-  formatOrigin,
-  type Place,
-} from './find-places';
+import { findCampusesByName, findCampusesByShortName } from './find-campuses';
+import { findLocalities, findNearestRanges, findPlaces, formatOrigin } from './find-places';
 import { locateHouse } from './locate-house';
 import { parseQuery, type AddressQuery } from './parse-query';
 import { rankResults, sortMatches, type Match } from './rank-results';
@@ -34,20 +28,30 @@ async function findSearchArea(
   };
 }
 
-async function findCandidates(
+async function matchPlaces(db: Database, query: AddressQuery, area: SearchArea): Promise<Match[]> {
+  const origins = [area.center ?? [], area.localities].flat().map(formatOrigin);
+  const places = await findPlaces(db, { ...getNameKeys(query.tokens), origins });
+  const placeById = new Map([...places, ...area.localities].map((place) => [place.id, place]));
+  return [...placeById.values()].map((place) => ({
+    place,
+    textCost: getTextCost(query, place, area),
+  }));
+}
+
+async function matchCampuses(
   db: Database,
-  { tokens, houseNumber }: AddressQuery,
+  query: AddressQuery,
   area: SearchArea,
-): Promise<Place[]> {
+): Promise<Match[]> {
+  if (query.houseNumber) return [];
+  const text = query.tokens.map((token) => token.text).join(' ');
   const origin = area.center ? formatOrigin(area.center) : null;
-  const origins = area.localities.map(formatOrigin).concat(origin ?? []);
-  const places = await findPlaces(db, { ...getNameKeys(tokens), origins });
-  const text = tokens.map((token) => token.text).join(' ');
-  const campuses = houseNumber ? [] : await findCampuses(db, { text, origin });
-  const placeById = new Map(
-    [...places, ...campuses, ...area.localities].map((place) => [place.id, place]),
-  );
-  return [...placeById.values()];
+  const namedCampuses = await findCampusesByName(db, { text, origin });
+  const abbreviatedCampuses = await findCampusesByShortName(db, { text });
+  return [
+    ...namedCampuses.map((place) => ({ place, textCost: getTextCost(query, place, area) })),
+    ...abbreviatedCampuses.map((place) => ({ place, textCost: costs.campusShortName })),
+  ];
 }
 
 async function addHouseLocations(
@@ -72,12 +76,11 @@ export async function geocodeText(
 ): Promise<GeocodeResult[]> {
   const query = parseQuery(text);
   const area = await findSearchArea(db, query, near);
-  const candidates = await findCandidates(db, query, area);
-
-  const matches: Match[] = candidates
-    .map((place) => ({ place, textCost: getTextCost(query, place, area) }))
-    .filter(({ textCost }) => textCost < Infinity);
-  if (area.zipPlace) matches.push({ place: area.zipPlace, textCost: costs.onlyZipMatches });
+  const matches = [
+    ...(await matchPlaces(db, query, area)),
+    ...(await matchCampuses(db, query, area)),
+    ...(area.zipPlace ? [{ place: area.zipPlace, textCost: costs.onlyZipMatches }] : []),
+  ].filter(({ textCost }) => textCost < Infinity);
 
   const bestMatches = sortMatches(matches, query, area).slice(0, MAX_MATCH_COUNT);
   return rankResults(await addHouseLocations(db, bestMatches, query), query, area);

@@ -12,7 +12,7 @@ import type { Token } from './token';
 const NEIGHBORING_TOWN_RADIUS_METERS = 25_000;
 
 /** A lone "St" or "N" belongs to the street. It is neither Street, Maryland nor half of "Newark". */
-export function isStreetSuffix([token, ...laterTokens]: Token[]): boolean {
+export function isLoneStreetWord([token, ...laterTokens]: Token[]): boolean {
   if (!token || laterTokens.length > 0) return false;
   return isStreetType(token.word) || isDirection(token.word);
 }

@@ -2,17 +2,31 @@ import { parseName } from '../text/place-name';
 import { isDirection, isStreetType } from '../text/words';
 import { costs } from './costs';
 import type { Place } from './find-places';
-import { getLocalityCost, getStateCost, isStreetSuffix } from './locality-cost';
+import { getLocalityCost, getStateCost, isLoneStreetWord } from './locality-cost';
 import { getNameCost } from './name-cost';
 import type { AddressQuery } from './parse-query';
 import { isInSearchRadius, type SearchArea } from './search-area';
 import type { Token } from './token';
 
-/** What is left of a unit that lacks its designator or its number: "3B", "C", "rear", "apt". */
-const BARE_UNIT_PATTERN =
-  /\d|^(?:[a-z]|apt|apartment|unit|suite|rear|basement|upstairs|downstairs)$/;
+const UNIT_WORDS = [
+  'apt',
+  'apartment',
+  'unit',
+  'suite',
+  'rear',
+  'basement',
+  'upstairs',
+  'downstairs',
+];
 
-const isBareUnit = ({ text, word }: Token) => BARE_UNIT_PATTERN.test(text) && !isDirection(word);
+/** What `splitUnits` leaves behind: "3B" or "C" alone, or a lone or misspelled "apartment". */
+function isUnitToken({ text, word, corrections }: Token): boolean {
+  if (isDirection(word)) return false;
+  return (
+    /\d|^[a-z]$/.test(text) ||
+    UNIT_WORDS.some((unitWord) => text === unitWord || corrections.has(unitWord))
+  );
+}
 
 /** Returns the cost of the tokens that follow `typedName`. */
 function getRemainderCost(
@@ -21,14 +35,16 @@ function getRemainderCost(
   place: Place,
   area: SearchArea,
 ): number {
+  // The "Ct" of "Oak Ct" is no state, but that of "Oak St Ct" can be.
   const hasStreetType = typedName.slice(1).some(({ word }) => isStreetType(word));
-  if (isStreetSuffix(remainder) && !(hasStreetType && isInSearchRadius(area, place)))
-    return Infinity;
+  const isAmbiguous = place.kind === 'street' && isLoneStreetWord(remainder);
+  if (isAmbiguous && !(hasStreetType && isInSearchRadius(area, place))) return Infinity;
 
   const localityCost = getLocalityCost(remainder, place, area);
-  // Only a street type shows that the name has ended: the 5 of "W 5" is not a unit on West Street.
-  if (!hasStreetType || !remainder.some(isBareUnit)) return localityCost;
-  const localityTokens = remainder.filter((token) => !isBareUnit(token));
+  // The 5 of "W 5" is not a unit on West Street.
+  if (place.kind !== 'street' || isLoneStreetWord(typedName) || !remainder.some(isUnitToken))
+    return localityCost;
+  const localityTokens = remainder.filter((token) => !isUnitToken(token));
   return Math.min(localityCost, costs.ignoredUnit + getLocalityCost(localityTokens, place, area));
 }
 
@@ -49,7 +65,7 @@ function endsWithTown(tokens: Token[], town: Place, area: SearchArea): boolean {
   const name = parseName(town);
   return tokens.some((_token, index) => {
     const typedName = tokens.slice(index, index + name.length);
-    if (isStreetSuffix(typedName) || getNameCost(typedName, name) > 0) return false;
+    if (isLoneStreetWord(typedName) || getNameCost(typedName, name) > 0) return false;
     const stateTokens = tokens.slice(index + name.length);
     return stateTokens.length > 0
       ? getStateCost(stateTokens, town) < Infinity
@@ -63,10 +79,11 @@ export function getTextCost(
   place: Place,
   area: SearchArea,
 ): number {
-  if (place.kind === 'street') return getFullMatchCost(tokens, place, area);
-  const isFallback = place.kind === 'town' && endsWithTown(tokens, place, area);
+  const fullMatchCost = getFullMatchCost(tokens, place, area);
+  if (place.kind === 'street') return fullMatchCost;
+  const ignoredNumberCost = isInSearchRadius(area, place) ? costs.onlyTownMatches : Infinity;
   return Math.min(
-    houseNumber ? Infinity : getFullMatchCost(tokens, place, area),
-    isFallback ? costs.onlyTownMatches : Infinity,
+    fullMatchCost + (houseNumber ? ignoredNumberCost : 0),
+    place.kind === 'town' && endsWithTown(tokens, place, area) ? costs.onlyTownMatches : Infinity,
   );
 }

@@ -22,26 +22,23 @@ export interface GeonamesPlace extends Town {
 }
 
 const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
-/** A ZIP code that is further than this from its town belongs to another town of the same name. */
-const MAX_TOWN_DISTANCE_METERS = 150_000;
 
 /** A loaded module is never freed, and each data package takes about 100 MB, hence the process. */
 async function runDataScript<Row>(fileName: string): Promise<Row[]> {
   const scriptPath = fileURLToPath(new URL(fileName, dataDirectory));
-  const { stdout } = await promisify(execFile)(process.execPath, [scriptPath], {
-    maxBuffer: MAX_OUTPUT_BYTES,
-  });
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ['--max-semi-space-size=1', scriptPath],
+    {
+      maxBuffer: MAX_OUTPUT_BYTES,
+    },
+  );
   return JSON.parse(stdout) as Row[];
 }
 
 /** The key is equal for "St. Louis" and "Saint Louis", and for "De Kalb" and "DeKalb". */
-function createTownEntry({ name, state, lat, lon }: Town): [key: string, town: GeonamesPlace] {
-  const nameWords = parsePlaceName(name);
-  const key = state + nameWords.map(({ word }) => word).join('');
-  return [
-    key,
-    { kind: 'town', name, state, lat, lon, searchKey: getSearchKey(nameWords), zipCount: 0 },
-  ];
+function getTownKey({ name, state }: Pick<Town, 'name' | 'state'>): string {
+  return [state, ...parsePlaceName(name).map(({ word }) => word)].join('');
 }
 
 const getPointKey = ({ lat, lon }: Point) => `${lat},${lon}`;
@@ -56,25 +53,50 @@ function findSharedPointKeys(zipCodes: ZipCode[]): Set<string> {
   );
 }
 
-/** Returns the US towns and ZIP codes. A postal name, such as "New York", counts as a town. */
+function groupByTown<Row>(rows: Row[], getKey: (row: Row) => string): Map<string, Row[]> {
+  const rowsByTownKey = new Map<string, Row[]>();
+  for (const row of rows) {
+    const key = getKey(row);
+    rowsByTownKey.set(key, [...(rowsByTownKey.get(key) ?? []), row]);
+  }
+  return rowsByTownKey;
+}
+
+/**
+ * Picks the one of `namesakes` that `zipCodes` belong to: California has two Burbanks.
+ * A postal name that is not a GeoNames town, such as "New York", lies at its middle ZIP code.
+ */
+function selectTown(namesakes: Town[], zipCodes: ZipCode[]): Town | undefined {
+  const sortedZipCodes = zipCodes.toSorted((first, second) => first.lat - second.lat);
+  const middle = sortedZipCodes[Math.floor(zipCodes.length / 2)];
+  if (!middle) return namesakes[0];
+  const [nearest] = namesakes.toSorted(
+    (first, second) => getDistanceMeters(first, middle) - getDistanceMeters(second, middle),
+  );
+  return nearest ?? { name: middle.city, state: middle.state, lat: middle.lat, lon: middle.lon };
+}
+
+/** Returns the US towns and ZIP codes. */
 export async function readGeonames(): Promise<GeonamesPlace[]> {
-  const townByKey = new Map((await runDataScript<Town>('print-towns.js')).map(createTownEntry));
+  const townsByKey = groupByTown(await runDataScript<Town>('print-towns.js'), getTownKey);
   const zipCodes = await runDataScript<ZipCode>('print-zip-codes.js');
+  const zipCodesByTownKey = groupByTown(zipCodes, ({ city, state }) =>
+    getTownKey({ name: city, state }),
+  );
   const sharedPointKeys = findSharedPointKeys(zipCodes);
 
-  const zipPlaces: GeonamesPlace[] = [];
-  for (const zipCode of zipCodes) {
-    const [townKey, postalTown] = createTownEntry({ ...zipCode, name: zipCode.city });
-    const town = townByKey.get(townKey) ?? postalTown;
-    town.zipCount += 1;
-    townByKey.set(townKey, town);
+  const places: GeonamesPlace[] = [];
+  for (const key of new Set([...townsByKey.keys(), ...zipCodesByTownKey.keys()])) {
+    const townZipCodes = zipCodesByTownKey.get(key) ?? [];
+    const town = selectTown(townsByKey.get(key) ?? [], townZipCodes);
+    if (!town) continue;
+    const searchKey = getSearchKey(parsePlaceName(town.name));
+    places.push({ kind: 'town', searchKey, zipCount: townZipCodes.length, ...town });
 
-    const isMisplaced =
-      sharedPointKeys.has(getPointKey(zipCode)) &&
-      getDistanceMeters(town, zipCode) <= MAX_TOWN_DISTANCE_METERS;
-    const { lat, lon } = isMisplaced ? town : zipCode;
-    const { name, city, state } = zipCode;
-    zipPlaces.push({ kind: 'zip', name, city, state, lat, lon, searchKey: name, zipCount: 0 });
+    for (const zipCode of townZipCodes) {
+      const { lat, lon } = sharedPointKeys.has(getPointKey(zipCode)) ? town : zipCode;
+      places.push({ kind: 'zip', searchKey: zipCode.name, zipCount: 0, ...zipCode, lat, lon });
+    }
   }
-  return [...townByKey.values(), ...zipPlaces];
+  return places;
 }
