@@ -5,7 +5,7 @@ export const viewingTitles: Record<ViewingMode, string> = {
   video: 'Video viewing',
 };
 
-/** "Tue, Jun 1, 5:30 PM CDT". Without `timeZone`, in the zone of the device. */
+/** "Tue, Jun 1, 5:30 PM CDT". Without `timeZone`, in the zone of the device, unnamed. */
 export function formatViewingTime(time: string, timeZone?: string): string {
   const instant = new Date(time);
   const date = instant.toLocaleDateString('en-US', {
@@ -18,7 +18,7 @@ export function formatViewingTime(time: string, timeZone?: string): string {
     timeZone,
     hour: 'numeric',
     minute: '2-digit',
-    timeZoneName: 'short',
+    timeZoneName: timeZone ? 'short' : undefined,
   });
   // Some ICU versions put a narrow no-break space before AM and PM.
   return `${date}, ${clockTime.replace(/\s/g, ' ')}`;

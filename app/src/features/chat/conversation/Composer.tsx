@@ -15,6 +15,7 @@ import {
 } from '../../../ui/theme';
 import { useToday } from '../../accounts/session';
 import { useRequestPushPermission } from '../../notifications/use-request-push-permission';
+import { useStay } from '../../search/use-stay';
 import { useChatClient } from '../chat-context';
 import { ProposeViewingButton } from '../viewings/ProposeViewingButton';
 import { InsertAddressButton } from './InsertAddressButton';
@@ -33,7 +34,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   const client = useChatClient();
   const canSend = useCanSend(conversation);
   const requestPushPermission = useRequestPushPermission();
-  const suggestion = suggestFirstMessage(conversation, null, useToday());
+  const suggestion = suggestFirstMessage(conversation, useStay(), useToday());
   const { text, setText, appendText } = useInputText(id, suggestion);
   const { data: validText, error } = messageTextSchema.safeParse(text);
   const hasAddress = role === 'poster' && listing.isViewable && !listing.needsRoom;

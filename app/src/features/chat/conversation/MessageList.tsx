@@ -6,6 +6,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../ui/Chip';
+import { IconButton } from '../../../ui/IconButton';
 import { spacing } from '../../../ui/theme';
 import { useShowError } from '../../../ui/ToastProvider';
 import { useProfile } from '../../accounts/session';
@@ -17,7 +18,7 @@ import { MessageRow } from './MessageRow';
 import { OutboxRow } from './OutboxRow';
 import { useCanSend } from './use-can-send';
 import { useMarkRead } from './use-mark-read';
-import { END_THRESHOLD, useThreadScroll } from './use-thread-scroll';
+import { useThreadScroll } from './use-thread-scroll';
 
 type ThreadItem = Message | OutboxEntry;
 
@@ -29,11 +30,7 @@ interface MessageListProps {
 }
 
 const getKey = (item: ThreadItem) => item.id;
-const scrollAnchoring = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
+const scrollAnchoring = { startRenderingFromBottom: true };
 
 export function MessageList({ conversation, thread, outbox, onReport }: MessageListProps) {
   const { messages } = thread;
@@ -43,7 +40,7 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
   const items = useMemo(() => [...messages, ...outbox], [messages, outbox]);
   const cardIds = useMemo(() => getCurrentViewingMessageIds(messages), [messages]);
   const sendingId = outbox.findLast((entry) => entry.status !== 'failed')?.id;
-  const { listRef, isAtEnd, handleScroll, scrollToEnd } = useThreadScroll<ThreadItem>(sendingId);
+  const { listProps, isAtEnd, scrollToEnd } = useThreadScroll<ThreadItem>(sendingId);
   const { mutate: loadEarlierMessages } = useMutation({
     mutationFn: () => client.loadEarlierMessages(conversation.id),
     networkMode: 'online',
@@ -75,7 +72,7 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
   return (
     <>
       <FlashList
-        ref={listRef}
+        {...listProps}
         role="log"
         aria-label="Conversation"
         tabIndex={0}
@@ -83,19 +80,22 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
         keyExtractor={getKey}
         renderItem={renderItem}
         maintainVisibleContentPosition={scrollAnchoring}
-        onScroll={handleScroll}
         onStartReached={loadEarlierMessages}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
       />
       {!isAtEnd && (
         <View style={styles.jumpButton}>
-          <Chip
-            icon={ArrowDown}
-            label={hasUnread ? 'New messages' : 'Latest'}
-            isSelected={hasUnread}
-            onPress={scrollToEnd}
-          />
+          {hasUnread ? (
+            <Chip icon={ArrowDown} label="New messages" isSelected onPress={scrollToEnd} />
+          ) : (
+            <IconButton
+              icon={ArrowDown}
+              label="Scroll to latest"
+              variant="floating"
+              onPress={scrollToEnd}
+            />
+          )}
         </View>
       )}
     </>
@@ -103,5 +103,5 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
 }
 
 const styles = StyleSheet.create({
-  jumpButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+  jumpButton: { position: 'absolute', bottom: spacing.sm, right: spacing.lg },
 });

@@ -1,26 +1,44 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { sizes } from '../../../ui/theme';
 
-/** Within this fraction of its height from the end, the list follows new messages. */
-export const END_THRESHOLD = 0.2;
+const MAX_DISTANCE_TO_END = sizes.control;
 
-/** Tracks whether the list shows its end, and scrolls there whenever `sendingId` is a new id. */
+/**
+ * Keeps the list at its end as messages arrive and the keyboard opens, until the student scrolls
+ * up. Each new `sendingId` returns it there. FlashList's own option misses a change of height.
+ */
 export function useThreadScroll<Item>(sendingId: string | undefined) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const previousOffsetRef = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
 
+  const scrollToEnd = useCallback(() => {
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, []);
+
   useEffect(() => {
-    if (sendingId) listRef.current?.scrollToEnd({ animated: false });
-  }, [sendingId]);
+    if (sendingId) scrollToEnd();
+  }, [sendingId, scrollToEnd]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
+    if (distanceToEnd <= MAX_DISTANCE_TO_END) setIsAtEnd(true);
+    else if (contentOffset.y < previousOffsetRef.current) setIsAtEnd(false);
+    previousOffsetRef.current = contentOffset.y;
   }
 
-  const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
+  function handleResize(): void {
+    if (isAtEnd) scrollToEnd();
+  }
 
-  return { listRef, isAtEnd, handleScroll, scrollToEnd };
+  const listProps = {
+    ref: listRef,
+    onScroll: handleScroll,
+    onLayout: handleResize,
+    onContentSizeChange: handleResize,
+  };
+  return { listProps, isAtEnd, scrollToEnd };
 }

@@ -10,7 +10,7 @@ import { addDays } from '@quadlet/core/dates';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Button } from '../../../ui/Button';
-import { MultipleChoice, SingleChoice } from '../../../ui/form/ChipGroup';
+import { SingleChoice } from '../../../ui/form/ChipGroup';
 import { DateField } from '../../../ui/form/DateField';
 import { Field } from '../../../ui/form/Field';
 import { useForm } from '../../../ui/form/use-form';
@@ -18,7 +18,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
 import { Sheet } from '../../../ui/Sheet';
 import { useCampus, useToday } from '../../accounts/session';
-import { getTimeSlots } from './viewing-times';
+import { TimeSlotGrid } from './TimeSlotGrid';
 import { ViewingTime } from './ViewingTime';
 
 const modeLabels: Record<ViewingMode, string> = { in_person: 'In person', video: 'By video' };
@@ -34,7 +34,6 @@ export function ProposeViewingSheet({ isDisabled, onPropose, onClose }: ProposeV
   const { timeZone } = useCampus();
   const today = useToday();
   const [date, setDate] = useState(addDays(today, 1));
-  const labelByTime = getTimeSlots(date, timeZone, new Date());
   const form = useForm({
     schema: viewingProposalSchema,
     initialValues,
@@ -45,25 +44,25 @@ export function ProposeViewingSheet({ isDisabled, onPropose, onClose }: ProposeV
     },
   });
   const { mode, times } = form.values;
-  const removeTime = (time: string) =>
-    form.setValue(
-      'times',
-      times.filter((other) => other !== time),
-    );
+
+  function toggleTime(time: string) {
+    const newTimes = times.includes(time)
+      ? times.filter((other) => other !== time)
+      : [...times, time];
+    // One more time than the limit replaces the one chosen first.
+    form.setValue('times', newTimes.slice(-MAX_PROPOSED_TIMES));
+  }
 
   const footer = (
     <>
-      <Field
-        hint={`Offer up to ${MAX_PROPOSED_TIMES} times, on any days.`}
-        error={form.getError('times')}
-      >
+      <Field error={form.getError('times')}>
         {[...times].sort().map((time) => (
           <Row key={time} isSpread>
             <ViewingTime time={time} />
             <IconButton
               icon={X}
               label={`Remove ${formatViewingTime(time, timeZone)}`}
-              onPress={() => removeTime(time)}
+              onPress={() => toggleTime(time)}
             />
           </Row>
         ))}
@@ -87,15 +86,7 @@ export function ProposeViewingSheet({ isDisabled, onPropose, onClose }: ProposeV
         minDate={today}
         onChange={(value) => setDate(value ?? today)}
       />
-      <MultipleChoice
-        label="Campus time"
-        hint={labelByTime.size === 0 ? 'No times are left on this day.' : undefined}
-        options={[...labelByTime.keys()]}
-        getLabel={(time) => labelByTime.get(time) ?? time}
-        values={times}
-        // One more time than the limit replaces the one chosen first.
-        onChange={(values) => form.setValue('times', values.slice(-MAX_PROPOSED_TIMES))}
-      />
+      <TimeSlotGrid date={date} times={times} onToggle={toggleTime} />
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 
 const FIRST_SLOT_TIME = '08:00';
 const SLOT_MINUTES = 30;
-const SLOT_COUNT = 28;
+const SLOT_COUNT = 27;
 
 /** Returns how far the clocks of `timeZone` are ahead of UTC at `instant`, in minutes. */
 function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
@@ -22,18 +22,18 @@ function convertWallClock(wallClock: string, timeZone: string): number {
   return subtractOffsetAt(subtractOffsetAt(wallClockMs));
 }
 
-/** Returns the half hours of `date` at the campus that are after `now`, as labels by timestamp. */
-export function getTimeSlots(date: CalendarDate, timeZone: string, now: Date): Map<string, string> {
+/** Returns the half hours of `date` at the campus that are after `now`. */
+export function getTimeSlots(date: CalendarDate, timeZone: string, now: Date) {
   const firstWallClock = `${date}T${FIRST_SLOT_TIME}`;
   const firstSlotMs = convertWallClock(firstWallClock, timeZone);
-  const labelByTime = new Map<string, string>();
-  for (let index = 0; index < SLOT_COUNT; index += 1) {
+  const slots = Array.from({ length: SLOT_COUNT }, (_, index) => {
     const offsetMinutes = index * SLOT_MINUTES;
-    const instant = new Date(firstSlotMs + offsetMinutes * MINUTE_MS);
-    const label = dayjs(firstWallClock).add(offsetMinutes, 'minute').format('h:mm A');
-    if (instant > now) labelByTime.set(instant.toISOString(), label);
-  }
-  return labelByTime;
+    return {
+      time: new Date(firstSlotMs + offsetMinutes * MINUTE_MS).toISOString(),
+      label: dayjs(firstWallClock).add(offsetMinutes, 'minute').format('h:mm A'),
+    };
+  });
+  return slots.filter(({ time }) => new Date(time) > now);
 }
 
 /** Returns null when the clock of the device shows the same as that of the campus. */
@@ -41,5 +41,5 @@ export function formatDeviceTime(time: string, campusTimeZone: string): string |
   const instant = new Date(time);
   const isSameOffset =
     getUtcOffsetMinutes(instant, campusTimeZone) === -instant.getTimezoneOffset();
-  return isSameOffset ? null : `Your time: ${formatViewingTime(time)}`;
+  return isSameOffset ? null : `${formatViewingTime(time)} for you`;
 }
