@@ -1,8 +1,19 @@
 import type { Config } from '../config';
 import type { PushSender } from '../ports';
+import { createFcmSender } from './fcm/fcm-sender';
+import { readServiceAccount } from './fcm/service-account';
 
-// TODO: send through FCM HTTP v1.
-export function createPushSender(config: Config): Promise<PushSender> {
-  const reason = `No sender for FCM_SERVICE_ACCOUNT_FILE=${String(config.FCM_SERVICE_ACCOUNT_FILE)}`;
-  return Promise.resolve({ sendPush: () => Promise.resolve({ status: 'rejected', reason }) });
+const FCM_URL = 'https://fcm.googleapis.com';
+
+const disabledSender: PushSender = {
+  sendPush: () =>
+    Promise.resolve({ status: 'rejected', reason: 'FCM_SERVICE_ACCOUNT_FILE is not set' }),
+};
+
+/** Without `FCM_SERVICE_ACCOUNT_FILE` every push is rejected, so unread messages are mailed. */
+export async function createPushSender({
+  FCM_SERVICE_ACCOUNT_FILE,
+}: Pick<Config, 'FCM_SERVICE_ACCOUNT_FILE'>): Promise<PushSender> {
+  if (!FCM_SERVICE_ACCOUNT_FILE) return disabledSender;
+  return createFcmSender(FCM_URL, await readServiceAccount(FCM_SERVICE_ACCOUNT_FILE));
 }

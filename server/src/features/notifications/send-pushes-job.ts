@@ -43,6 +43,7 @@ async function sendPushes({ db, clock, push, log }: Context, pushes: QueuedPush[
         outcome.deadTokens.push(token);
         break;
       case 'retry':
+        log.warn({ reason: result.reason }, 'Push failed temporarily');
         outcome.failedPushes.push(queuedPush);
         outcome.retryAfterMs = Math.max(outcome.retryAfterMs, result.retryAfterMs);
         break;
@@ -73,12 +74,9 @@ async function enqueueRetry(
 }
 
 export function createSendPushesHandler(context: Context): JobHandler {
-  const { db, log } = context;
+  const { db } = context;
   return createJobHandler(sendPushesJob, async ({ pushes, retryCount }) => {
     const outcome = await sendPushes(context, pushes);
-    const failedCount = outcome.failedPushes.length;
-    if (failedCount > 0) log.warn({ failedCount, retryCount }, 'Push service is unavailable');
-
     await recordPushedMessages(db, outcome.pushedMessages);
     await deleteDeviceTokens(db, outcome.deadTokens);
     await enqueueRetry(db, outcome, retryCount);

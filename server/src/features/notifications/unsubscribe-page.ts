@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import { html } from '@remix-run/html-template';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
@@ -48,25 +48,36 @@ export function buildUnsubscribeUrl(config: Config, userId: string): string {
   return `${config.PUBLIC_URL}/unsubscribe/${userId}/${signUserId(config, userId)}`;
 }
 
+/** Accepts both form encodings, as RFC 8058 requires. A malformed body confirms nothing. */
+async function isConfirmed(request: FastifyRequest): Promise<boolean> {
+  if (!request.isMultipart()) return confirmationSchema.safeParse(request.body).success;
+  const fields = new Map<string, unknown>();
+  try {
+    for await (const part of request.parts()) {
+      if (part.type === 'field') fields.set(part.fieldname, part.value);
+    }
+  } catch {
+    return false;
+  }
+  return confirmationSchema.safeParse(Object.fromEntries(fields)).success;
+}
+
 export async function registerUnsubscribePage(
   scope: FastifyInstance,
   { config, db }: Context,
 ): Promise<void> {
-  // RFC 8058 lets a client post either form encoding.
-  await scope.register(multipart, {
-    attachFieldsToBody: 'keyValues',
-    limits: { parts: 5, fieldSize: 100, fileSize: 100 },
-  });
+  await scope.register(multipart, { limits: { parts: 5, fieldSize: 100, files: 0 } });
 
   scope.get(ROUTE_PATH, (_request, reply) => sendPage(reply, formPage));
 
   scope.post<{ Params: { userId: string; signature: string } }>(
     ROUTE_PATH,
-    async ({ params, body }, reply) => {
+    async (request, reply) => {
+      const { params } = request;
       if (!isSameSignature(params.signature, signUserId(config, params.userId))) {
         return sendPage(reply.code(404), invalidLinkPage);
       }
-      if (!confirmationSchema.safeParse(body).success) return sendPage(reply.code(400), formPage);
+      if (!(await isConfirmed(request))) return sendPage(reply.code(400), formPage);
       await updateSettings(db, params.userId, { unreadMailEnabled: false });
       return sendPage(reply, unsubscribedPage);
     },
