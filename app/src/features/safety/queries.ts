@@ -1,4 +1,5 @@
 import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
+import type { ReportInput } from '@quadlet/core/safety/report';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../services';
 
@@ -7,6 +8,13 @@ export function useBlockedUsers() {
   return useQuery({
     queryKey: ['blocked-users'],
     queryFn: () => api.request(safetyEndpoints.listBlockedUsers),
+  });
+}
+
+export function useCreateReport() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: ReportInput) => api.request(safetyEndpoints.createReport, { body }),
   });
 }
 
