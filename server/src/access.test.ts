@@ -1,0 +1,220 @@
+import { clientFrameSchema, closeCodes } from '@quadlet/core/chat/frames';
+import { endpoints } from '@quadlet/core/endpoints';
+import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
+import { connectChat, openSocket } from '@quadlet/dev/testing/fixtures/chat-socket';
+import {
+  buildSampleRequests,
+  createSampleResources,
+  sendRawRequest,
+} from '@quadlet/dev/testing/sample-requests';
+import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
+import { randomUUID } from 'node:crypto';
+
+// The exceptions are listed here, so that a new endpoint gets the strictest rule unless it is added.
+const publicOperations = ['signUp', 'signIn', 'requestResetCode', 'resetPassword'];
+const unverifiedOperations = [
+  ...publicOperations,
+  'resendVerificationMail',
+  'correctEmail',
+  'verifyEmail',
+  'signOut',
+  'getProfile',
+];
+const campuslessOperations = [
+  ...unverifiedOperations,
+  'changePassword',
+  'changeName',
+  'createDataExportLink',
+  'deleteAccount',
+  'getCampusOptions',
+  'confirmCampus',
+  'createCampus',
+  'geocode',
+];
+const nonOwnerOperations = [
+  'confirmCampus',
+  'getListing',
+  'addFavorite',
+  'openConversation',
+  'blockUser',
+  'createReport',
+  'getRoommateProfile',
+];
+/** These take an id that the client makes, so an unknown id succeeds. */
+const creatingOperations = ['createListing', 'createUploadUrl'];
+
+const unknownId = randomUUID();
+const unknownIds = {
+  userId: unknownId,
+  listingId: unknownId,
+  conversationId: unknownId,
+  savedSearchId: unknownId,
+  universityId: unknownId,
+};
+const allOperations = Object.keys(endpoints);
+const resourceOperations = allOperations.filter((name) =>
+  JSON.stringify(buildSampleRequests(unknownIds)[name]).includes(unknownId),
+);
+const subtractNames = (names, excludedNames) =>
+  names.filter((name) => !excludedNames.includes(name));
+
+const server = setUpTestServer();
+let poster, ids;
+const studentByRole = {};
+
+beforeAll(async () => {
+  ({ poster, ids } = await createSampleResources(server));
+  const { campus } = poster;
+  studentByRole.unverified = await createStudent(server, { campus, stage: 'unverified' });
+  studentByRole.campusless = await createStudent(server, { campus, stage: 'verified' });
+  studentByRole.nonOwner = await createStudent(server, { campus });
+  studentByRole.otherCampus = await createStudent(server);
+});
+
+function callOperation(name, student, resourceIds = ids) {
+  const input = buildSampleRequests(resourceIds)[name];
+  return sendRawRequest(server.url, endpoints[name], { ...input, token: student?.token });
+}
+
+function readResourceTables() {
+  const tables = [
+    'listings',
+    'photos',
+    'favorites',
+    'saved_searches',
+    'conversations',
+    'conversation_members',
+    'messages',
+    'blocks',
+    'reports',
+  ];
+  return Promise.all(tables.map((table) => server.db.selectFrom(table).selectAll().execute()));
+}
+
+it('mounts exactly the endpoints of the contract', async () => {
+  const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
+
+  const mountedRoutes = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map(
+      (method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
+    ),
+  );
+  const declaredRoutes = Object.values(endpoints).map(({ method, path }) => `${method} ${path}`);
+  expect(mountedRoutes.sort()).toEqual([...declaredRoutes, 'GET /health', 'GET /ready'].sort());
+});
+
+it.each(subtractNames(allOperations, publicOperations))(
+  '%s refuses a request with no token',
+  async (name) => {
+    expect(await callOperation(name)).toMatchObject({ status: 401 });
+  },
+);
+
+it.each(subtractNames(allOperations, unverifiedOperations))(
+  '%s refuses an unverified student',
+  async (name) => {
+    expect(await callOperation(name, studentByRole.unverified)).toEqual({
+      status: 403,
+      text: expect.stringContaining('email_unverified'),
+    });
+  },
+);
+
+it.each(subtractNames(allOperations, campuslessOperations))(
+  '%s refuses a student with no campus',
+  async (name) => {
+    expect(await callOperation(name, studentByRole.campusless)).toEqual({
+      status: 403,
+      text: expect.stringContaining('campus_unconfirmed'),
+    });
+  },
+);
+
+describe.each([
+  ['otherCampus', resourceOperations],
+  ['nonOwner', subtractNames(resourceOperations, nonOwnerOperations)],
+])('for the role %s', (role, operations) => {
+  it.each(subtractNames(operations, creatingOperations))(
+    '%s answers as it does for an unknown id',
+    async (name) => {
+      const expected = await callOperation(name, studentByRole[role], unknownIds);
+
+      expect(await callOperation(name, studentByRole[role])).toEqual(expected);
+      expect(expected.status).not.toBe(400);
+    },
+  );
+
+  it.each(creatingOperations)('%s answers 404', async (name) => {
+    expect(await callOperation(name, studentByRole[role])).toMatchObject({ status: 404 });
+  });
+
+  it.each(operations)('%s changes no row', async (name) => {
+    const expected = await readResourceTables();
+
+    await callOperation(name, studentByRole[role]);
+
+    expect(await readResourceTables()).toEqual(expected);
+  });
+});
+
+describe('socket frames', () => {
+  const buildFrameByType = {
+    send: (conversationId) => ({
+      type: 'send',
+      id: unknownId,
+      conversationId,
+      content: { kind: 'text', text: 'Hi' },
+    }),
+    read: (conversationId) => ({ type: 'read', conversationId, sequence: 1 }),
+    ping: () => ({ type: 'ping' }),
+  };
+  const frameTypes = subtractNames(
+    clientFrameSchema.options.map(({ shape }) => shape.type.value),
+    ['authenticate'],
+  );
+
+  /** Writes are processed in order, so the reply to a later one marks the end of the replies. */
+  async function getReplies(student, frame) {
+    const chat = await connectChat(server, student);
+    chat.sendFrame(frame);
+    await expect(chat.sendMessage(unknownId, 'End')).rejects.toMatchObject({
+      problem: { status: 404 },
+    });
+    await chat.close();
+    return chat.frames.slice(0, -1);
+  }
+
+  it.each(frameTypes)('%s closes a socket that has not authenticated', async (type) => {
+    const chat = await openSocket(server);
+
+    chat.sendFrame(buildFrameByType[type](ids.conversationId));
+
+    expect(await chat.closeCode).toBe(closeCodes.protocolViolation);
+  });
+
+  it.each(['unverified', 'campusless'])('authenticate refuses the role %s', async (role) => {
+    const chat = await openSocket(server);
+
+    chat.sendFrame({ type: 'authenticate', token: studentByRole[role].token });
+
+    expect(await chat.closeCode).toBe(closeCodes.forbidden);
+  });
+
+  describe.each(['otherCampus', 'nonOwner'])('for the role %s', (role) => {
+    it.each(frameTypes)('%s answers as it does for an unknown id', async (type) => {
+      const expected = await getReplies(studentByRole[role], buildFrameByType[type](unknownId));
+
+      expect(
+        await getReplies(studentByRole[role], buildFrameByType[type](ids.conversationId)),
+      ).toEqual(expected);
+    });
+
+    it.each(frameTypes)('%s changes no row', async (type) => {
+      const expected = await readResourceTables();
+
+      await getReplies(studentByRole[role], buildFrameByType[type](ids.conversationId));
+
+      expect(await readResourceTables()).toEqual(expected);
+    });
+  });
+});
