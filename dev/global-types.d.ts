@@ -1,3 +1,3 @@
-// This program holds app and server code. The later declaration of a global such as `setTimeout`
-// wins, so React Native's are loaded first and server code gets Node's.
-import 'react-native';
+// This program holds app and server code, and React Native declares globals such as `setTimeout`
+// too. Loading Node's types first gives their overloads priority.
+/// <reference types="node" />
