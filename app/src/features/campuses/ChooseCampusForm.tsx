@@ -1,0 +1,65 @@
+import type { University } from '@quadlet/core/campuses/university';
+import { useState } from 'react';
+import { getErrorMessage } from '../../client/errors';
+import { useIsOnline } from '../../services';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Layout';
+import { Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import { CampusCard } from './CampusCard';
+import { CampusRadioList } from './CampusRadioList';
+import { useConfirmCampus } from './queries';
+import { SignOutButton } from './SignOutButton';
+
+interface ChooseCampusFormProps {
+  domain: string;
+  campuses: University[];
+  defaultCampus: University;
+}
+
+export function ChooseCampusForm({ domain, campuses, defaultCampus }: ChooseCampusFormProps) {
+  const isOnline = useIsOnline();
+  const confirmation = useConfirmCampus();
+  const [selectedId, setSelectedId] = useState(defaultCampus.id);
+  const campus = campuses.find(({ id }) => id === selectedId) ?? defaultCampus;
+  const hasChoice = campuses.length > 1;
+
+  const footer = (
+    <>
+      {confirmation.error && <Banner tone="danger" message={getErrorMessage(confirmation.error)} />}
+      <Button
+        label="Confirm Campus"
+        onPress={() => confirmation.mutate(campus.id)}
+        isLoading={confirmation.isPending}
+        isDisabled={!isOnline}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Column gap="sm">
+        <Heading variant="display">
+          {hasChoice ? 'Which campus is yours?' : 'Is this your campus?'}
+        </Heading>
+        <Text color="textMuted">
+          {hasChoice
+            ? `${campuses.length} campuses use ${domain}.`
+            : `We matched it to your ${domain} email.`}{' '}
+          You'll only see listings from verified students on your campus.
+        </Text>
+      </Column>
+      {hasChoice && (
+        <CampusRadioList campuses={campuses} selectedId={campus.id} onSelect={setSelectedId} />
+      )}
+      <CampusCard campus={campus} />
+      <Column gap="xs">
+        <Text variant="small" color="textMuted" isCentered>
+          Not quite right? You can report it later from your Profile.
+        </Text>
+        <SignOutButton />
+      </Column>
+    </Screen>
+  );
+}

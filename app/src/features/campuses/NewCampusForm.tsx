@@ -1,0 +1,60 @@
+import { newCampusSchema } from '@quadlet/core/campuses/new-campus';
+import type { Point } from '@quadlet/core/geo';
+import { useState } from 'react';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { TextField } from '../../ui/form/TextField';
+import { useForm } from '../../ui/form/use-form';
+import { Column } from '../../ui/Layout';
+import { Screen } from '../../ui/Screen';
+import { Heading, Text } from '../../ui/Text';
+import { AddressField } from '../places/AddressField';
+import { useCreateCampus } from './queries';
+import { SignOutButton } from './SignOutButton';
+
+interface NewCampusFormProps {
+  domain: string;
+  suggestedName: string | null;
+}
+
+interface NewCampusValues {
+  name: string;
+  point: Point | null;
+}
+
+export function NewCampusForm({ domain, suggestedName }: NewCampusFormProps) {
+  const creation = useCreateCampus();
+  const [townText, setTownText] = useState('');
+  const initialValues: NewCampusValues = { name: suggestedName ?? '', point: null };
+  const form = useForm({ schema: newCampusSchema, initialValues, onSubmit: creation.mutateAsync });
+
+  const footer = <SubmitButton form={form} label="Add Campus" />;
+
+  return (
+    <Screen footer={footer} submitCount={form.submitCount}>
+      <Column gap="sm">
+        <Heading variant="display">Add your campus</Heading>
+        <Text color="textMuted">
+          You're the first student from {domain}. Name your school and put the pin on its campus.
+          Everyone's distances are measured from there.
+        </Text>
+      </Column>
+      <TextField
+        label="University name"
+        {...form.getTextProps('name')}
+        autoCapitalize="words"
+        autoComplete="organization"
+        enterKeyHint="done"
+      />
+      <AddressField
+        label="Town or ZIP"
+        value={{ addressText: townText, point: form.values.point }}
+        error={form.getError('point')}
+        onChange={({ addressText, point }) => {
+          setTownText(addressText);
+          form.setValue('point', point);
+        }}
+      />
+      <SignOutButton />
+    </Screen>
+  );
+}

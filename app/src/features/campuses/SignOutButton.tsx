@@ -1,0 +1,7 @@
+import { Button } from '../../ui/Button';
+import { useSignOut } from '../accounts/use-sign-out';
+
+export function SignOutButton() {
+  const signOut = useSignOut();
+  return <Button label="Sign Out" variant="plain" onPress={signOut} />;
+}
