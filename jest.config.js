@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 const esmPackages = [
   '@remix-run',
   'get-port',
+  'iconv-lite',
   'jose',
   'kdbush',
   'ky',
@@ -45,7 +46,7 @@ export default {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/{app,dev}/**/*.test.tsx'],
+      testMatch: ['<rootDir>/{app,dev,e2e}/**/*.test.tsx'],
       transform: {
         '\\.(m?js|tsx?)$': [
           'babel-jest',
@@ -55,6 +56,11 @@ export default {
       transformIgnorePatterns: ignoreAllExcept([...esmPackages, ...reactNativePackages]),
     },
     { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/e2e/phone/**/*.test.ts'] },
-    { ...nodeProject, displayName: 'faults', testMatch: ['<rootDir>/e2e/faults/**/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'faults',
+      globalSetup: '<rootDir>/e2e/faults/global-setup.ts',
+      testMatch: ['<rootDir>/e2e/faults/**/*.test.ts'],
+    },
   ],
 };

@@ -3,8 +3,6 @@ import type { PushSender } from '../ports';
 import { createFcmSender } from './fcm/fcm-sender';
 import { readServiceAccount } from './fcm/service-account';
 
-const FCM_URL = 'https://fcm.googleapis.com';
-
 const disabledSender: PushSender = {
   sendPush: () =>
     Promise.resolve({ status: 'rejected', reason: 'FCM_SERVICE_ACCOUNT_FILE is not set' }),
@@ -13,7 +11,8 @@ const disabledSender: PushSender = {
 /** Without `FCM_SERVICE_ACCOUNT_FILE` every push is rejected, so unread messages are mailed. */
 export async function createPushSender({
   FCM_SERVICE_ACCOUNT_FILE,
-}: Pick<Config, 'FCM_SERVICE_ACCOUNT_FILE'>): Promise<PushSender> {
+  FCM_URL,
+}: Pick<Config, 'FCM_SERVICE_ACCOUNT_FILE' | 'FCM_URL'>): Promise<PushSender> {
   if (!FCM_SERVICE_ACCOUNT_FILE) return disabledSender;
   return createFcmSender(FCM_URL, await readServiceAccount(FCM_SERVICE_ACCOUNT_FILE));
 }
