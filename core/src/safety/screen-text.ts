@@ -6,20 +6,23 @@ import { offensiveRules } from './rules/offensive';
 import type { RuleSet } from './rules/rule';
 import { scamRules } from './rules/scam';
 
+const refusalRuleSets = [contactRules, offensiveRules];
+
 /** A message is private and is delivered as typed, so it is screened only to warn its recipient. */
 const ruleSetsByKind: Record<TextKind, RuleSet[]> = {
-  listing: [scamRules, discriminationRules, contactRules, offensiveRules],
+  listing: [scamRules, discriminationRules, ...refusalRuleSets],
   message: [scamRules],
 };
 
 const MASK = '…';
 
-/** Also folds full-width letters, invisible characters, curly apostrophes and "u" into plain text. */
+/** Also folds full-width letters, invisible characters, curly apostrophes and texting shorthand. */
 function splitSentences(text: string): string[] {
   return text
     .normalize('NFKC')
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[‘’]/g, "'")
+    .replace(/\bb4\b/g, 'before')
     .replace(/\bu\b(?!\.)/g, 'you')
     .replace(/[^\S\n]+/g, ' ')
     .split(/(?<=\S[.!?]) |\n/);
@@ -46,8 +49,17 @@ function applyRuleSet(sentences: string[], ruleSet: RuleSet): Finding[] {
   });
 }
 
+function applyRuleSets(text: string, ruleSets: RuleSet[]): Finding[] {
+  const sentences = splitSentences(text);
+  return ruleSets.flatMap((ruleSet) => applyRuleSet(sentences, ruleSet));
+}
+
 /** Returns one finding for each rule that `text` matches, the most specific of a flag first. */
 export function screenText(text: string, kind: TextKind): Finding[] {
-  const sentences = splitSentences(text);
-  return ruleSetsByKind[kind].flatMap((ruleSet) => applyRuleSet(sentences, ruleSet));
+  return applyRuleSets(text, ruleSetsByKind[kind]);
+}
+
+/** Looks for contact details and slurs only, since forms call it on each keystroke. */
+export function findRefusedPhrase(text: string): Finding | undefined {
+  return applyRuleSets(text, refusalRuleSets)[0];
 }

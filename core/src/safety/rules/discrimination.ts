@@ -14,24 +14,25 @@ const EARLIER_LIST_ITEMS = '(([\\w-]{1,15}( \\w{1,15})?(, |/)){0,3}[\\w-]{1,15}(
 const RESPOND = '(apply|bother|messag|contact|inquir|ask|reply|respond|reach)(e|ing)?';
 
 const REFUSAL_BEFORE = joinAlternatives(
-  'no|nobody|not for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to',
+  'no|nobody|not for|isn\'t for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to',
   `(${NOT}|unable|refuse) ~3 (rent|leas|subleas|sublet|accept|allow|tak|consider|want|liv|shar|room|accommodat|permit|host|deal)(e|t?ing)?`,
   `${NOT} ${RESPOND}( ${RESPOND})?`,
   `${NOT} ~3 (open|available|suitable|suited|appropriate|ideal|fit|place|interested|looking|comfortable)`,
   "(must not|should not|shouldn't|cannot|can't|rather not|prefer not to) (be|have)",
 );
 const REFUSAL_AFTER = joinAlternatives(
-  `${NOT} (be )?(allowed|welcome|accepted|permitted|considered|wanted|eligible|a (good )?fit)`,
+  `${NOT} (be )?(allowed|welcome|accepted|permitted|considered|wanted|preferred|eligible|a (good )?fit)`,
   `${NOT} (${RESPOND}|(the place )?for you)`,
   '(look|go|apply) (elsewhere|somewhere else)|stay away|skip this|move along|keep (looking|scrolling)',
   '(be|are) (rejected|ignored|declined|denied|turned away|prohibited|banned)',
 );
 const PREFERENCE_BEFORE = joinAlternatives(
-  '(prefer(s|red|ably|ence)?|ideally|looking for|seek(s|ing)?|wants?|wanted|priority) ~5 ',
+  '(prefer(s|red|ably|ence)?|ideally|looking for|seek(s|ing)?|wants?|wanted|priority|hoping|rather) ~5 ',
   '(only|exclusively|strictly|(must|needs? to|ha(s|ve) to|should)( be)?|(reserved|restricted|limited) (for|to)) ~3 ',
+  "((would|i'd|we'd) (like|love)|need|(room|available|space) for) (an?|another|fellow) ~2 ",
   '(ideal|perfect|best|suited) for (?!brown students)(an? ~2 )?',
 );
-const PREFERENCE_AFTER = `( ${PERSON})?[ -]((is|are) )?(strongly |highly )?(only(?! \\d| an? )|preferred|wanted|required|(get|given) (priority|preference))`;
+const PREFERENCE_AFTER = `( ${PERSON})?[ -]((is|are) )?(strongly |highly )?(only(?! \\d| an? )|exclusively|preferred|wanted|required|(get|given) (priority|preference))`;
 
 function compileExclusion(excluded: string, preferred: string): RegExp {
   return compileSignal(
@@ -47,9 +48,10 @@ export const discriminationRules: RuleSet = {
   flag: 'discrimination',
   isNegatable: true,
   lookAlikes: compileSignal(
-    // The writers describe themselves.
+    // The writers describe themselves, or say that anyone is welcome.
     `(i'm|i am|we're|we are) ((an?|two|three|four|both|all|\\d) ~2 )?${IDENTITY}`,
     "((i|we) (have|don't have)|there are|(i'm|i am|we're|we are) (an?|two|\\d{1,2}) ~3 with) (no )?(pets or )?(kids|children)",
+    `${NOT} (mind|care|discriminate|have (a|any) (problem|issue)s?)`,
     // The words describe a place or a thing.
     '(wheelchair|handicap(ped)?|disability|disabled|kid|child|baby)[ -](access\\w{0,7}|friendly|ramps?|lift|parking|proof\\w{0,3}|care|gates?|locks?)',
     `(children|kid)[']s|kids[']|${IDENTITY} students? (center|association|union|office|services)`,

@@ -2,7 +2,7 @@ import { joinAlternatives } from './rule';
 
 export const PERSON = joinAlternatives(
   '(person|student|tenant|renter|(room|house|flat)mate|roomie|applicant|subletter|resident|individual)s?',
-  '(girl|guy|boy|sister|brother|male|female|couple|professional|national|household|undergrad|grad)s?',
+  '(girl|guy|boy|sister|brother|male|female|couple|professional|national|household|home|undergrad|grad)s?',
   'people|folks|(wo)?m[ae]n|lad(y|ies)|famil(y|ies)|descent|background|origin|heritage|faith',
 );
 

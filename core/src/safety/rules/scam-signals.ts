@@ -25,11 +25,12 @@ export const paymentContext = compileSignal(
   'buy|purchase|pick up|grab|load|get me|go get|scratch|wallet|codes?|works?|easiest|hold|reserve|secure',
 );
 export const wireRequest = compileSignal(
+  MONEY_TRANSMITTER,
   `wir(e|ing) ~3 ${MONEY}|wir(e|ing) (it|me|us|only)`,
   `${MONEY} ~3 (be|is|get|gets|been) wired|${ADVANCE} wired|(you|you've|you have) wired`,
-  '(by|via|through|bank|international|(do|send|accept|take|need|make|once)( a| the| your)?) wires?',
+  '(by|via|through|bank|international|(do|send|accept|take|need|make|once|prefer|require)s?( a| the| your)?) wires?',
 );
-export const wireService = compileSignal(`wire transfers?|${MONEY_TRANSMITTER}`);
+export const wireTransfer = compileSignal('wire (transfers?|instructions|details)');
 export const giftCard = compileSignal(GIFT_CARD);
 export const cryptocurrency = compileSignal(CRYPTO);
 export const unprotectedPayment = compileSignal(
@@ -54,64 +55,81 @@ export const sentKeys = compileSignal('send ~3 keys?', 'keys? ~3 sent');
 // An overpayment, with a request for part of it back.
 
 export const excessPayment = compileSignal(
-  'over-?pa(y|id|ying|yment)|too much|more than|double|twice|by (mistake|accident)|accidentally|mistakenly|extra zero|wrong amount',
-  `(e-?)?che(ck|que)|money order|bank draft|${AMOUNT} (instead|extra|over|more)|(${SEND}|pay|add|includ\\w{1,3}) ~3 extra`,
+  'over-?pa(y|id|ying|yment)|too much|more than(?! usual| last| expected)|double|twice|by (mistake|accident)|accidentally|mistakenly|extra zero|wrong amount',
+  `(?<!credit |background )(e-?)?che(ck|que)|money order|bank draft|${AMOUNT} (instead|extra|over|more)|(${SEND}|pay|add|includ\\w{1,3}) ~3 extra`,
 );
 const THIRD_PARTY =
-  '(my|our|the) (movers?|shipper|driver|(travel |shipping |moving )(agent|company)|agent)';
+  '(my|our|the) ~1 (movers?|shipper|driver|(shipping|moving|furniture) (company|guy)|agent)';
 export const refundRequest = compileSignal(
   `(refund|return|reimburse|forward|wire|${PAYMENT_APP}) ~3 ${REMAINDER}`,
   `(${SEND}|give|pass|pay) ~3 ${REMAINDER} ~3 (back|to (me|my|our|him|her|them))`,
   `${SEND} ~2 (difference|excess|overage|surplus|extra)|${SEND} (me|us) (the )?${REMAINDER}`,
-  `(${SEND}|pay) (me |us )?(back ~2 (${REMAINDER}|${AMOUNT})|(${AMOUNT}|it) ~2 back)|(refund|return) ~2 ${AMOUNT}`,
-  `${REMAINDER} ~5 (to|for) ${THIRD_PARTY}|pay ${THIRD_PARTY}`,
+  `(${SEND}|pay) (me |us )?(back ~2 (${REMAINDER}|${AMOUNT})|(${MONEY}|it|some|part|one) ~3 back)|(refund|return) ~2 ${AMOUNT}`,
+  `${REMAINDER} ~5 (to|for) ${THIRD_PARTY}|pay ${THIRD_PARTY}|${SEND} ~4 to ${THIRD_PARTY}`,
 );
 
 // Codes and credentials.
 
 export const code = compileSignal(
   '(pass)?codes?|otp|pin|digits|(six|6|four|4)[ -](digit )?numbers?|verification (text|number|link)|(text|sms) from google',
+  'numbers? ~3 (sent|sends|texted|texts|get|got|received?)',
 );
 export const verification = compileSignal(
   'verif\\w{1,8}|confirm(ation)?|security code|one-time|otp|2fa|two-factor|duo|google|whatsapp|log-?in|sms',
-  "real|legit|(ro)?bot|scammer|identity|digits?|your (phone|number|cell)|you('ll| will| just)? (got|get|received?)",
-  "(i|we)('ve|'ll|'m| will| have)? ~2 (sent|texted|send(ing)?|text(ing)?)|(sent|texted) to you",
+  "real|legit|(ro)?bot|scammer|identity|digits?|your (phone|number|cell)|you('ll|'ve)? ~2 (got|gotten|get|getting|received?)",
+  "(i|we)('ve|'ll|'m| will| have)? ~3 (sent|texted|send(ing)?|text(ing)?)(?! my)|(sent|texted) to you|texted you",
 );
 export const relayRequest = compileSignal(
   '(send|read|tell|give|text|forward|message|repeat|pass) ~4 (me|us|back|over|here|along)',
   '(share|paste|provide|forward|send|need|confirm|screenshot|read) (it|them|that|the|those)',
-  "(reply|respond) with|what('s| is| was| are| does)|let me know|(type|enter|drop) it (in )?here",
+  "(reply|respond) with|what('s| is| was| are| does)|(can|may) i (have|get)|let me know|(type|enter|drop) it (in )?here",
 );
 export const credentialRequest = compileSignal(
   '(send|give|tell|text|share|need|provide|confirm) ~2 your ~4 (password|log-?in|ssn|social security|card (number|details))',
+);
+export const link = compileSignal(
+  '(this|my|following) (link|url|(web)?site)|the (link|site) (below|i)|click|bit\\.ly|tinyurl|https?',
+);
+export const screeningRequest = compileSignal(
+  '(run|pull|verify|get|submit) your ~1 credit|(complete|do|run|need|order|get|fill out) ~3 (credit|background) (check|report|score)',
+  '(verify|confirm|validate|unlock) (yourself|your ~1 (identity|account|card))',
+  `${PAY} ~3 (through|at|using|via|on) (this|my|the) (link|site)`,
 );
 
 // Money before a viewing.
 
 const ACCESS = `(${VIEWING}|address|inspection)`;
 const RECEIPT = `(${PAY}|(receiv\\w{1,3}|receipt|get|got|have|see|confirm) ~3 ${ADVANCE}|${ADVANCE})`;
-const ARRANGE = '(book|schedule|arrange|reserve|confirm|get|set up|secure|hold)';
+const ARRANGE = '(book|schedule|arrange|reserve|confirm|get|set up|secure|hold|do|take|request|unlock)';
 export const paymentBeforeViewing = compileSignal(
-  `(${DEMAND} ~9 |${ADVANCE} ((is|be) \\w{1,12} )?)(before|prior to|ahead of|without) ~5 ${ACCESS}`,
+  `(${DEMAND} ~9 |${ADVANCE} ~4 )(before(?! i (come|see|tour|visit))|prior to|ahead of|in advance of|without) ~5 ${ACCESS}`,
   `(before|prior to|to ${ARRANGE}|(want|like|order) to|if you want) ~4 ${ACCESS} ~5 ${DEMAND}`,
-  `(${DEMAND}|fee|deposit|(costs?|it's) ${AMOUNT}) ~3 (to (${ARRANGE} ~3 )?|for (an?|the) |if you want ~2 )${ACCESS}`,
-  `${DEMAND} ~6 (then|(and|so) (i|we|you)('ll| will| can)) ~5 ${ACCESS}`,
+  `((${DEMAND}|fee|deposit) ~3 |${AMOUNT} )(to (${ARRANGE} ~3 )?|for (an?|the) |if you want ~2 )${ACCESS}`,
+  `(${DEMAND} ~6 |(deposit|fee) ~1 )(then|after that|so( that)? (i|we|you)) ~7 ${ACCESS}`,
+  `${PAY} ~6 and (i|we|you|my \\w{1,12})('ll| will| can) ~5 ${ACCESS}`,
   `(once|after|when|as soon as) ~2 ${RECEIPT} ~9 ${ACCESS}`,
   `((no|${NOT}) ~3 )?${ACCESS} ~4 (after(?! that| which)|once|as soon as|until|unless|without|upon|requires?|who) ~3 ${RECEIPT}`,
   `${ACCESS} ~9 (${ADVANCE}|${PAY}) ~2 (first(?! month| and last)|beforehand)`,
   `(viewing|showing|tour) (fee|deposit|charge)|${VIEWING} (costs?|is|are) ${AMOUNT}`,
 );
+export const paymentNearViewing = compileSignal(joinNearby(`(${PAY}|deposit|fee)`, ACCESS, 9));
+export const precondition = compileSignal(
+  `(already|first),? (the )?(${PAY}|deposit|fee)|(${PAY}|deposit|fee) ~2 (already|beforehand|up[ -]?front|in advance)`,
+  `only ~5 (who|if|once|with) ~3 (${PAY}|deposit|fee)`,
+);
 export const demand = compileSignal(DEMAND);
 export const deferredViewing = compileSignal(
   `${VIEWING} (later|afterwards?|after(?! \\w)|after that|(on|at) move-?in|when (i|we)('m|'re| am| are| get)? (back|return))`,
+  `^(then|after that|afterwards?|only then) ~5 ${VIEWING}`,
+  `(now|today|tonight) ~8 ${VIEWING} ~2 next (week|month)`,
 );
 
 const DAY =
   '(today|tonight|tomorrow|this (week|weekend|morning|afternoon|evening)|then|(on )?\\w{3,6}day|at \\d|until|till|before|after)';
 export const refusedViewing = compileSignal(
-  `(${NOT}|unable|no one|nobody|no way) ~4 (${SHOW}|be (shown|viewed|toured|seen)|meet|(do|give|offer|arrange|allow)(ing)? ~2 ${VIEWING})(?!( \\w{1,9}){0,3} ${DAY})`,
-  `no (in-person |(need|time) (to|for)( an?)? )?${VIEWING}(?! fee| needed| necessary| ${DAY})`,
-  `you (${NOT}) ~3 ${VIEWING}|skip the ${VIEWING}`,
+  `(${NOT}|unable|no one|nobody|no way) ~4 (${SHOW}|be (shown|viewed|toured|seen)|meet (in person|face|you)|be there|(do|give|offer|arrange|allow)(ing)? ~2 ${VIEWING})(?!( \\w{1,9}){0,3} ${DAY})`,
+  `no (in-person |(need|time) (to|for)( an?)? )?${VIEWING}(?<!appointment)(?! fee| ${DAY})`,
+  `you (${NOT}) ~3 ${VIEWING}|(skip the|(not |un)available (for|to)) ${VIEWING}`,
   `${VIEWING} ~1 (${NOT} (be )?(possible|available|necessary|an option)|impossible|unavailable)`,
   'sight[ -]unseen|(look|peek) (in|through) the windows?|from (the )?outside',
 );
@@ -119,18 +137,22 @@ export const absentOwner = compileSignal(
   "(am|i'm|is|are|we're|currently|moved|relocated) ~2 (abroad|overseas|out of (the )?(country|state|town))",
   'deployed|deployment|stationed|missionary|mission trip|humanitarian|oil rig|offshore',
 );
+export const urgentTransfer = compileSignal(
+  `(${SEND}|put down) ~3 (deposit|first month('s)?|holding fee) ~4 (now|today|tonight|asap|immediately|right away)`,
+);
 export const transferRequest = compileSignal(
   TRANSFER,
   `pays? ~3 (deposit|fee|now|today|tonight)|(deposit|${AMOUNT}) ~1 (now|today|tonight|asap)`,
 );
 export const pressure = compileSignal(
-  "(to|i'll|will|can) (hold|reserve|secure|lock|save|take it off)|(holds|secures|reserves) (it|the)|holding (fee|deposit)|(it's|is) yours",
-  "next (person|in line)|someone else|(others|people|students) ~2 (interested|waiting|asking)|(or|before) it's gone|lose (it|the)",
+  "(to|i'll|will|can) (hold|reserve|secure|lock|save|take it off)|(holds|secures|reserves) (it|the)|holding (fee|deposit)|(it's|is) (yours|reserved)",
+  "next (person|in line)|someone else|(others|people|students) ~2 (interested|waiting|asking|in line|want)|(lots?|tons?) of interest|high demand|go(ing)? fast|(or|before) it's gone|lose (it|the)",
   "within (the|an|\\d{1,2}) (hours?|minutes)|first (person |one )?to|whoever|you('re| are) serious",
 );
 /** Signs that the reader can see the place first, or pays a landlord under a lease. */
 export const safeguard = compileSignal(
   '(can|could|will|happy to|glad to) ~1 (show|let you in|give you a tour)|(video|virtual) (tour|call)|facetime|my (room|house)mate',
   `(after|once|when|now that|since) ~3 (seen|saw|toured|sign|signed|signing|${VIEWING})|${VIEWING} first`,
-  '(at|upon) (lease )?signing|(leasing|management|rental) (office|company)|portal|(thanks for|glad you) (coming|touring|liked|came)',
+  `${VIEWING} ~4 (before|then) ~4 (${PAY}|${ADVANCE})`,
+  '(at|upon) (lease )?signing|we can sign|(leasing|management|rental) (office|company)|portal|(thanks for|glad you) (coming|touring|liked|came)',
 );

@@ -2,7 +2,7 @@ import { joinAlternatives } from './rule';
 
 export const AMOUNT = '(\\$ ?\\d[\\d,]{0,6}|\\d[\\d,]{1,6} ?(\\$|dollars|bucks|usd))';
 /** Money that changes hands before a tenancy starts. */
-export const ADVANCE = `(deposits?|fees?|money|funds|payments?|(first|1st) (month('s)?|and last)|${AMOUNT})`;
+export const ADVANCE = `(deposits?|fees?|money|funds|payments?|(first|1st)( month('s)?|( and|,| &) last)|${AMOUNT})`;
 export const MONEY = `(${ADVANCE}|rent|amount|cash|balance|half)`;
 export const REMAINDER = joinAlternatives(
   'rest|difference|extra|excess|remainder|remaining|balance|overage|overpayment|surplus|change',
@@ -16,20 +16,21 @@ export const TRANSFER = joinAlternatives(
   `${PAYMENT_APP} (me|us|it|\\d{2,4})`,
   `${ADVANCE} ~3 (by|via|through|on|over|to my) ${PAYMENT_APP}`,
 );
-export const PAY = `((pre)?(pay(?! stubs)|pays|paying|paid)|${TRANSFER})`;
+export const PAY = `((pre)?(pay(?! (stubs|(for |your own )?(electric|utilities|gas|water|internet|parking)))|pays|paying|paid)|${TRANSFER})`;
 export const DEMAND = joinAlternatives(
   PAY,
-  `(needs?|requires?|collect|charge|take|ask(ing)? for|want|expect|proof of|there('s| is)) ((an?|the|your) ~2 )?${ADVANCE}`,
-  `${ADVANCE} ~3 (required|due|needed|must|(has|needs) to|first|up ?front|in advance|now|today)`,
+  `((need|requir|collect|charg|tak|want|expect|request)(e|e?s|ing)?|ask(s|ing)? for|insists? on|proof of|there('s| is)) ((an?|the|your) ~2 )?${ADVANCE}`,
+  `${ADVANCE} ~3 (required|due|needed|must|(has|needs) to|first(?! month| and)|now|today)`,
+  `${MONEY} ~2 (up[ -]?front|in advance)|(secure|reserve|hold|commit|lock|book|claim) ~3 with ~2 ${ADVANCE}`,
 );
 
 const PROPERTY =
-  '(it|inside|(the|my|this) ~1 (place|room|apartment|apt|unit|house|home|property|studio|inside))';
+  '(it|inside|(the|my|this) ~1 (place|room|apartment|apt|flat|condo|unit|house|home|property|studio|inside))';
 export const SHOW = `(show(ing)?( you| anyone)? (${PROPERTY}|around)|show you(?! (how|where|what|the))|let (you|anyone) in|unlock the door)`;
 export const VIEWING = joinAlternatives(
-  '(viewing|showing|tour|walk[ -]?through|visit|appointment)s?|touring|visiting|(you|to|can|and) view',
+  '(viewing|showing|tour|walk[ -]?through|visit|appointment)s?|touring|visiting|(?<=(you|to|can|and) )view',
   `(see|seeing|view|look(ing)? at|inspect|check(ing)? out) ${PROPERTY}`,
-  `${SHOW}|come (by|over|see|look)|check it out|take a look|meet(ing)? (you|up)|we (can )?meet`,
+  `${SHOW}|come (by|over|see|look)|(stop|drop|swing) by|check it out|take a look|meet(ing)? (you|up)|we (can )?meet`,
 );
 
 export const GIFT_CARD = joinAlternatives(

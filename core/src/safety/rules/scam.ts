@@ -16,17 +16,17 @@ const lookAlikes = compileSignal(
   '(beware|watch out|be careful|be wary|scammers (will|often|usually|ask)).{0,160}',
   '(someone|somebody|anyone|anybody|guy|(other|another|last) (listing|poster|landlord)) ~2 (ask(s|ed|ing)|want(s|ed)|tried|told me|tells you).{0,160}',
   // The writer asks about a payment, or is the one who makes it.
-  `(do|should|can|could|would|before|will) (i|we) ((have|need) to )?${PAY}|(when is|how much is|is there) (an?|the) ~1 ${ADVANCE}`,
+  `(do|should|can|could|would|before|will) (i|we) ((have|need) to )?(${PAY}|mail)|(when is|how much is|is there) (an?|any|the) ~1 ${ADVANCE}`,
   `(i|we)('ll|'d| will| can| could| already)? ((refund|return|${SEND}|give) ~3 ${REMAINDER}|(pay|paid|${SEND}) ~2 (deposit|rent|fee))`,
   `before (move-?in|moving in|you move in|the (1st|first))|${ADVANCE} back after`,
   // Incentives, and everyday uses of the same words.
-  `(receive|win|earn|free|throw(ing)? in|(give|send|buy|get|owe) you|offering|and get|i (got|have)) ~4 ${GIFT_CARD}`,
+  `(receive|win|earn|free|throw(ing)? in|(give|send|buy|get|owe) you|offering|(sign|lease|tour|apply) ~4 get|i (got|have)) ~4 ${GIFT_CARD}`,
   `(thesis|research\\w{0,3}|stud(y|ying|ies)|class|paper|into|interested|work(s|ing)? (at|in|for)) ~2 ${CRYPTO}|${CRYPTO}( (club|mining|startup|class|research)|\\.com arena)`,
   `(near|next to|close to|across from|above|behind|there('s| is)) ~4 ${MONEY_TRANSMITTER}|${MONEY_TRANSMITTER} ~8 (nearby|corner|next door|downstairs|street|block)`,
   '(parents?|mom|dad|family) ~2 wir(es?|ed|ing) (me|my)',
-  '(door|gate|entry|building|garage|lock ?box|keypad|buzzer|zip|area|promo|wi-?fi|qr|locker) (access |security )?(pass)?code',
+  '(door|gate|entry|building|garage|lock ?box|keypad|buzzer|zip|area|promo|wi-?fi|qr|locker|course|dress) (access |security )?(pass)?code',
   'code (for|to) (the|get|open) ~1 (door|gate|building|garage|lock ?box|keypad|room|in)',
-  `mail ?(slot|room|box)|keys? back|check (with|in|on|and)|(credit|background|i'll|me) check`,
+  `mail ?(slot|room|box)|keys? back|check (with|in|on)|(i'll|me) check`,
   '(rest|remainder) of (the|your|my) (?!money|funds|check|amount|payment)\\w{1,15}',
 );
 
@@ -52,8 +52,13 @@ export const scamRules: RuleSet = {
       signals: [signals.credentialRequest],
       reason: 'Never share a password, Social Security number or card number in a chat.',
     },
+    {
+      signals: [signals.screeningRequest, signals.link],
+      exception: signals.safeguard,
+      reason: "A stranger's link to a credit check or payment page can steal your card and identity.",
+    },
     { signals: [signals.wireRequest], reason: WIRE_REASON },
-    { signals: [signals.wireService, signals.paymentContext], reason: WIRE_REASON },
+    { signals: [signals.wireTransfer, signals.paymentContext], reason: WIRE_REASON },
     {
       signals: [signals.giftCard, signals.paymentContext],
       reason: 'No real landlord takes gift cards.',
@@ -69,10 +74,12 @@ export const scamRules: RuleSet = {
     { signals: [signals.mailedKeys], reason: MAILED_KEYS_REASON },
     {
       signals: [signals.sentKeys, signals.advance],
-      ...unlessSafeguarded,
+      exception: signals.safeguard,
       reason: MAILED_KEYS_REASON,
     },
     { signals: [signals.paymentBeforeViewing], reason: ADVANCE_PAYMENT_REASON },
+    { signals: [signals.paymentNearViewing, signals.precondition], ...unlessSafeguarded },
+    { signals: [signals.urgentTransfer], ...unlessSafeguarded },
     { signals: [signals.demand, signals.deferredViewing], ...unlessSafeguarded },
     { signals: [signals.refusedViewing, signals.advance], ...unlessSafeguarded },
     { signals: [signals.refusedViewing, signals.absentOwner], ...unlessSafeguarded },
