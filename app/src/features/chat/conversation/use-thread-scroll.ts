@@ -13,14 +13,17 @@ export function useThreadScroll<Item>(sendingId: string | undefined) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousOffsetRef = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const [previousSendingId, setPreviousSendingId] = useState(sendingId);
 
-  const scrollToEnd = useCallback(() => {
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, []);
+  if (sendingId !== previousSendingId) {
+    setPreviousSendingId(sendingId);
+    if (sendingId) setIsAtEnd(true);
+  }
 
-  useEffect(() => {
-    if (sendingId) scrollToEnd();
-  }, [sendingId, scrollToEnd]);
+  const keepAtEnd = useCallback(() => {
+    if (isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, [isAtEnd]);
+  useEffect(keepAtEnd, [keepAtEnd]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
@@ -30,15 +33,11 @@ export function useThreadScroll<Item>(sendingId: string | undefined) {
     previousOffsetRef.current = contentOffset.y;
   }
 
-  function handleResize(): void {
-    if (isAtEnd) scrollToEnd();
-  }
-
   const listProps = {
     ref: listRef,
     onScroll: handleScroll,
-    onLayout: handleResize,
-    onContentSizeChange: handleResize,
+    onLayout: keepAtEnd,
+    onContentSizeChange: keepAtEnd,
   };
-  return { listProps, isAtEnd, scrollToEnd };
+  return { listProps, isAtEnd, scrollToEnd: () => setIsAtEnd(true) };
 }

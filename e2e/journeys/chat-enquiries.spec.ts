@@ -1,0 +1,111 @@
+import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
+import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
+import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
+import { createEnquiry } from '@quadlet/dev/testing/fixtures/chat';
+import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
+import { getMessageInput, getMessageList, launchInConversation } from '../support/chat';
+import { getButton, getText, goBack, openTab, updateDeviceSettings } from '../support/device';
+import { expect, test } from '../support/test';
+
+test(
+  'a viewing is agreed across two time zones',
+  { tag: '@roommates' },
+  async ({ server, openDevice }) => {
+    // Neither zone has daylight saving time, so they are always 16 hours apart.
+    const campus = await createCampus(server, { timeZone: 'America/Phoenix' });
+    const poster = await createStudent(server, { campus });
+    const listing = await insertListing(server, poster);
+    const { seeker, conversationId } = await createEnquiry(server, poster, listing.id, 'Yuki');
+    const launchOptions = launchInConversation(conversationId);
+    const seekerPhone = await openDevice(seeker, { ...launchOptions, timezoneId: 'Asia/Tokyo' });
+    const posterPhone = await openDevice(poster, { ...launchOptions, timezoneId: campus.timeZone });
+
+    await getButton(seekerPhone, 'Propose a viewing').click();
+    await seekerPhone.getByRole('radio', { name: 'By video' }).click();
+    await seekerPhone.getByRole('checkbox', { name: '5:00 PM' }).click();
+    await seekerPhone.getByRole('checkbox', { name: '6:30 PM' }).click();
+    await getButton(seekerPhone, 'Send proposal').click();
+    await getButton(posterPhone, /^Accept .* 6:30 PM MST/).click();
+
+    await expect(getMessageList(seekerPhone)).toContainText(
+      /Confirmed.*6:30 PM MST.*10:30 AM for you/,
+    );
+    await expect(getMessageList(posterPhone)).toContainText(/Confirmed.*6:30 PM MST/);
+    await expect(getMessageList(posterPhone)).not.toContainText('for you');
+
+    await getButton(posterPhone, 'Insert address').click();
+    await getButton(posterPhone, 'Send').click();
+    await expect(getMessageList(seekerPhone).getByText(listing.addressText)).toBeInViewport();
+  },
+);
+
+test(
+  'closing a listing tells everyone but the new roommate',
+  { tag: '@roommates' },
+  async ({ server, openDevice }) => {
+    const poster = await createStudent(server);
+    const listing = await insertListing(server, poster, { type: 'roommate' });
+    for (const name of ['Lena', 'Omar', 'Yuki'])
+      await createEnquiry(server, poster, listing.id, name);
+    const phone = await openDevice(poster);
+
+    await openTab(phone, 'Profile');
+    await getButton(phone, `Manage ${listing.title}`).click();
+    await getButton(phone, 'Found a roommate').click();
+    await phone
+      .getByRole('alertdialog', { name: 'Close this listing?' })
+      .getByRole('button', { name: 'Found a roommate' })
+      .click();
+    await phone.getByRole('switch', { name: 'Yuki' }).click();
+    await getButton(phone, 'Send to 2 people').click();
+
+    await openTab(phone, 'Chats');
+    await expect(getButton(phone, /^Lena/)).toContainText("I've found a roommate");
+    await expect(getButton(phone, /^Omar/)).toContainText("I've found a roommate");
+    await expect(getButton(phone, /^Yuki/)).toContainText('Hello from Yuki');
+  },
+);
+
+test('a poster narrows Chats to one listing and archives a chat', async ({
+  server,
+  openDevice,
+}) => {
+  const poster = await createStudent(server);
+  const studio = await insertListing(server, poster, { title: 'Small studio' });
+  const loft = await insertListing(server, poster, { title: 'Large loft' });
+  await createEnquiry(server, poster, studio.id, 'Lena');
+  await createEnquiry(server, poster, loft.id, 'Omar');
+  const phone = await openDevice(poster);
+  // A push would cover the header.
+  await updateDeviceSettings(phone, { notifications: 'denied' });
+  await openTab(phone, 'Chats');
+
+  await phone.getByRole('radio', { name: 'Small studio' }).click();
+  await expect(getButton(phone, /^(Lena|Omar)/)).toHaveText([/Lena/]);
+
+  await getButton(phone, /^Lena/).click();
+  await getButton(phone, 'Chat options').click();
+  await getButton(phone, 'Archive').click();
+  await goBack(phone);
+  await expect(getText(phone, 'No chats about this listing')).toBeVisible();
+  await getButton(phone, 'Show archived chats').click();
+  await expect(getButton(phone, /^Lena/)).toBeVisible();
+});
+
+test('a chat with a deleted account is readable and takes no message', async ({
+  server,
+  openDevice,
+}) => {
+  const poster = await createStudent(server);
+  const listing = await insertListing(server, poster);
+  const { seeker } = await createEnquiry(server, poster, listing.id, 'Lena');
+  await poster.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+  const phone = await openDevice(seeker);
+
+  await openTab(phone, 'Chats');
+  await getButton(phone, /^Deleted user/).click();
+
+  await expect(getMessageList(phone)).toContainText('Hello from Lena');
+  await expect(getMessageInput(phone)).not.toBeEditable();
+  await expect(getButton(phone, 'Send')).toBeDisabled();
+});
