@@ -26,7 +26,11 @@ const ipedsRowSchema = z.object({
   UNITID: integerSchema.pipe(z.int()),
   INSTNM: z.string().min(1).max(200),
   CITY: z.string().max(100).optional(),
-  STABBR: z.string().max(2).toUpperCase().optional(),
+  STABBR: z
+    .string()
+    .toUpperCase()
+    .regex(/^([A-Z]{2})?$/)
+    .optional(),
   COUNTYCD: integerSchema.pipe(z.int().max(99_999).optional()).optional(),
   INSTSIZE: integerSchema.optional(),
   LATITUDE: numberSchema.pipe(latitudeSchema),

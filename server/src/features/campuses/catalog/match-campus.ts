@@ -1,5 +1,6 @@
 import { getDistanceMeters, type Point } from '@quadlet/core/geo';
 
+const SAME_BLOCK_METERS = 500;
 const SAME_SITE_METERS = 3000;
 const SAME_TOWN_METERS = 25_000;
 const METERS_PER_LATITUDE_DEGREE = 111_000;
@@ -24,12 +25,14 @@ function hasSameName(first: NamedCampus, second: NamedCampus): boolean {
   return getNameWords(first.name).join(' ') === getNameWords(second.name).join(' ');
 }
 
-/** A shared domain alone is not enough: the colleges of cuny.edu are a few blocks apart. */
+/** A shared domain alone is not enough: the colleges of cuny.edu can be 2 km apart. */
 function isSameInstitution(campus: NamedCampus, record: NamedCampus): boolean {
   if (!record.domains.some((domain) => campus.domains.includes(domain))) return false;
   // A student's name and pin for a campus are approximate.
   if (campus.isProvisional) return true;
-  if (getDistanceMeters(campus, record) > SAME_SITE_METERS) return false;
+  const distanceMeters = getDistanceMeters(campus, record);
+  if (distanceMeters <= SAME_BLOCK_METERS) return true;
+  if (distanceMeters > SAME_SITE_METERS) return false;
   const hasOwnDomain = campus.domains.some((domain) => domain === record.domains[0]);
   return hasOwnDomain || containsName(record.name, campus.name);
 }
