@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { rename, unlink } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { createConstantsModule } from './native-module';
+
+/** What the operating system would hold. A test sets it before it calls the app. */
+export interface DeviceState {
+  documentDirectory: string;
+  cameraPermission: 'granted' | 'blocked';
+  pickerResponse: { didCancel?: boolean; errorCode?: string; assets?: { uri: string }[] };
+}
+
+/** The native side of the libraries that app/native uses for photos and ids. */
+export function createLibraryModules(device: DeviceState) {
+  const launchPicker = (_options: object, respond: (response: object) => void) =>
+    respond(device.pickerResponse);
+
+  return {
+    ImagePicker: { launchCamera: launchPicker, launchImageLibrary: launchPicker },
+    RNPermissions: {
+      ...createConstantsModule({ available: ['ios.permission.CAMERA'] }),
+      request: async () => device.cameraPermission,
+    },
+    FileAccess: {
+      ...createConstantsModule({ DocumentDir: device.documentDirectory }),
+      exists: async (filePath: string) => existsSync(filePath),
+      mv: (sourceUri: string, targetPath: string) => rename(fileURLToPath(sourceUri), targetPath),
+      unlink,
+    },
+    RNGetRandomValues: {
+      getRandomBase64: (byteCount: number) => randomBytes(byteCount).toString('base64'),
+    },
+  };
+}
