@@ -17,7 +17,7 @@ describe('scam', () => {
     ['First the deposit, then the tour.', 'before you have seen it'],
     ['Deposit first. Viewing later.', 'before you have seen it'],
     ['No viewings. The deposit is $500.', 'before you have seen it'],
-    ["I'm overseas and can't show the place.", 'before you have seen it'],
+    ["I'm overseas and can't show the place.", 'claim to be away'],
     ['Zelle me $300 to hold it.', 'before you have seen it'],
     ['u gotta pay b4 u see it', 'before you have seen it'],
     ['Could you wire $1,800 to my account?', 'wired money'],

@@ -14,7 +14,7 @@ const ruleSetsByKind: Record<TextKind, RuleSet[]> = {
   message: [scamRules],
 };
 
-const MASK = '…';
+const MASK = '[...]';
 
 /** Also folds full-width letters, invisible characters, curly apostrophes and texting shorthand. */
 function splitSentences(text: string): string[] {
@@ -42,7 +42,8 @@ function applyRuleSet(sentences: string[], ruleSet: RuleSet): Finding[] {
   const maskedSentences = sentences.map((sentence) => sentence.replace(lookAlikes, MASK));
   const findSignal = (signal: RegExp) => findPhrase(maskedSentences, signal, isNegatable);
 
-  return rules.flatMap(({ signals: [firstSignal, ...otherSignals], exception, reason }) => {
+  return rules.flatMap(({ topic, signals: [firstSignal, ...otherSignals], exception, reason }) => {
+    if (topic && !findPhrase(maskedSentences, topic, false)) return [];
     const phrase = firstSignal && findSignal(firstSignal);
     if (!phrase || !otherSignals.every(findSignal)) return [];
     return exception && findSignal(exception) ? [] : [{ flag, phrase, reason }];

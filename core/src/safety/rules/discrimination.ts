@@ -14,7 +14,7 @@ const EARLIER_LIST_ITEMS = '(([\\w-]{1,15}( \\w{1,15})?(, |/)){0,3}[\\w-]{1,15}(
 const RESPOND = '(apply|bother|messag|contact|inquir|ask|reply|respond|reach)(e|ing)?';
 
 const REFUSAL_BEFORE = joinAlternatives(
-  'no|nobody|not for|isn\'t for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to',
+  "no|nobody|not for|isn't for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to",
   `(${NOT}|unable|refuse) ~3 (rent|leas|subleas|sublet|accept|allow|tak|consider|want|liv|shar|room|accommodat|permit|host|deal)(e|t?ing)?`,
   `${NOT} ${RESPOND}( ${RESPOND})?`,
   `${NOT} ~3 (open|available|suitable|suited|appropriate|ideal|fit|place|interested|looking|comfortable)`,
@@ -61,6 +61,7 @@ export const discriminationRules: RuleSet = {
     `${NOT} (allowed|permitted) (in|on|to use) the (pool|gym|hot tub|roof|sauna)`,
   ),
   rules: protectedGroups.map(({ label, excluded, preferred }) => ({
+    topic: compileSignal(excluded, preferred),
     signals: [compileExclusion(excluded, preferred)],
     reason: `Fair housing law doesn't allow an ad that excludes people ${label}.`,
   })),

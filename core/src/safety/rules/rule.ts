@@ -1,6 +1,8 @@
 import type { TextFlag } from '../finding';
 
 export interface Rule {
+  /** A small pattern that every match contains. It spares most texts the large signals. */
+  topic?: RegExp;
   /** Each must match somewhere in the text. The first supplies the phrase that is reported. */
   signals: RegExp[];
   /** A match anywhere in the text cancels the rule. */

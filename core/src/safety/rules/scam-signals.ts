@@ -19,6 +19,7 @@ import {
 
 // How the money is to be paid.
 
+export const money = compileSignal(MONEY, PAY);
 export const advance = compileSignal(ADVANCE, PAY);
 export const paymentContext = compileSignal(
   `${PAY}|${MONEY}|${SEND}|payable|accept(s|ed|ing)?|takes?|prefer(red)?|only|use|via|needs?|ha(s|ve) to|must`,
@@ -100,7 +101,8 @@ export const screeningRequest = compileSignal(
 
 const ACCESS = `(${VIEWING}|address|inspection)`;
 const RECEIPT = `(${PAY}|(receiv\\w{1,3}|receipt|get|got|have|see|confirm) ~3 ${ADVANCE}|${ADVANCE})`;
-const ARRANGE = '(book|schedule|arrange|reserve|confirm|get|set up|secure|hold|do|take|request|unlock)';
+const ARRANGE =
+  '(book|schedule|arrange|reserve|confirm|get|set up|secure|hold|do|take|request|unlock)';
 export const paymentBeforeViewing = compileSignal(
   `(${DEMAND} ~9 |${ADVANCE} ~4 )(before(?! i (come|see|tour|visit))|prior to|ahead of|in advance of|without) ~5 ${ACCESS}`,
   `(before|prior to|to ${ARRANGE}|(want|like|order) to|if you want) ~4 ${ACCESS} ~5 ${DEMAND}`,

@@ -33,7 +33,11 @@ const lookAlikes = compileSignal(
 const WIRE_REASON = "You can't get wired money back.";
 const MAILED_KEYS_REASON = 'Keys promised by mail rarely arrive. Get them in person.';
 const ADVANCE_PAYMENT_REASON = 'Never pay for a place before you have seen it.';
-const unlessSafeguarded = { exception: signals.safeguard, reason: ADVANCE_PAYMENT_REASON };
+const advancePayment = {
+  topic: signals.money,
+  exception: signals.safeguard,
+  reason: ADVANCE_PAYMENT_REASON,
+};
 
 export const scamRules: RuleSet = {
   flag: 'scam',
@@ -55,7 +59,8 @@ export const scamRules: RuleSet = {
     {
       signals: [signals.screeningRequest, signals.link],
       exception: signals.safeguard,
-      reason: "A stranger's link to a credit check or payment page can steal your card and identity.",
+      reason:
+        "A stranger's link to a credit check or payment page can steal your card and identity.",
     },
     { signals: [signals.wireRequest], reason: WIRE_REASON },
     { signals: [signals.wireTransfer, signals.paymentContext], reason: WIRE_REASON },
@@ -77,13 +82,21 @@ export const scamRules: RuleSet = {
       exception: signals.safeguard,
       reason: MAILED_KEYS_REASON,
     },
-    { signals: [signals.paymentBeforeViewing], reason: ADVANCE_PAYMENT_REASON },
-    { signals: [signals.paymentNearViewing, signals.precondition], ...unlessSafeguarded },
-    { signals: [signals.urgentTransfer], ...unlessSafeguarded },
-    { signals: [signals.demand, signals.deferredViewing], ...unlessSafeguarded },
-    { signals: [signals.refusedViewing, signals.advance], ...unlessSafeguarded },
-    { signals: [signals.refusedViewing, signals.absentOwner], ...unlessSafeguarded },
-    { signals: [signals.transferRequest, signals.absentOwner], ...unlessSafeguarded },
-    { signals: [signals.transferRequest, signals.pressure], ...unlessSafeguarded },
+    {
+      topic: signals.money,
+      signals: [signals.paymentBeforeViewing],
+      reason: ADVANCE_PAYMENT_REASON,
+    },
+    { signals: [signals.paymentNearViewing, signals.precondition], ...advancePayment },
+    { signals: [signals.urgentTransfer], ...advancePayment },
+    { signals: [signals.demand, signals.deferredViewing], ...advancePayment },
+    { signals: [signals.refusedViewing, signals.advance], ...advancePayment },
+    {
+      signals: [signals.absentOwner, signals.refusedViewing],
+      exception: signals.safeguard,
+      reason: "Scammers often claim to be away. Don't pay until someone has shown you the place.",
+    },
+    { signals: [signals.transferRequest, signals.absentOwner], ...advancePayment },
+    { signals: [signals.transferRequest, signals.pressure], ...advancePayment },
   ],
 };
