@@ -6,6 +6,6 @@ export const campusNameSchema = createPublicTextSchema({ label: 'Name', min: 3, 
 
 export const newCampusSchema = z.object({
   name: campusNameSchema,
-  point: z.object(pointSchema.shape, 'Choose a town or ZIP, then put the pin on your campus'),
+  point: z.object(pointSchema.shape, 'Put the pin on your campus and confirm it'),
 });
 export type NewCampus = z.infer<typeof newCampusSchema>;

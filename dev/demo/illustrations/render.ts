@@ -12,6 +12,8 @@ import { fillImage, type Scene } from './shapes';
 import { drawStudy, pickStudyCamera } from './study';
 
 const JPEG_QUALITY = 90;
+/** SVG's default is 72. Seeding time is proportional to the pixel count. */
+const DOTS_PER_INCH = 60;
 
 export const subjects = [
   'bedroom',
@@ -62,5 +64,7 @@ export function renderIllustration(subject: Subject, homeIndex: number): Promise
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_WIDTH}" height="${IMAGE_HEIGHT}"
     stroke-linejoin="round" stroke-linecap="round">${SHARED_GRADIENTS}
     <g transform="${transform}">${scene.elements.join('')}</g></svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+  return sharp(Buffer.from(svg), { density: DOTS_PER_INCH })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer();
 }

@@ -7,34 +7,27 @@ import { Badge } from '../../ui/Badge';
 import { Column } from '../../ui/Layout';
 import { Heading, Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing, useColors } from '../../ui/theme';
-import { CampusMarker } from '../search/map/CampusMarker';
+import { buildCampusMarkers, buildCampusRings } from '../search/map/overlays';
 
 export const CAMPUS_MAP_HEIGHT = 200;
-const RING_RADII_METERS = [METERS_PER_MILE / 2, METERS_PER_MILE];
-const MAP_RADIUS_METERS = METERS_PER_MILE * 1.1;
+const MAP_RADIUS_METERS = METERS_PER_MILE * 1.25;
 
 export function CampusCard({ campus }: { campus: University }) {
   const { Map } = usePorts();
   const colors = useColors();
   const styles = useStyles();
-  const point = { lat: campus.lat, lon: campus.lon };
   const town = formatCampusTown(campus);
 
   return (
     <View style={styles.card}>
       <View style={styles.map}>
         <Map
-          key={`${point.lat},${point.lon}`}
+          key={`${campus.lat},${campus.lon}`}
           label="Campus location"
           isStatic
-          initialBounds={getBoundingBox(point, MAP_RADIUS_METERS)}
-          markers={[{ id: 'campus', point, label: 'Campus', content: <CampusMarker /> }]}
-          circles={RING_RADII_METERS.map((radiusMeters) => ({
-            id: `ring-${radiusMeters}`,
-            center: point,
-            radiusMeters,
-            strokeColor: colors.accent,
-          }))}
+          initialBounds={getBoundingBox(campus, MAP_RADIUS_METERS)}
+          markers={buildCampusMarkers(campus)}
+          circles={buildCampusRings(campus, colors.accent)}
         />
       </View>
       <Column gap="xs" style={styles.caption}>

@@ -18,7 +18,7 @@ export function CampusSettingsScreen() {
         <ListRow
           icon={Flag}
           label="Report a mistake"
-          detail="A wrong name or pin, or a missing campus"
+          detail="A wrong name, pin or campus list"
           onPress={() => setIsReportOpen(true)}
         />
         <ChooseAgainRow />

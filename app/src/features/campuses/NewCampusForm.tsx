@@ -35,7 +35,6 @@ export function NewCampusForm({ domain, suggestedName }: NewCampusFormProps) {
         <Heading variant="display">Add your campus</Heading>
         <Text color="textMuted">
           You're the first student from {domain}. Name your school and put the pin on its campus.
-          Everyone's distances are measured from there.
         </Text>
       </Column>
       <TextField
