@@ -27,7 +27,10 @@ const switchSchema = z.union([z.boolean(), z.stringbool()], 'Use true or false')
 const priceBoundSchema = createNumberParamSchema(createDollarsSchema('Price', 0, MAX_PRICE_BOUND));
 
 const boundingBoxSchema = z
-  .union([z.string().transform((text) => text.split(',').map(Number)), z.array(z.number())])
+  .union([
+    z.string().transform((text) => text.split(',').map(Number.parseFloat)),
+    z.array(z.number()),
+  ])
   .pipe(z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]))
   .refine(
     ([west, south, east, north]) => west <= east && south <= north,

@@ -3,12 +3,14 @@ import type { ListingDetail } from '@quadlet/core/listings/detail';
 import { savedEndpoints } from '@quadlet/core/saved/endpoints';
 import type { Favorite } from '@quadlet/core/saved/favorite';
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQueryClient,
   type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
+import type { ApiClient } from '../../client/api-client';
 import { getErrorMessage } from '../../client/errors';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useApi } from '../../services';
@@ -26,9 +28,8 @@ const favoritesKey = ['favorites'];
 
 const flattenPages = ({ pages }: FavoritePages) => pages.flatMap((page) => page.items);
 
-export function useFavorites() {
-  const api = useApi();
-  return useInfiniteQuery({
+function createFavoritesQuery(api: ApiClient) {
+  return infiniteQueryOptions({
     ...persistedQueryOptions,
     queryKey: favoritesKey,
     queryFn: ({ pageParam: cursor }) =>
@@ -36,9 +37,19 @@ export function useFavorites() {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
-    // Any of them can have been rented since the last look.
+    // Availability can change at any time, so each visit to the tab refetches.
     staleTime: 0,
   });
+}
+
+export function useFavorites() {
+  return useInfiniteQuery(createFavoritesQuery(useApi()));
+}
+
+/** Fetches even when Saved has not been opened yet, so that it is complete offline. */
+async function refreshFavorites(queryClient: QueryClient, api: ApiClient): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: favoritesKey });
+  await queryClient.prefetchInfiniteQuery(createFavoritesQuery(api));
 }
 
 /** Updates the heart wherever the listing is cached: results, Listing Detail and Saved. */
@@ -80,9 +91,10 @@ export function useSetSaved() {
     },
     onSuccess(_output, change) {
       const isLatestChange = queryClient.isMutating({ mutationKey: favoritesKey }) === 1;
-      // A refresh that was under way can have overwritten the optimistic heart.
-      if (isLatestChange) setCachedHeart(queryClient, change);
-      void queryClient.invalidateQueries({ queryKey: favoritesKey });
+      if (!isLatestChange) return;
+      // A refresh that was in flight can have overwritten the optimistic heart.
+      setCachedHeart(queryClient, change);
+      void refreshFavorites(queryClient, api);
     },
   });
 }

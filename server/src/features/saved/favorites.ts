@@ -36,16 +36,17 @@ export async function removeFavorite(db: Database, userId: string, listingId: st
     .execute();
 }
 
-function listFavoriteRows(db: Database, userId: string, cursor: string | undefined) {
-  // A blocked owner's listing is still public, so its summary would follow their later edits.
+function listFavoriteRows(db: Database, viewer: Viewer, cursor: string | undefined) {
+  // Behind a block or at another campus a listing is still public, so its summary follows edits.
   const summary = sql<Favorite['summary']>`case
-    when not ${isBlockedBetween(userId, sql.ref('listings.ownerId'))}
+    when listings."universityId" = ${viewer.universityId}
+      and not ${isBlockedBetween(viewer.userId, sql.ref('listings.ownerId'))}
     then listings."publicSummary" end`;
   let query = db
     .selectFrom('favorites')
     .innerJoin('listings', 'listings.id', 'favorites.listingId')
     .select(['favorites.listingId', 'favorites.createdAt', summary.as('summary')])
-    .where('favorites.userId', '=', userId)
+    .where('favorites.userId', '=', viewer.userId)
     .orderBy('favorites.createdAt', 'desc')
     .orderBy('favorites.listingId', 'desc')
     .limit(PAGE_SIZE + 1);
@@ -71,7 +72,7 @@ export async function listFavorites(
   viewer: Viewer,
   cursor: string | undefined,
 ): Promise<Page<Favorite>> {
-  const rows = await listFavoriteRows(context.db, viewer.userId, cursor);
+  const rows = await listFavoriteRows(context.db, viewer, cursor);
   const page = buildPage(rows, PAGE_SIZE, (row) => [row.createdAt, row.listingId]);
   const listingIds = page.items.map((row) => row.listingId);
   const cardById = await getVisibleCardsById(context, viewer, listingIds);
