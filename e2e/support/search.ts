@@ -24,8 +24,11 @@ export async function chooseFilterDate(
   const monthName = day.toLocaleString('en-US', { month: 'long', timeZone: 'UTC' });
   await getButton(page, new RegExp(`^${label}: `)).click();
   const calendar = page.getByRole('dialog', { name: label, exact: true });
+  const yearOption = calendar.getByTestId('year-selector').getByText(date.slice(0, 4));
   await calendar.getByTestId('btn-year').click();
-  await calendar.getByTestId('year-selector').getByText(String(day.getUTCFullYear())).click();
+  await calendar.getByTestId('year-selector').waitFor();
+  if (!(await yearOption.isVisible())) await calendar.getByRole('button', { name: 'Next' }).click();
+  await yearOption.click();
   await calendar.getByTestId('btn-month').click();
   await calendar.getByTestId('month-selector').getByText(monthName).click();
   await calendar.getByRole('button', { name: String(day.getUTCDate()), exact: true }).click();

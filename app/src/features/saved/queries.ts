@@ -1,5 +1,4 @@
 import type { Page } from '@quadlet/core/contract/page';
-import type { ListingDetail } from '@quadlet/core/listings/detail';
 import { savedEndpoints } from '@quadlet/core/saved/endpoints';
 import type { Favorite } from '@quadlet/core/saved/favorite';
 import {
@@ -15,6 +14,7 @@ import { getErrorMessage } from '../../client/errors';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useApi } from '../../services';
 import { useShowToast } from '../../ui/ToastProvider';
+import { setDetailSaved } from '../listings/queries';
 import { setResultSaved } from '../search/queries';
 
 type FavoritePages = InfiniteData<Page<Favorite>>;
@@ -55,10 +55,7 @@ async function refreshFavorites(queryClient: QueryClient, api: ApiClient): Promi
 /** Updates the heart wherever the listing is cached: results, Listing Detail and Saved. */
 function setCachedHeart(queryClient: QueryClient, { listingId, isSaved }: SavedChange): void {
   setResultSaved(queryClient, listingId, isSaved);
-  queryClient.setQueryData<ListingDetail | null>(
-    ['listing', listingId],
-    (listing) => listing && { ...listing, isSaved },
-  );
+  setDetailSaved(queryClient, listingId, isSaved);
 
   const updateFavorite = (favorite: Favorite) =>
     favorite.listing?.id === listingId
