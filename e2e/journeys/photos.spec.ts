@@ -35,6 +35,7 @@ test('an unreadable file gets its own message, and the other photos stay', async
   await pickFiles(page, [...(await createTestPhotos(1)), Buffer.from('Not a photo')]);
 
   await waitForUploads(page, 2);
+  await expect(getButton(page, 'Remove photo 2')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveText(
     "Photo 2: This file isn't a JPEG, PNG or WebP photo",
   );

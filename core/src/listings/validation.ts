@@ -55,7 +55,7 @@ function getPublicTextErrors(content: ListingContent) {
     const issue = createPublicTextSchema(rule).safeParse(text).error?.issues[0];
     if (issue) {
       errors[field] = issue.message;
-    } else if (containsStreetAddress(text, content.addressText)) {
+    } else if (!content.needsRoom && containsStreetAddress(text, content.addressText)) {
       errors[field] = `${rule.label} can't include the street address. Share it in a chat instead`;
     }
   }

@@ -18,7 +18,8 @@ export function PhotoCarousel({ photos }: { photos: DisplayPhoto[] }) {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
   function renderPhoto({ url, cardUrl = url, blurhash }: DisplayPhoto, index: number) {
-    const firstUrl = index === 0 ? cardUrl : url;
+    // The cover's card copy is cached from the list, so it shows while the full size loads.
+    const previewUrl = index === 0 ? cardUrl : url;
     return (
       <Touchable
         aria-label={`Open photo ${index + 1} of ${photos.length}`}
@@ -26,8 +27,8 @@ export function PhotoCarousel({ photos }: { photos: DisplayPhoto[] }) {
         onPress={() => setViewerIndex(index)}
         style={styles.photo}
       >
-        <Image uri={firstUrl} blurhash={blurhash} style={StyleSheet.absoluteFill} />
-        {firstUrl !== url && <Image uri={url} style={StyleSheet.absoluteFill} />}
+        <Image uri={previewUrl} blurhash={blurhash} style={StyleSheet.absoluteFill} />
+        {previewUrl !== url && <Image uri={url} style={StyleSheet.absoluteFill} />}
       </Touchable>
     );
   }

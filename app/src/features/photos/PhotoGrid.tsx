@@ -43,13 +43,18 @@ export function PhotoGrid({ photos, onMove, onRemove }: PhotoGridProps) {
       <View style={styles.grid}>
         {photos.map((photo, index) => (
           <View key={photo.id} style={styles.cell}>
-            <PhotoTile photo={photo} index={index} onPress={() => showPhotoMenu(photo.id, index)} />
+            <PhotoTile
+              photo={photo}
+              index={index}
+              onPress={() => showPhotoMenu(photo.id, index)}
+              onRemove={() => onRemove(photo.id)}
+            />
           </View>
         ))}
       </View>
       {photos.map(
         ({ id, upload }, index) =>
-          upload?.status === 'failed' && (
+          (upload?.status === 'failed' || upload?.status === 'rejected') && (
             <Text key={id} role="alert" variant="small" color="danger">
               Photo {index + 1}: {upload.message}
             </Text>

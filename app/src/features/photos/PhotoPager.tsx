@@ -3,7 +3,6 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 
 export interface DisplayPhoto {
   url: string;
-  /** A smaller copy that is probably cached, shown while `url` loads. */
   cardUrl?: string;
   blurhash: string;
 }

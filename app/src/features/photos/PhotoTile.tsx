@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../../services';
 import { Badge } from '../../ui/Badge';
@@ -19,9 +20,10 @@ interface PhotoTileProps {
   photo: EditablePhoto;
   index: number;
   onPress: () => void;
+  onRemove: () => void;
 }
 
-export function PhotoTile({ photo: { uri, upload }, index, onPress }: PhotoTileProps) {
+export function PhotoTile({ photo: { uri, upload }, index, onPress, onRemove }: PhotoTileProps) {
   const { Image } = usePorts();
   const styles = useStyles();
   const position = index + 1;
@@ -56,11 +58,20 @@ export function PhotoTile({ photo: { uri, upload }, index, onPress }: PhotoTileP
           <Badge label="Waiting" tone="warning" />
         </View>
       )}
+      {upload?.status === 'rejected' && (
+        <Touchable
+          aria-label={`Remove photo ${position}`}
+          onPress={onRemove}
+          style={styles.recoveryButton}
+        >
+          <Badge label="Remove" tone="danger" icon={Trash} />
+        </Touchable>
+      )}
       {upload?.status === 'failed' && (
         <Touchable
           aria-label={`Retry photo ${position}`}
           onPress={upload.retry}
-          style={styles.retryButton}
+          style={styles.recoveryButton}
         >
           <Badge label="Retry" tone="danger" icon={RotateCw} />
         </Touchable>
@@ -88,5 +99,10 @@ const useStyles = createThemedStyles((colors) => ({
   uploadStatus: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
   progressTrack: { borderRadius: radii.round, backgroundColor: colors.surface, overflow: 'hidden' },
   progressBar: { height: spacing.sm, backgroundColor: colors.accent },
-  retryButton: { position: 'absolute', bottom: 0, justifyContent: 'flex-end', padding: spacing.xs },
+  recoveryButton: {
+    position: 'absolute',
+    bottom: 0,
+    justifyContent: 'flex-end',
+    padding: spacing.xs,
+  },
 }));

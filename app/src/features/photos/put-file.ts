@@ -29,7 +29,6 @@ export function putFile(
       if (request.status === 204) resolve();
       else reject(parseProblemError(request.responseText));
     };
-    // React Native also sends a `{ uri }` body, which the DOM's types do not declare.
-    request.send(body as Blob);
+    request.send(body);
   });
 }

@@ -1,4 +1,5 @@
 import { commonErrors, isProblem } from '@quadlet/core/contract/errors';
+import { photoErrors } from '@quadlet/core/photos/errors';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getErrorMessage } from '../../client/errors';
@@ -9,10 +10,19 @@ import { uploadPhoto } from './upload-photo';
 export type PendingUpload =
   | { status: 'offline' }
   | { status: 'uploading'; percent: number }
+  /** The server cannot use this file, so a retry would fail again. */
+  | { status: 'rejected'; message: string }
   | { status: 'failed'; message: string; retry: () => void };
 
 /** Progress is rounded down to this step, which bounds the re-renders of one upload. */
 const PROGRESS_STEP_PERCENT = 10;
+
+const fileErrors = [
+  photoErrors.tooLarge,
+  photoErrors.unsupported,
+  photoErrors.heic,
+  photoErrors.damaged,
+];
 
 interface PhotoUploadOptions {
   listingId: string;
@@ -24,6 +34,9 @@ interface PhotoUploadOptions {
 function getPendingUpload(query: UseQueryResult, percent: number): PendingUpload {
   if (query.isPaused) return { status: 'offline' };
   if (!query.isError) return { status: 'uploading', percent };
+  if (fileErrors.some((definition) => isProblem(query.error, definition))) {
+    return { status: 'rejected', message: query.error.message };
+  }
   const message = isProblem(query.error, commonErrors.unavailable)
     ? "It didn't upload. Check your connection and retry"
     : getErrorMessage(query.error);

@@ -42,6 +42,8 @@ async function writeContent(
     .set({
       ...columns,
       ...location,
+      // A blank draft may predate its owner's change of campus.
+      universityId: viewer.universityId,
       version: listing.version + 1,
       photoCount: photoIds.length,
       coverPhotoId: coverPhoto?.id ?? null,

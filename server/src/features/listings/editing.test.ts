@@ -2,6 +2,7 @@ import { addDays, DAY_MS } from '@quadlet/core/dates';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import { listingErrors } from '@quadlet/core/listings/errors';
 import { MAX_DRAFTS } from '@quadlet/core/listings/limits';
+import { savedEndpoints } from '@quadlet/core/saved/endpoints';
 import type { ListingFields } from '@quadlet/dev/publish-listing';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import {
@@ -9,6 +10,7 @@ import {
   publishListing,
   updateListing,
 } from '@quadlet/dev/testing/fixtures/listings';
+import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
 
@@ -170,6 +172,18 @@ describe('editing a published listing', () => {
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
       { reason: { problem: listingErrors.staleEdit } },
     ]);
+  });
+
+  test('a price lowered while paused is announced on resuming', async () => {
+    const { id } = await publishListing(server, owner, { priceMonthly: 900 });
+    const seeker = await createStudent(server, { campus: owner.campus });
+    const device = await registerDevice(server, seeker);
+    await seeker.api.request(savedEndpoints.addFavorite, { body: { listingId: id } });
+
+    await updateListing(owner, id, { status: 'paused', priceMonthly: 800 });
+    expect(await device.getPushes()).toEqual([]);
+    await updateListing(owner, id, { status: 'active' });
+    expect(await device.getPushes()).toMatchObject([{ link: { screen: 'listing', id } }]);
   });
 
   test('a retried edit is not a conflict', async () => {

@@ -28,6 +28,8 @@ function claimDueListings(transaction: Database, now: Date): Promise<DueListing[
     .innerJoin('universities', 'universities.id', 'listings.universityId')
     .select('listings.id')
     .where(isActiveOn(campusDate))
+    // Lets the index skip the expired listings, which stay `active` and accumulate.
+    .where(sql<boolean>`coalesce("availableTo", 'infinity') >= ${now}::timestamptz::date - 1`)
     .where('confirmationRequestedAt', 'is', null)
     .where('confirmedAt', '<=', cutoff.toISOString())
     .where('hiddenReason', 'is', null)

@@ -1,19 +1,20 @@
-import { commonErrors, createNotFoundError, ProblemError } from '@quadlet/core/contract/errors';
+import { createNotFoundError, ProblemError } from '@quadlet/core/contract/errors';
 import { DAY_MS } from '@quadlet/core/dates';
 import { photoErrors } from '@quadlet/core/photos/errors';
 import { MAX_UPLOAD_MEGABYTES } from '@quadlet/core/photos/limits';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { finished } from 'node:stream';
 import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { consumeThrottle, type Throttle } from '../../throttle';
 import { getStorageKey, hasValidSignature, type PhotoReference } from './photo-url';
 import { processPhoto } from './process-photo';
 import { storePhoto } from './store-photo';
+import { createUploadBudget, MEGABYTE } from './upload-budget';
 
-const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * 1024 * 1024;
+const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * MEGABYTE;
 /** sharp shares libuv's four threads with file reads and password hashing. */
 const MAX_CONCURRENT_UPLOADS = 2;
-const MAX_QUEUED_UPLOADS = 64;
 const DOWNLOAD_HEADERS = {
   'content-type': 'image/jpeg',
   'cache-control': 'private, max-age=1209600, immutable',
@@ -32,6 +33,7 @@ interface UploadRoute {
   Body: Buffer | undefined;
 }
 
+/** Returns the id of the listing's owner. */
 async function authorizeUpload(context: Context, { params, query }: FastifyRequest<UploadRoute>) {
   if (!hasValidSignature(context, 'photo-upload', getStorageKey(params, 'full'), query)) {
     throw new ProblemError(photoErrors.invalidUrl);
@@ -43,10 +45,12 @@ async function authorizeUpload(context: Context, { params, query }: FastifyReque
     .where('status', '<>', 'removed')
     .executeTakeFirstOrThrow(createNotFoundError);
   await consumeThrottle(context.db, uploadThrottle, ownerId, context.clock.now());
+  return ownerId;
 }
 
 function registerUploadRoute(scope: FastifyInstance, context: Context): void {
   const limitConcurrency = pLimit(MAX_CONCURRENT_UPLOADS);
+  const budget = createUploadBudget();
 
   // The format is read from the content, so the declared type is ignored.
   scope.removeAllContentTypeParsers();
@@ -58,17 +62,19 @@ function registerUploadRoute(scope: FastifyInstance, context: Context): void {
     schema: { hide: true },
     bodyLimit: MAX_UPLOAD_BYTES,
     // Runs before the body is read, so a refused upload takes no memory.
-    async onRequest(request) {
-      if (limitConcurrency.pendingCount >= MAX_QUEUED_UPLOADS) {
-        throw new ProblemError(commonErrors.unavailable, { retryAfterSeconds: 5 });
-      }
-      await authorizeUpload(context, request);
-      if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) {
-        throw new ProblemError(photoErrors.tooLarge);
-      }
+    async onRequest(request, reply) {
+      const ownerId = await authorizeUpload(context, request);
+      const byteCount = Number(request.headers['content-length'] ?? MAX_UPLOAD_BYTES);
+      if (byteCount > MAX_UPLOAD_BYTES) throw new ProblemError(photoErrors.tooLarge);
+      const releaseBytes = budget.reserveBytes(ownerId, byteCount);
+      finished(reply.raw, releaseBytes);
     },
     async handler({ params, body = Buffer.alloc(0) }, reply) {
-      await limitConcurrency(async () => storePhoto(context, params, await processPhoto(body)));
+      await limitConcurrency(async () => {
+        // The client disconnected while its upload was queued.
+        if (reply.raw.destroyed) return;
+        await storePhoto(context, params, await processPhoto(body));
+      });
       return reply.code(204).send();
     },
   });

@@ -16,7 +16,7 @@ import { mkdir, readdir, rmdir } from 'node:fs/promises';
 import path from 'node:path';
 import { getStorageKey } from './photo-url';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 
 async function createListingWithPhotos(photoCount = 1) {
   const owner = await createStudent(server);
@@ -77,6 +77,13 @@ describe('uploads', () => {
       status: 413,
       title: expect.stringContaining('20 MB'),
     });
+  });
+
+  test('a finished upload frees its share of the memory budget', async () => {
+    const uploadUrl = await (await createListingWithPhotos()).createUploadUrl();
+    for (let uploadCount = 0; uploadCount < 4; uploadCount++) {
+      expect((await putPhoto(uploadUrl, Buffer.alloc(17 * 1024 * 1024))).status).toBe(415);
+    }
   });
 
   test('a photo whose write failed cannot be attached', async () => {

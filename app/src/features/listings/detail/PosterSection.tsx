@@ -56,14 +56,14 @@ export function PosterSection({ listing }: { listing: ListingDetail }) {
               ? 'The landlord has agreed to the sublet'
               : "The landlord hasn't agreed yet"
           }
-          detail="This is the poster's word. Get it in writing before you pay."
+          detail="This is the poster's word. Ask for it in writing."
         />
       )}
       <FactRow
         icon={Clock}
         text={`Last confirmed ${confirmedDate >= today ? 'today' : formatDate(confirmedDate, today)}`}
       />
-      <RoommateFitCard userId={poster.id} />
+      {listing.type === 'roommate' && <RoommateFitCard userId={poster.id} />}
     </Column>
   );
 }

@@ -2,6 +2,8 @@ import { spaceKindLabels, spaceKinds } from '@quadlet/core/listings/attributes';
 import { isRoomRequest } from '@quadlet/core/listings/content';
 import { BATHROOM_STEP, MAX_ROOM_COUNT } from '@quadlet/core/listings/limits';
 import Scale from 'lucide-react-native/icons/scale';
+import { useMemo } from 'react';
+import { useDebouncedValue } from '../../../client/use-debounced-value';
 import { Banner } from '../../../ui/Banner';
 import { SingleChoice } from '../../../ui/form/ChipGroup';
 import { Stepper } from '../../../ui/form/Stepper';
@@ -12,14 +14,14 @@ import type { EditorForm } from './use-editor-form';
 
 const offerText = {
   heading: 'The place',
-  title: 'Sunny room five minutes from campus',
+  title: 'Sunny room near campus',
   description: "What's it like to live there? Who else lives there?",
   space: 'What they get',
 };
 
 const requestText = {
   heading: 'About you',
-  title: 'Tidy junior looking for a fall room',
+  title: 'Tidy junior needs a fall room',
   description: 'What are you like to live with? What are you looking for?',
   space: 'What you need',
 };
@@ -28,6 +30,14 @@ export function AboutSection({ form }: { form: EditorForm }) {
   const { values } = form;
   const needsRoom = isRoomRequest(values);
   const text = needsRoom ? requestText : offerText;
+  // Screening a long description is too slow to run on each keystroke.
+  const title = useDebouncedValue(values.title);
+  const description = useDebouncedValue(values.description);
+  const warning = useMemo(
+    () => getDiscriminationWarning({ title, description }),
+    [title, description],
+  );
+
   return (
     <Section title={text.heading}>
       <TextField
@@ -42,7 +52,7 @@ export function AboutSection({ form }: { form: EditorForm }) {
         multiline
         {...form.getTextProps('description')}
       />
-      <Banner tone="warning" icon={Scale} message={getDiscriminationWarning(values)} />
+      <Banner tone="warning" icon={Scale} message={warning} />
       <SingleChoice
         label={text.space}
         options={spaceKinds}
@@ -62,7 +72,11 @@ export function AboutSection({ form }: { form: EditorForm }) {
           />
           <Stepper
             label="Bathrooms"
-            hint={values.space === 'whole_place' ? undefined : 'Count the rooms of the whole home.'}
+            hint={
+              values.space === 'whole_place'
+                ? undefined
+                : 'Count the whole home, not just this room.'
+            }
             value={values.bathrooms}
             min={BATHROOM_STEP}
             max={MAX_ROOM_COUNT}

@@ -44,7 +44,7 @@ export function EditorFooter({ form, isDraft }: { form: EditorForm; isDraft: boo
       <Banner tone="danger" message={form.formError} />
       {invalidFields.length > 0 && (
         <Text variant="small" color="danger">
-          Check: {invalidFields.join(', ')}
+          Needs attention: {invalidFields.join(', ')}
         </Text>
       )}
       {!isOnline && (

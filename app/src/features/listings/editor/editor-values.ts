@@ -40,7 +40,7 @@ export const newListingValues: EditorValues = {
   utilitiesIncluded: false,
   utilitiesMonthly: '',
   deposit: '',
-  bedrooms: 1,
+  bedrooms: 2,
   bathrooms: 1,
   amenities: [],
   landlordAgreed: null,

@@ -23,13 +23,13 @@ export function useEditorForm({ listing, initialDraft, onSaved }: EditorFormOpti
   const { ensureListing, saveListing } = useSaveListing(initialDraft, listing);
   const [submitRequest, setSubmitRequest] = useState<{ intent: SubmitIntent }>();
   const requestedStatus = submitRequest?.intent === 'publish' ? 'active' : undefined;
+  // The rules for publishing apply from the first submit, so they do not interrupt typing.
+  const validationStatus = submitRequest
+    ? (requestedStatus ?? listing?.status ?? 'draft')
+    : 'draft';
 
   const form = useForm({
-    schema: createEditorSchema(
-      requestedStatus ?? listing?.status ?? 'draft',
-      useToday(),
-      useCampus(),
-    ),
+    schema: createEditorSchema(validationStatus, useToday(), useCampus()),
     initialValues: initialDraft.values,
     onSubmit: saveContent,
   });

@@ -36,7 +36,7 @@ export function useSaveListing({ listingId, baseVersion }: LocalDraft, listing: 
   }
 
   async function resolveConflict(edit: FullEdit, localPhotoIds: string[]) {
-    const latest = await queryClient.fetchQuery(createOwnListingQuery(api, listingId));
+    const latest = await queryClient.query(createOwnListingQuery(api, listingId));
     if (!latest) throw createNotFoundError();
     const shouldOverwrite = await askToConfirm({
       title: listingErrors.staleEdit.title,

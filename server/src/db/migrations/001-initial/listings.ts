@@ -42,7 +42,7 @@ create table listings (
 );
 create index on listings ("ownerId", "createdAt", id);
 create index listings_blank_drafts on listings ("createdAt") where version = 0;
-create index listings_awaiting_reminder on listings ("confirmedAt", "availableTo")
+create index listings_awaiting_reminder on listings (coalesce("availableTo", 'infinity'), "confirmedAt")
   where status = 'active' and "confirmationRequestedAt" is null;
 
 create table public_points (

@@ -1,0 +1,40 @@
+import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
+import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
+import { publishListing } from '@quadlet/dev/testing/fixtures/listings';
+import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
+
+const server = setUpTestServer();
+
+async function publishAndDeleteAccount() {
+  const owner = await createStudent(server);
+  const listing = await publishListing(server, owner);
+  await owner.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+  await server.waitForJobs();
+  return listing;
+}
+
+test('the export has each listing with its address and photos', async () => {
+  const owner = await createStudent(server);
+  const { title, addressText, photos } = await publishListing(server, owner);
+  const { url } = await owner.api.request(accountEndpoints.createDataExportLink);
+  expect(await (await fetch(url)).json()).toMatchObject({
+    listings: [{ title, addressText, photos }],
+  });
+});
+
+test("deleting an account deletes its listings' photo files", async () => {
+  const { photos } = await publishAndDeleteAccount();
+  expect((await fetch(photos[0].url, { method: 'HEAD' })).status).toBe(404);
+});
+
+test("deleting an account leaves none of its listings' text or points", async () => {
+  const { title, description, addressText, lat, approxLat } = await publishAndDeleteAccount();
+  const storedJson = JSON.stringify([
+    await server.db.selectFrom('listings').selectAll().where('status', '=', 'removed').execute(),
+    await server.db.selectFrom('public_points').selectAll().execute(),
+  ]);
+  expect(storedJson).toContain('Deleted listing');
+  for (const value of [title, description, addressText, lat, approxLat]) {
+    expect(storedJson).not.toContain(String(value));
+  }
+});
