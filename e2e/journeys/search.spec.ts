@@ -94,7 +94,7 @@ test.describe('search', { tag: '@search' }, () => {
     const page = await openDevice(student);
 
     await getButton(page, 'Rental').click();
-    await getButton(page, /Rental.* to see 1 listing/).click();
+    await getButton(page, '1 listing without “Rental”').click();
 
     await expect(getCards(page)).toHaveCount(1);
   });
@@ -131,7 +131,7 @@ test.describe('search', { tag: '@search' }, () => {
     const page = await openDevice(seeker);
     await getButton(page, 'Sublet').click();
     await expect(getButton(page, 'Clear Filters')).toBeVisible();
-    await getButton(page, 'Save search and get alerts').click();
+    await getButton(page, 'Save this search').click();
     await expect(getText(page, 'Search saved')).toBeVisible();
     await waitForDeviceToken(server, seeker);
 

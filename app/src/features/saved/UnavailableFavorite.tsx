@@ -18,7 +18,7 @@ export function UnavailableFavorite({ favorite: { listingId, summary } }: { favo
     <Row role="article" aria-label={summary?.title} gap="md" style={styles.card}>
       <Icon icon={House} color="textMuted" size={sizes.iconLarge} />
       <Column gap="none" isFlexible>
-        <Text color="textMuted" isStrong>
+        <Text variant="small" color="textMuted" isStrong>
           No longer available
         </Text>
         {summary && (

@@ -5,6 +5,8 @@ import House from 'lucide-react-native/icons/house';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Skeleton } from '../../ui/Skeleton';
+import { sizes } from '../../ui/theme';
 import { useCampus, useToday } from '../accounts/session';
 import { formatListingCount } from './format';
 import { useFilterToDrop } from './queries';
@@ -18,7 +20,7 @@ function EmptyCampus() {
     <EmptyState
       icon={House}
       title="No listings match"
-      message={`Nothing is listed at ${campus.name} right now. Be the first, or get an alert when someone posts.`}
+      message={`Nothing is listed at ${campus.name} right now. Be the first, or save this search to hear when someone posts.`}
       action={{
         label: 'Post the first listing',
         onPress: () => navigation.navigate('ListingEditor'),
@@ -29,31 +31,42 @@ function EmptyCampus() {
   );
 }
 
+function DropFilterButton() {
+  const today = useToday();
+  const { filter, setFilter } = useSearchState();
+  const { data, isLoading } = useFilterToDrop(filter);
+  if (isLoading) return <Skeleton width="70%" height={sizes.control} radius="md" />;
+
+  const suggestion = data?.suggestion;
+  const filterToDrop = listActiveFilters(filter, today).find(({ key }) => key === suggestion?.key);
+  if (!suggestion || !filterToDrop) return null;
+  const { key, label, remainder } = filterToDrop;
+  const quotedLabel = key === 'q' ? label : `“${label}”`;
+  return (
+    <Button
+      variant="secondary"
+      label={`${formatListingCount(suggestion.matchCount)} without ${quotedLabel}`}
+      onPress={() => setFilter(remainder)}
+    />
+  );
+}
+
 function NoMatches() {
   const { filter, setFilter } = useSearchState();
-  const suggestion = useFilterToDrop(filter).data?.suggestion;
-  const filterToDrop = listActiveFilters(filter, useToday()).find(
-    ({ key }) => key === suggestion?.key,
-  );
   return (
     <EmptyState
       icon={SearchX}
       title="No listings match"
-      message="Try fewer filters, or get an alert when a match is posted."
+      message="Try fewer filters, or save this search to get an alert when a match is posted."
       action={{ label: 'Clear Filters', onPress: () => setFilter({}) }}
     >
-      {suggestion && filterToDrop && (
-        <Button
-          variant="secondary"
-          label={`Drop ${filterToDrop.label} to see ${formatListingCount(suggestion.matchCount)}`}
-          onPress={() => setFilter(filterToDrop.remainder)}
-        />
-      )}
+      <DropFilterButton />
       <SaveSearchButton filter={filter} />
     </EmptyState>
   );
 }
 
 export function NoResults() {
-  return isEmptyFilter(useSearchState().filter) ? <EmptyCampus /> : <NoMatches />;
+  const { filter } = useSearchState();
+  return isEmptyFilter(filter) ? <EmptyCampus /> : <NoMatches />;
 }

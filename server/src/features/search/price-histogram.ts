@@ -2,7 +2,7 @@ import type { PriceHistogram } from '@quadlet/core/search/results';
 
 /** Each bar's width is a multiple of this many dollars. */
 export const PRICE_STEP = 50;
-const BAR_COUNT = 24;
+const MAX_SCALED_BAR_COUNT = 30;
 /** The prices above this share go in the last bar, so that an outlier cannot flatten the rest. */
 const SCALED_SHARE = 0.95;
 
@@ -24,10 +24,11 @@ function findHighestScaledPrice(buckets: PriceBucket[]): number {
 
 export function buildPriceHistogram(buckets: PriceBucket[]): PriceHistogram {
   const stepCount = findHighestScaledPrice(buckets) / PRICE_STEP + 1;
-  const barWidth = Math.ceil(stepCount / BAR_COUNT) * PRICE_STEP;
-  const counts = new Array<number>(BAR_COUNT).fill(0);
+  const barWidth = Math.ceil(stepCount / MAX_SCALED_BAR_COUNT) * PRICE_STEP;
+  const overflowIndex = Math.ceil((stepCount * PRICE_STEP) / barWidth);
+  const counts = new Array<number>(overflowIndex + 1).fill(0);
   for (const { price, listingCount } of buckets) {
-    const index = Math.min(Math.floor(price / barWidth), BAR_COUNT - 1);
+    const index = Math.min(Math.floor(price / barWidth), overflowIndex);
     counts[index] = (counts[index] ?? 0) + listingCount;
   }
   return { barWidth, counts };

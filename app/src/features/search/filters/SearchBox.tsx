@@ -40,7 +40,7 @@ export function SearchBox({ keywords, onChange }: SearchBoxProps) {
       <TextInput
         role="searchbox"
         aria-label="Search listings"
-        placeholder="Search listings"
+        placeholder="Search"
         placeholderTextColor={colors.textMuted}
         value={text}
         onChangeText={setText}

@@ -6,7 +6,7 @@ import { useIsOnline } from '../../../services';
 import { Banner } from '../../../ui/Banner';
 import { formatListingCount } from '../format';
 import { useSearchState } from '../search-state';
-import { MapPillButton } from './MapPillButton';
+import { MapPillButton } from './MapControls';
 
 interface MapStatusProps {
   result: MapResult | undefined;

@@ -49,7 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
     ...floatingShadow,

@@ -13,7 +13,7 @@ import { Column } from '../../../ui/Layout';
 import { spacing, useColors } from '../../../ui/theme';
 import { useCampus } from '../../accounts/session';
 import { useSearchState } from '../search-state';
-import { MapPillButton } from './MapPillButton';
+import { MapButtonGroup, MapPillButton } from './MapControls';
 import { MapStatus } from './MapStatus';
 import { MiniCards } from './MiniCards';
 import {
@@ -83,25 +83,18 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
         )}
       </View>
       <View style={styles.controls}>
-        <IconButton
-          variant="floating"
-          icon={Plus}
-          label="Zoom in"
-          onPress={() => camera.zoomBy(1)}
-        />
-        <IconButton
-          variant="floating"
-          icon={Minus}
-          label="Zoom out"
-          onPress={() => camera.zoomBy(-1)}
-        />
-        <IconButton
-          variant="floating"
-          icon={LocateFixed}
-          label="Show my location"
-          isDisabled={isLocating}
-          onPress={locateDevice}
-        />
+        <MapButtonGroup>
+          <IconButton icon={Plus} label="Zoom in" onPress={() => camera.zoomBy(1)} />
+          <IconButton icon={Minus} label="Zoom out" onPress={() => camera.zoomBy(-1)} />
+        </MapButtonGroup>
+        <MapButtonGroup>
+          <IconButton
+            icon={LocateFixed}
+            label="Show my location"
+            isDisabled={isLocating}
+            onPress={locateDevice}
+          />
+        </MapButtonGroup>
       </View>
       <View style={styles.bottom}>
         {selection ? (

@@ -31,7 +31,7 @@ export function SaveSearchButton({ filter }: { filter: ListingFilter }) {
   }
   return (
     <Button
-      label="Save search and get alerts"
+      label="Save this search"
       variant="plain"
       icon={Bell}
       isDisabled={!isOnline}

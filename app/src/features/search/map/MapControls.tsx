@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import type { Action } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Layout';
@@ -6,9 +8,16 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
+/** Stacks icon buttons on one surface over the map. */
+export function MapButtonGroup({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return <View style={styles.surface}>{children}</View>;
+}
+
 export function MapPillButton({ icon, label, onPress }: Action & { icon: LucideIcon }) {
+  const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={useStyles().pill}>
+    <Touchable onPress={onPress} style={[styles.surface, styles.pill]}>
       <Row>
         <Icon icon={icon} size={sizes.iconSmall} />
         <Text variant="small" isStrong>
@@ -20,11 +29,12 @@ export function MapPillButton({ icon, label, onPress }: Action & { icon: LucideI
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pill: {
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
+  surface: {
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
+  pill: { alignSelf: 'center', paddingHorizontal: spacing.lg },
 }));
