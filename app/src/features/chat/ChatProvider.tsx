@@ -14,8 +14,7 @@ import { useShowError } from '../../ui/ToastProvider';
 import { useSession, useSessionActions } from '../accounts/session';
 import { ChatClientContext } from './chat-context';
 import { createChatClient, type ChatClient } from './client/chat-client';
-import { coalesceCalls } from './client/coalesce-calls';
-import { refreshChatQueries } from './queries';
+import { createQueryRefresher } from './query-refresher';
 
 function useSessionChatClient(): ChatClient {
   const api = useApi();
@@ -29,14 +28,13 @@ function useSessionChatClient(): ChatClient {
   const userId = profile.uid;
 
   return useMemo(() => {
-    const refreshQueries = coalesceCalls(() => refreshChatQueries(queryClient));
+    const refreshQueries = createQueryRefresher(queryClient, userId);
 
     function handleFrame(frame: ServerFrame): void {
       if (frame.type === 'rejected' && frame.messageId !== null) {
         showError(new ProblemError(frame.problem, frame.problem));
       }
-      const isReadReceipt = frame.type === 'read' && frame.userId !== userId;
-      if (frame.type !== 'pong' && !isReadReceipt) refreshQueries();
+      refreshQueries(frame);
     }
 
     return createChatClient({

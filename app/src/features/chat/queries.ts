@@ -9,6 +9,7 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
 import { persistedQueryOptions } from '../../client/query-cache';
@@ -29,16 +30,21 @@ export const chatKeys = {
   recentMessages: ['recent-messages'],
 } as const;
 
+async function refreshQuery(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // Invalidating alone would join a first load that is in flight and predates the change.
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+export function refreshConversationLists(queryClient: QueryClient): Promise<void> {
+  return refreshQuery(queryClient, chatKeys.conversations);
+}
+
 /** Refetches every query that a new message, a read or a changed setting can affect. */
 export async function refreshChatQueries(queryClient: QueryClient): Promise<void> {
   const { conversations, conversation, unreadCount, enquiredListings } = chatKeys;
-  await Promise.all(
-    [conversations, conversation, unreadCount, enquiredListings].map(async (queryKey) => {
-      // Invalidating alone would join a first load that is in flight and predates the change.
-      await queryClient.cancelQueries({ queryKey });
-      await queryClient.invalidateQueries({ queryKey });
-    }),
-  );
+  const queryKeys = [conversations, conversation, unreadCount, enquiredListings];
+  await Promise.all(queryKeys.map((queryKey) => refreshQuery(queryClient, queryKey)));
 }
 
 const flattenPages = ({ pages }: InfiniteData<Page<Conversation>>) =>
