@@ -12,7 +12,7 @@ beforeAll(async () => {
   await insertListing(server, student, { title: 'Basement bedroom', description: 'Very quiet.' });
   const listing = await insertListing(server, student, {
     title: 'Furnished studio above the Café Señor',
-    description: "Washer/dryer, balcony, two closets and parking on O'Brien. Dogs welcome. 安静",
+    description: "Washer/dryer, AC, Wi-Fi, balcony, two closets and parking on O'Brien. Dogs welcome. 安静",
     addressText: '12 Hiddenbrook Lane',
   });
   listingId = listing.id;
@@ -28,6 +28,7 @@ it.each([
   ['a half-typed word that is longer than its stem', 'parki'],
   ['a half-typed word that is a stop word', 'do'],
   ['one side of a slash', 'dryer'],
+  ['other spellings of abbreviations', 'a/c w/d wifi'],
   ['an apostrophe', 'o’brien'],
   ['stop words that the listing lacks', 'studio with a balcony'],
   ['another script', '安静'],

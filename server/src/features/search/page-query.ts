@@ -55,7 +55,13 @@ const commonCriterionNames = criterionNames.filter((name) => !rareCriterionNames
 function prepareStatement(ordering: Ordering, hasRareCriteria: boolean, hasPosition: boolean) {
   return prepareQuery((db, bind: BindParameter<Viewer & Criteria & Partial<PagePosition>>) =>
     selectPage(db, {
-      viewer: { userId: bind('userId'), universityId: bind('universityId'), today: bind('today') },
+      viewer: {
+        userId: bind('userId'),
+        // A subquery hides its value from the planner, which would otherwise find the generic plan
+        // too costly for a large campus and plan every request anew.
+        universityId: sql`(select ${bind('universityId')}::uuid)`,
+        today: sql`(select ${bind('today')}::date)`,
+      },
       predicate: matchesCriteria(hasRareCriteria ? criterionNames : commonCriterionNames, bind),
       ordering,
       position: hasPosition

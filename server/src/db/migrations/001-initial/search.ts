@@ -13,14 +13,16 @@ create index listings_by_price on listings ("universityId", "priceMonthly", id)
 create index listings_by_distance on listings ("universityId", "distanceMeters", id)
   include ("priceMonthly", ${filterColumns}) where ${isPublic};
 
--- Without this, PostgreSQL's parser reads "washer/dryer" as one file path.
+-- Removes accents and punctuation, which would make "washer/dryer" one token, and expands the
+-- abbreviations that would otherwise be searched for as single letters.
 create function normalize_search_text(content text) returns text immutable parallel safe
-return regexp_replace(unaccent('unaccent', content), '[[:punct:]]+', ' ', 'g');
+return replace(replace(replace(replace(
+  ' ' || regexp_replace(lower(unaccent('unaccent', content)), '[[:punct:][:cntrl:]]+', ' ', 'g') || ' ',
+  ' a c ', ' ac '), ' ac ', ' air conditioning '), ' w d ', ' washer dryer '), ' wi fi ', ' wifi ');
 
 -- Stems match plurals. Whole words match a prefix that is longer than the stem, such as "parki".
-create function build_search_vector(content text) returns tsvector immutable parallel safe
-return strip(to_tsvector('english', normalize_search_text(content))
-  || to_tsvector('simple', normalize_search_text(content)));
+create function build_search_vector("normalizedText" text) returns tsvector immutable parallel safe
+return strip(to_tsvector('english', "normalizedText") || to_tsvector('simple', "normalizedText"));
 
 -- Requires the stem of each word that is not a stop word. The last word may be a prefix instead.
 create function build_search_query(keywords text) returns tsquery immutable strict parallel safe
@@ -42,7 +44,7 @@ return (
 );
 
 alter table listings add column "searchVector" tsvector
-  generated always as (build_search_vector(title || ' ' || description)) stored;
+  generated always as (build_search_vector(normalize_search_text(title || ' ' || description))) stored;
 create index listings_by_keyword on listings using gin ("universityId", "searchVector")
   with (fastupdate = off) where ${isPublic};
 
