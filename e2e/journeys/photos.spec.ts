@@ -44,8 +44,9 @@ test('an unreadable file gets its own message, and the other photos stay', async
 test('a failed upload blocks Publish until it is retried', async ({ server, openDevice }) => {
   const page = await openDevice(await createStudent(server));
   await openNewListing(page);
-  await page.route(`${server.url}/media/**`, (route) => route.abort(), { times: 1 });
+  await page.route(`${server.url}/media/**`, (route) => route.abort());
   await addPhotos(page, 1);
+  await page.unrouteAll();
   await fillSublet(page, { title: 'Room by the lake', price: '900' });
 
   await getButton(page, 'Publish').click();
