@@ -58,9 +58,10 @@ describe('addCampuses', () => {
   });
 
   test("keeps neighboring colleges of a system's domain apart", async () => {
-    const records = ['north', 'south'].map((label) =>
-      createRecord({ domains: [`${label}.system.edu`, 'system.edu'] }),
-    );
+    const records = [
+      createRecord({ domains: ['south.system.edu', 'system.edu'] }),
+      createRecord({ domains: ['north.system.edu', 'system.edu'], ...movePoint(ORIGIN, 2000, 0) }),
+    ];
     expect(await addCampuses(server.db, records)).toMatchObject({ campusCount: 2 });
   });
 });

@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { mkdtempSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
@@ -32,6 +33,7 @@ async function readContent(content: string | Uint8Array) {
 
 test.each([
   ['UTF-8 with a byte order mark', `\uFEFF${CSV}`],
+  ['a zip archive', zipSync({ 'notes.txt': Buffer.from('Notes'), 'hd.csv': Buffer.from(CSV) })],
   ['Windows-1252', iconv.encode(CSV, 'windows-1252')],
   ['UTF-16 with tabs', iconv.encode(CSV.replaceAll(',', '\t'), 'utf-16')],
   ['semicolons and decimal commas', CSV.replaceAll(',', ';').replace(/(\d)\.(\d)/g, '$1,$2')],
@@ -53,6 +55,7 @@ test.each([
   ['Line 2 has an invalid LATITUDE "133.4"', CSV.replace('33.4', '133.4')],
   ['Line 2 has an invalid LONGITUD ""', CSV.replace('-111.8', '')],
   ['hd.csv lacks the CSV columns WEBADDR', CSV.replace('WEBADDR', 'URL')],
+  ['contains no .csv file', zipSync({ 'a.xml': Buffer.from('a'), 'b.xml': Buffer.from('b') })],
   ['has no open campus', HEADER],
   ['is a truncated or corrupt zip archive', 'PK\x03\x04'],
 ])('rejects with "%s"', async (message, content) => {
