@@ -1,14 +1,15 @@
+import { formatCampusTown } from '@quadlet/core/campuses/format';
 import type { University } from '@quadlet/core/campuses/university';
 import { useState } from 'react';
 import { getErrorMessage } from '../../client/errors';
 import { useIsOnline } from '../../services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { RadioList } from '../../ui/form/RadioList';
 import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
 import { CampusCard } from './CampusCard';
-import { CampusRadioList } from './CampusRadioList';
 import { useConfirmCampus } from './queries';
 import { SignOutButton } from './SignOutButton';
 
@@ -16,6 +17,10 @@ interface ChooseCampusFormProps {
   domain: string;
   campuses: University[];
   defaultCampus: University;
+}
+
+function buildOption(campus: University) {
+  return { value: campus.id, label: campus.name, detail: formatCampusTown(campus) };
 }
 
 export function ChooseCampusForm({ domain, campuses, defaultCampus }: ChooseCampusFormProps) {
@@ -51,7 +56,12 @@ export function ChooseCampusForm({ domain, campuses, defaultCampus }: ChooseCamp
         </Text>
       </Column>
       {hasChoice && (
-        <CampusRadioList campuses={campuses} selectedId={campus.id} onSelect={setSelectedId} />
+        <RadioList
+          label="Campus"
+          options={campuses.map(buildOption)}
+          value={campus.id}
+          onChange={setSelectedId}
+        />
       )}
       <CampusCard campus={campus} />
       <Column gap="xs">
