@@ -17,9 +17,11 @@ export function splitUnits(addressText: string): { units: string[]; remainder: s
   };
 }
 
-/** Splits a `display_name` into "12 Sample Street" and "Springfield, IL". */
+/** Splits a `display_name` into "12 Sample Street" and "Springfield, IL". A town is not split. */
 export function splitDisplayName(displayName: string): { name: string; locality: string } {
-  const [name = '', ...localityParts] = displayName.replace(COUNTRY_SUFFIX, '').split(', ');
+  const [name = '', ...localityParts] = displayName
+    .replace(COUNTRY_SUFFIX, '')
+    .split(/, (?![A-Z]{2}$)/);
   return { name, locality: localityParts.join(', ') };
 }
 

@@ -23,7 +23,7 @@ interface AddressFieldProps extends FieldProps {
   center?: Point;
 }
 
-export function AddressField({ value, onChange, center, ...fieldProps }: AddressFieldProps) {
+export function AddressField({ value, onChange, center, hint, ...fieldProps }: AddressFieldProps) {
   const [isEditing, setIsEditing] = useState(false);
   const queryText = value.addressText.trim();
   const isSearching = isEditing && queryText.length >= MIN_QUERY_LENGTH;
@@ -39,10 +39,11 @@ export function AddressField({ value, onChange, center, ...fieldProps }: Address
     <Column gap="sm">
       <TextField
         {...fieldProps}
+        hint={isSearching ? undefined : hint}
         value={value.addressText}
         onChangeText={(addressText) => {
           setIsEditing(true);
-          onChange({ addressText, point: value.point });
+          pin.setAddressText(addressText);
         }}
         maxLength={MAX_ADDRESS_LENGTH}
         autoCapitalize="words"
@@ -59,16 +60,16 @@ export function AddressField({ value, onChange, center, ...fieldProps }: Address
           }}
         />
       )}
-      {unappliedResult && !isSearching && (
+      {unappliedResult && (
         <Banner
           message="The pin is still where you put it."
-          action={{ label: 'Move it here', onPress: () => pin.movePinToResult(unappliedResult) }}
+          action={{ label: 'Move to address', onPress: () => pin.movePinToResult(unappliedResult) }}
         />
       )}
       {point && !value.point && (
         <Banner
           tone="warning"
-          message="This pin is approximate. Drag it to the right spot, or confirm it."
+          message="This pin is approximate. Tap the right spot, hold and drag the pin, or confirm it."
         />
       )}
       {point && (

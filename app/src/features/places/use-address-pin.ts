@@ -1,5 +1,5 @@
 import type { Point } from '@quadlet/core/geo';
-import { completeAddressText } from '@quadlet/core/places/address-text';
+import { completeAddressText, splitDisplayName } from '@quadlet/core/places/address-text';
 import { getResultPoint, type GeocodeResult } from '@quadlet/core/places/geocode';
 import { useState } from 'react';
 
@@ -20,22 +20,30 @@ const unitedStates: PinProposal = { point: { lat: 39.5, lon: -98.35 }, radiusMet
 
 export function useAddressPin(value: AddressValue, onChange: (value: AddressValue) => void) {
   const [proposal, setProposal] = useState<PinProposal | null>(null);
-  /** False for a stored pin too, which may have been dragged before it was saved. */
-  const [isPinAutomatic, setIsPinAutomatic] = useState(false);
+  /** The result that set the pin. Null for a stored pin too, which may have been dragged. */
+  const [appliedResult, setAppliedResult] = useState<GeocodeResult | null>(null);
   /** A chosen result that the pin has not moved to, because the student set the pin. */
   const [unappliedResult, setUnappliedResult] = useState<GeocodeResult | null>(null);
+
+  /** A pin that a match set needs confirming once the text names another address. */
+  function setAddressText(addressText: string) {
+    const isPinStale =
+      appliedResult && !addressText.includes(splitDisplayName(appliedResult.display_name).name);
+    setUnappliedResult(null);
+    onChange({ addressText, point: isPinStale ? null : value.point });
+  }
 
   function movePinToResult(result: GeocodeResult, addressText = value.addressText) {
     const point = getResultPoint(result);
     setProposal({ point, radiusMeters: radiusMetersByPrecision[result.precision] });
-    setIsPinAutomatic(true);
+    setAppliedResult(result);
     setUnappliedResult(null);
     onChange({ addressText, point: result.precision === 'address' ? point : null });
   }
 
   function selectResult(result: GeocodeResult) {
     const addressText = completeAddressText(value.addressText, result);
-    if (value.point && !isPinAutomatic) {
+    if (value.point && !appliedResult) {
       setUnappliedResult(result);
       onChange({ addressText, point: value.point });
     } else {
@@ -44,7 +52,7 @@ export function useAddressPin(value: AddressValue, onChange: (value: AddressValu
   }
 
   function setPin(point: Point) {
-    setIsPinAutomatic(false);
+    setAppliedResult(null);
     setUnappliedResult(null);
     onChange({ addressText: value.addressText, point });
   }
@@ -62,6 +70,7 @@ export function useAddressPin(value: AddressValue, onChange: (value: AddressValu
     /** Changes with the proposal, so that the map remounts around it. */
     mapKey: JSON.stringify(proposal),
     unappliedResult,
+    setAddressText,
     selectResult,
     movePinToResult,
     setPin,

@@ -5,13 +5,7 @@ import { normalizeRecord } from './normalize-record';
 import type { Locality, PlaceRecord } from './place-record';
 import { withPlaceRecords } from './read-records';
 import { resetSource } from './sources';
-import {
-  createStagingTable,
-  getMainTown,
-  publishStagedRows,
-  stageRows,
-  type StagedRow,
-} from './staging';
+import { createStagingTable, publishStagedRows, stageRows, type StagedRow } from './staging';
 import { loadZipIndex } from './zip-index';
 
 const BATCH_SIZE = 5000;
@@ -27,12 +21,14 @@ export interface ImportSummary {
   rangeCount: number;
 }
 
+/** Returns the postal town that has the most records, such as "Tempe, AZ". */
 async function stageRecords(
   transaction: Database,
   records: AsyncIterable<PlaceRecord>,
   options: ImportOptions,
-): Promise<void> {
+): Promise<string> {
   const findZipCode = await loadZipIndex(transaction);
+  const countByTown = new Map<string, number>();
   let batch: StagedRow[] = [];
   let recordCount = 0;
 
@@ -44,11 +40,18 @@ async function stageRecords(
   }
 
   for await (const record of records) {
-    batch.push(normalizeRecord(record, options, findZipCode));
+    const row = normalizeRecord(record, options, findZipCode);
+    const { city, state } = findZipCode(row.zip, record.point) ?? row;
+    const town = [city, state].join(', ');
+    countByTown.set(town, (countByTown.get(town) ?? 0) + 1);
+    batch.push(row);
     if (batch.length === BATCH_SIZE) await flushBatch();
   }
   if (batch.length > 0) await flushBatch();
-  if (recordCount === 0) throw new Error('it has no streets or addresses');
+
+  const [mainTown] = [...countByTown].sort(([, first], [, second]) => second - first)[0] ?? [];
+  if (!mainTown) throw new Error('it has no streets or addresses');
+  return mainTown;
 }
 
 /** Imports `filePath` in one transaction, in place of any earlier import of that file. */
@@ -61,11 +64,13 @@ export async function importStreets(
   try {
     return await db.transaction().execute(async (transaction) => {
       await createStagingTable(transaction);
-      await withPlaceRecords(filePath, (records) => stageRecords(transaction, records, options));
+      const mainTown = await withPlaceRecords(filePath, (records) =>
+        stageRecords(transaction, records, options),
+      );
 
       // A newer TIGER year replaces the older one. The town separates two files named "statewide".
       const baseName = path.parse(fileName).name.replace(/^tl_[a-z\d]+_(?=\d{5})/i, 'tl_');
-      const sourceName = `${baseName} (${await getMainTown(transaction)})`;
+      const sourceName = `${baseName} (${mainTown})`;
       const counts = await publishStagedRows(
         transaction,
         await resetSource(transaction, sourceName),

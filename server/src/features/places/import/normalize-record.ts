@@ -15,12 +15,12 @@ function formatName(text: string): string {
   if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name;
   return name
     .toLowerCase()
-    .replace(/\b[ns][ew]\b|(?<=^|[ (/-]|\bo')\p{Letter}/gu, (letters) => letters.toUpperCase());
+    .replace(/\b[ns][ew]\b|(?<=^|[ (/-]|\bo['’])\p{Letter}/gu, (letters) => letters.toUpperCase());
 }
 
-/** A spreadsheet drops the leading zeros of 02139 and 00901. */
+/** A spreadsheet drops the leading zeros of 02139. TIGER/Line writes 99999 for none. */
 function parseZip(text = ''): string | undefined {
-  return /^\d{3,5}/.exec(text)?.[0].padStart(5, '0');
+  return /^(?!99999)\d{3,5}/.exec(text)?.[0].padStart(5, '0');
 }
 
 /** Returns the row to stage. A missing town or state comes from `defaults`, or else the ZIP code. */

@@ -16,8 +16,10 @@ export interface PlaceRecord extends Locality {
   range?: Omit<PlacesTables['address_ranges'], 'streetId' | 'zip'>;
 }
 
+/** A spreadsheet may have saved 1216 as "1,216", "1.216" or "1 216". */
 export function parseHouseNumber(text: string): number | undefined {
-  return splitHouseNumber(text.trim()).houseNumber?.value;
+  const ungroupedText = text.trim().replace(/^(\d{1,3})[,.\s](\d{3})$/, '$1$2');
+  return splitHouseNumber(ungroupedText).houseNumber?.value;
 }
 
 /** Returns the range of one address. County files write 0 for a parcel without a number. */

@@ -36,14 +36,18 @@ function parseEntry(line: string, lineNumber: number): Entry {
     const reason =
       error instanceof z.ZodError
         ? `has a missing or invalid ${Object.keys(getFieldErrors(error)).join(', ')}`
-        : 'is not a JSON object';
+        : 'is not a JSON object, expected one object on each line';
     throw new Error(`line ${lineNumber} ${reason}`, { cause: error });
   }
 }
 
 /** Reads "12 Sample Street, Springfield, IL 62701, United States", and Nominatim's longer form. */
 function parseDisplayName(displayName: string) {
-  const text = displayName.replace(COUNTRY_PATTERN, '').replace(/^(\d+[a-z]?),/i, '$1');
+  const text = displayName
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(COUNTRY_PATTERN, '')
+    .replace(/^(\d+[a-z]?),/i, '$1');
   const [name = '', ...localities] = text.replace(ZIP_PATTERN, '').split(/\s*,\s*/);
   const state = parseState(localities.at(-1) ?? '');
   const towns = state ? localities.slice(0, -1) : localities;

@@ -1,8 +1,11 @@
 import { latitudeSchema, longitudeSchema } from '@quadlet/core/geo';
+import { buffer } from 'node:stream/consumers';
 import { open } from 'shapefile';
 import { z } from 'zod';
 import type { SourceFile } from '../../../import-files/source-files';
 import { parseHouseNumber, type PlaceRecord } from './place-record';
+
+const DBF_RECORD_COUNT_OFFSET = 4;
 
 const textSchema = z.string().nullable();
 const propertiesSchema = z.object({
@@ -57,14 +60,34 @@ function* getSideRecords({
   }
 }
 
+async function readRecordCount(dbfFile: SourceFile): Promise<number> {
+  const header = await buffer((await dbfFile.openStream()).take(1));
+  return header.readUInt32LE(DBF_RECORD_COUNT_OFFSET);
+}
+
+async function* readFeatures(shpFile: SourceFile, dbfFile: SourceFile): AsyncGenerator {
+  try {
+    const recordCount = await readRecordCount(dbfFile);
+    const source = await open(await shpFile.openStream(), await dbfFile.openStream(), {
+      encoding: 'utf-8',
+    });
+    let featureCount = 0;
+    for (let result = await source.read(); !result.done; result = await source.read()) {
+      featureCount += 1;
+      yield result.value;
+    }
+    // The library stops without an error at the end of the shorter file.
+    if (featureCount < recordCount)
+      throw new Error(`Read ${featureCount} of ${recordCount} records`);
+  } catch (error) {
+    throw new Error('not a shapefile, or a truncated one', { cause: error });
+  }
+}
+
 export async function* readTiger(
   shpFile: SourceFile,
   dbfFile: SourceFile,
 ): AsyncGenerator<PlaceRecord> {
-  const source = await open(await shpFile.openStream(), await dbfFile.openStream(), {
-    encoding: 'utf-8',
-  });
-  for (let result = await source.read(); !result.done; result = await source.read()) {
-    yield* getSideRecords(parseEdge(result.value));
-  }
+  for await (const feature of readFeatures(shpFile, dbfFile))
+    yield* getSideRecords(parseEdge(feature));
 }

@@ -22,14 +22,6 @@ export async function stageRows(transaction: Database, rows: StagedRow[]): Promi
   );
 }
 
-/** Returns the town with the most staged rows, such as "Tempe, AZ". */
-export async function getMainTown(transaction: Database): Promise<string> {
-  const { rows } = await sql<{ town: string }>`
-    select concat_ws(', ', city, state) as town from staged_rows
-    group by city, state order by count(*) desc, town limit 1`.execute(transaction);
-  return rows[0]?.town ?? '';
-}
-
 /** Inserts each staged place and address once, at the most central of its staged positions. */
 export async function publishStagedRows(transaction: Database, sourceId: number) {
   const distanceFromCenter = sql`point(lon, lat) <-> point(avg(lon) over duplicates, avg(lat) over duplicates)`;
