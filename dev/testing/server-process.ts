@@ -29,7 +29,7 @@ export async function startServerProcess(
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ['dist/main.js'], {
     cwd: directory,
-    env: { HOST: '127.0.0.1', PORT: port, PUBLIC_URL: url, ...settings },
+    env: { HOST: '127.0.0.1', PUBLIC_URL: url, ...settings, PORT: port },
   });
   const closed = once(child, 'close');
   const chunks: Buffer[] = [];
@@ -45,7 +45,10 @@ export async function startServerProcess(
     const response = await fetch(`${url}/health`).catch(() => undefined);
     return response?.ok ?? false;
   }
-  await waitFor(isListening, { interval: 50, timeout: 60_000 });
+  await waitFor(isListening, { interval: 50, timeout: 60_000 }).catch((error: unknown) => {
+    child.kill('SIGKILL');
+    throw error;
+  });
 
   return {
     url,

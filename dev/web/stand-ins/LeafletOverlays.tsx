@@ -41,6 +41,7 @@ export function LeafletMarker({
   const reportDragEnd = useEffectEvent(({ lat, lng }: Leaflet.LatLng) =>
     onDragEnd?.({ lat, lon: lng }),
   );
+  const reportPress = useEffectEvent(() => onPress?.());
   const draggable = onDragEnd !== undefined;
   const interactive = draggable || onPress !== undefined;
 
@@ -52,6 +53,7 @@ export function LeafletMarker({
       draggable,
       interactive,
     }).addTo(map);
+    marker.on('click', () => reportPress());
     marker.on('dragend', () => reportDragEnd(marker.getLatLng()));
     return () => void marker.remove();
   }, [map, element, lat, lon, zIndex, draggable, interactive]);
@@ -62,7 +64,6 @@ export function LeafletMarker({
       role={onPress ? 'button' : 'img'}
       aria-label={label}
       tabIndex={onPress && 0}
-      onClick={onPress}
       onKeyDown={({ key }) => {
         if (key === 'Enter') onPress?.();
       }}

@@ -47,6 +47,11 @@ export async function createHttpServer({ config, db, log }: Context): Promise<Fa
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler((request, reply) => sendProblem(createNotFoundError(), request, reply));
 
+  // A connection that was busy at `close` would otherwise stay open for its next request.
+  http.addHook('preClose', (done) => {
+    http.server.keepAliveTimeout = 1;
+    done();
+  });
   registerRequestLog(http);
   await http.register(compress, { global: false });
   if (config.CORS_ORIGINS) {

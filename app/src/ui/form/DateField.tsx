@@ -2,6 +2,7 @@ import type { CalendarDate } from '@quadlet/core/dates';
 import dayjs from 'dayjs';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
@@ -28,6 +29,12 @@ export function DateField({
   const [isOpen, setIsOpen] = useState(false);
   const text = value ? dayjs(value).format('MMM D, YYYY') : placeholder;
 
+  function openCalendar() {
+    // iOS would otherwise reopen the keyboard when the calendar closes.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function chooseDate(date: CalendarDate | null) {
     setIsOpen(false);
     onChange(date);
@@ -37,7 +44,7 @@ export function DateField({
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${text}`}
-        onPress={() => setIsOpen(true)}
+        onPress={openCalendar}
         style={[inputStyles.box, field.error !== undefined && inputStyles.invalid]}
       >
         <Row isSpread>

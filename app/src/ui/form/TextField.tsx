@@ -19,6 +19,8 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
+          // A multiline input then grows, and iOS scrolls its caret above the keyboard.
+          scrollEnabled={!inputProps.multiline}
           {...inputProps}
           style={[
             inputStyles.box,
