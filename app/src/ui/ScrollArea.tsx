@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { InvalidFieldsContext, useScrollToFirstError } from './form/invalid-fields';
+import { FieldScrollerContext, useFieldScroller } from './form/field-scroller';
 import { spacing } from './theme';
 
 /** The padded, scrolling body of a screen or a sheet. */
@@ -8,7 +8,7 @@ export function ScrollArea({
   submitCount = 0,
   children,
 }: PropsWithChildren<{ submitCount?: number }>) {
-  const { invalidFields, scrollViewRef, contentRef } = useScrollToFirstError(submitCount);
+  const { scroller, scrollViewRef, contentRef } = useFieldScroller(submitCount);
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -16,7 +16,7 @@ export function ScrollArea({
       contentContainerStyle={styles.container}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        <FieldScrollerContext value={scroller}>{children}</FieldScrollerContext>
       </View>
     </ScrollView>
   );

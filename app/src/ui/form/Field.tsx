@@ -2,7 +2,7 @@ import { use, useEffect, useRef, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { spacing } from '../theme';
-import { InvalidFieldsContext } from './invalid-fields';
+import { FieldScrollerContext } from './field-scroller';
 
 export interface FieldProps {
   label: string;
@@ -12,7 +12,7 @@ export interface FieldProps {
 
 /** Puts a label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children }: PropsWithChildren<Partial<FieldProps>>) {
-  const invalidFields = use(InvalidFieldsContext);
+  const invalidFields = use(FieldScrollerContext)?.invalidFields;
   const viewRef = useRef<View>(null);
 
   useEffect(() => {
