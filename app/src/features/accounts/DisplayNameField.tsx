@@ -4,7 +4,7 @@ export function DisplayNameField(props: Omit<TextFieldProps, 'label'>) {
   return (
     <TextField
       label="Display name"
-      hint="Shown on your listings and in chats. A first name is enough."
+      hint="Shown on your listings and in chats"
       autoCapitalize="words"
       autoCorrect={false}
       autoComplete="given-name"

@@ -56,13 +56,13 @@ export function VerifyEmailScreen() {
         <Text isStrong isCentered>
           {email}
         </Text>
-        <Text variant="small" color="textMuted" isCentered>
-          College mail can take a few minutes, and sometimes lands in spam or quarantine.
-        </Text>
         <Row isWrapping>
           <Button label="Change email" variant="plain" onPress={() => setIsCorrecting(true)} />
           <Button label="Sign Out" variant="plain" onPress={signOut} />
         </Row>
+        <Text variant="small" color="textMuted" isCentered>
+          College mail can take a few minutes, and sometimes lands in spam or quarantine.
+        </Text>
       </EmptyState>
       {isCorrecting && <CorrectEmailSheet onClose={() => setIsCorrecting(false)} />}
     </Screen>

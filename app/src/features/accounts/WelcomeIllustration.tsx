@@ -1,7 +1,7 @@
 import type { ColorName } from '@quadlet/core/palette';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { createThemedStyles, radii, sizes, useColors } from '../../ui/theme';
+import { sizes, useColors, useIsDarkTheme } from '../../ui/theme';
 
 // Each shape is drawn upward from the origin, which lies on the ground under its centre.
 
@@ -9,7 +9,14 @@ function Windows({ xs, ys, color }: { xs: number[]; ys: number[]; color: ColorNa
   const fill = useColors()[color];
   return ys.flatMap((y) =>
     xs.map((x) => (
-      <Rect key={`${x},${y}`} x={x - 6} y={y} width={12} height={17} rx={3} fill={fill} />
+      <Rect
+        key={`${x},${y}`}
+        transform={`translate(${x - 6} ${y})`}
+        width={12}
+        height={17}
+        rx={3}
+        fill={fill}
+      />
     )),
   );
 }
@@ -26,7 +33,7 @@ function ClockTower() {
       <Path d="M1-232l19 6-19 6z" fill={colors.sublet} />
       <Path d="M-27 0v-168h54V0z" fill={colors.surface} />
       <Path d="M-33-166L0-210l33 44z" fill={colors.accent} />
-      <Rect x={-31} y={-116} width={62} height={5} rx={2.5} fill={colors.accent} />
+      <Rect transform="translate(-31 -116)" width={62} height={5} rx={2.5} fill={colors.accent} />
       <G fill="none" stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round">
         <Circle cy={-141} r={14} />
         <Path d="M0-149v8l6 4" />
@@ -41,7 +48,7 @@ function House({ x }: { x: number }) {
   const colors = useColors();
   return (
     <G transform={`translate(${x})`}>
-      <Rect x={16} y={-112} width={11} height={28} rx={2} fill={colors.sublet} />
+      <Rect transform="translate(16 -112)" width={11} height={28} rx={2} fill={colors.sublet} />
       <Path d="M-39 0v-78L0-110l39 32V0z" fill={colors.subletTint} />
       <Path
         d="M-44-75L0-111l44 36"
@@ -62,8 +69,8 @@ function ApartmentBuilding({ x }: { x: number }) {
   const colors = useColors();
   return (
     <G transform={`translate(${x})`}>
-      <Rect x={-39} y={-122} width={78} height={122} fill={colors.rental} />
-      <Rect x={-44} y={-128} width={88} height={8} rx={4} fill={colors.rental} />
+      <Rect transform="translate(-39 -122)" width={78} height={122} fill={colors.rental} />
+      <Rect transform="translate(-44 -128)" width={88} height={8} rx={4} fill={colors.rental} />
       <Windows xs={[-22, 0, 22]} ys={[-110, -84, -58]} color="rentalTint" />
       <Door color="rentalTint" />
     </G>
@@ -74,8 +81,8 @@ function Tree({ x, height }: { x: number; height: number }) {
   const colors = useColors();
   return (
     <G transform={`translate(${x})`} fill={colors.accent}>
-      <Rect x={-15} y={-height} width={30} height={height - 16} rx={15} />
-      <Rect x={-1.5} y={-20} width={3} height={20} />
+      <Rect transform={`translate(-15 ${-height})`} width={30} height={height - 16} rx={15} />
+      <Rect transform="translate(-1.5 -20)" width={3} height={20} />
     </G>
   );
 }
@@ -101,7 +108,8 @@ function Cloud({ x, y }: { x: number; y: number }) {
 
 /** Homes around a campus clock tower. Grows to fill the free height of the screen. */
 export function WelcomeIllustration() {
-  const styles = useStyles();
+  const isDarkTheme = useIsDarkTheme();
+  const colors = useColors();
   return (
     <View aria-hidden style={styles.frame}>
       <Svg
@@ -111,8 +119,14 @@ export function WelcomeIllustration() {
         preserveAspectRatio="xMidYMax meet"
         style={StyleSheet.absoluteFill}
       >
-        <Cloud x={-152} y={-206} />
-        <Cloud x={98} y={-178} />
+        <Circle
+          cx={104}
+          cy={-196}
+          r={30}
+          fill={isDarkTheme ? colors.warning : colors.warningTint}
+        />
+        <Cloud x={-152} y={-196} />
+        <Cloud x={112} y={-166} />
         <ClockTower />
         <House x={-80} />
         <ApartmentBuilding x={80} />
@@ -124,14 +138,4 @@ export function WelcomeIllustration() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    flexGrow: 1,
-    minHeight: sizes.control * 3,
-    borderRadius: radii.xl,
-    borderBottomWidth: radii.xl,
-    borderBottomColor: colors.accent,
-    backgroundColor: colors.accentTint,
-    overflow: 'hidden',
-  },
-}));
+const styles = StyleSheet.create({ frame: { flexGrow: 1, minHeight: sizes.control * 2.5 } });

@@ -2,6 +2,7 @@ import { APP_NAME } from '@quadlet/core/links';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { View } from 'react-native';
 import { usePendingLink } from '../../navigation/PendingLinkProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
@@ -9,13 +10,14 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
 import { Heading, Text } from '../../ui/Text';
+import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { IconList } from './IconList';
 import { useSessionState } from './session';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 const benefits = [
   { icon: MapPin, text: 'Rentals, sublets and roommates' },
-  { icon: BadgeCheck, text: 'Only verified students at your school' },
+  { icon: BadgeCheck, text: 'Verified students at your school' },
   { icon: MessageCircle, text: 'Chat without sharing your number' },
 ];
 
@@ -28,6 +30,7 @@ function useSignInPrompt(): string | undefined {
 }
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const styles = useStyles();
   const signInPrompt = useSignInPrompt();
   const footer = (
     <>
@@ -39,14 +42,35 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
   return (
     <Screen safeEdges={['top', 'bottom']} footer={footer}>
-      <WelcomeIllustration />
-      <Column gap="xs">
-        <Text variant="title" color="accent">
-          {APP_NAME}
-        </Text>
-        <Heading variant="display">Find your place near campus</Heading>
-      </Column>
+      <View style={styles.hero}>
+        <Column gap="sm" style={styles.heroText}>
+          <Text variant="title" color="accent" isCentered>
+            {APP_NAME}
+          </Text>
+          <Heading variant="display" isCentered>
+            {'Find your place\nnear campus'}
+          </Heading>
+        </Column>
+        <WelcomeIllustration />
+        <View style={styles.ground} />
+      </View>
       <IconList items={benefits} color="accent" />
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: {
+    flexGrow: 1,
+    borderRadius: radii.xl,
+    backgroundColor: colors.accentTint,
+    overflow: 'hidden',
+  },
+  heroText: {
+    flexGrow: 0.4,
+    justifyContent: 'center',
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
+  ground: { height: radii.xl, backgroundColor: colors.accent },
+}));
