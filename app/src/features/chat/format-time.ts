@@ -1,4 +1,4 @@
-import dayjs, { type Dayjs } from 'dayjs';
+import dayjs from 'dayjs';
 
 const WEEKDAY_RANGE_DAYS = 6;
 
@@ -7,7 +7,7 @@ export function formatClockTime(time: string): string {
 }
 
 /** "Today", "Yesterday", "Monday", "Jun 1" or "Jun 1, 2026", in the zone of the device. */
-export function formatDay(time: string, now: Dayjs = dayjs()): string {
+export function formatDay(time: string, now = dayjs()): string {
   const day = dayjs(time);
   const ageDays = now.startOf('day').diff(day.startOf('day'), 'day');
   // A negative age means that the clock of the device is slow.

@@ -11,7 +11,7 @@ export function useOfferClosingMessage(): (listingId: string) => void {
   const navigation = useNavigation();
   const showError = useShowError();
   return (listingId) => {
-    queryClient.fetchQuery(createWaitingEnquiriesQuery(api, listingId)).then(({ items }) => {
+    queryClient.query(createWaitingEnquiriesQuery(api, listingId)).then(({ items }) => {
       if (items.length > 0) navigation.navigate('ClosingMessage', { listingId });
     }, showError);
   };

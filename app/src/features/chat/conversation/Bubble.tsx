@@ -21,7 +21,15 @@ export function Bubble({ text, isOwn, isFirstInGroup, hasLinks = true }: BubbleP
     <View
       style={[styles.bubble, isOwn ? styles.own : styles.incoming, !isFirstInGroup && joinedStyle]}
     >
-      {hasLinks ? <LinkedText text={text} color={color} /> : <Text color={color}>{text}</Text>}
+      {hasLinks ? (
+        <LinkedText
+          text={text}
+          color={color}
+          accessibilityHint={isOwn ? 'Your message' : 'Their message'}
+        />
+      ) : (
+        <Text color={color}>{text}</Text>
+      )}
     </View>
   );
 }

@@ -7,8 +7,14 @@ import { Text } from '../../../ui/Text';
 import { useShowError } from '../../../ui/ToastProvider';
 import { splitLinks, type Link } from './split-links';
 
+interface LinkedTextProps {
+  text: string;
+  color: ColorName;
+  accessibilityHint: string;
+}
+
 /** Selectable text whose links open only after the student has seen where they lead. */
-export function LinkedText({ text, color }: { text: string; color: ColorName }) {
+export function LinkedText({ text, color, accessibilityHint }: LinkedTextProps) {
   const { links } = usePorts();
   const { askToConfirm } = useDialogs();
   const showError = useShowError();
@@ -23,7 +29,7 @@ export function LinkedText({ text, color }: { text: string; color: ColorName }) 
   }
 
   return (
-    <Text color={color} selectable>
+    <Text color={color} selectable accessibilityHint={accessibilityHint}>
       {splitLinks(text).map(({ text: segmentText, link }, index) =>
         link ? (
           <Text

@@ -83,6 +83,7 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
         onStartReached={loadEarlierMessages}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
       />
       {!isAtEnd && (
         <View style={styles.jumpButton}>

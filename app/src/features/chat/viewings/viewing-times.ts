@@ -8,7 +8,13 @@ const SLOT_COUNT = 27;
 
 /** Returns how far the clocks of `timeZone` are ahead of UTC at `instant`, in minutes. */
 function getUtcOffsetMinutes(instant: Date, timeZone: string): number {
-  const clockTime = instant.toLocaleTimeString('en-GB', { timeZone });
+  const clockTime = instant.toLocaleTimeString('en-GB', {
+    timeZone,
+    hourCycle: 'h23',
+    hour: '2-digit',
+    minute: '2-digit',
+    second: '2-digit',
+  });
   const wallClockMs = Date.parse(`${getDateInTimeZone(instant, timeZone)}T${clockTime}Z`);
   return Math.round((wallClockMs - instant.getTime()) / MINUTE_MS);
 }

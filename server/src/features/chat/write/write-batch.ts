@@ -5,7 +5,13 @@ import { getViewings } from '../messages';
 import { enqueueViewingReminders } from '../viewing-reminder-job';
 import type { ChatWrite, MessageWrite, ReadWrite, WriteResult } from './chat-write';
 import { createMessageSequencer, type NewMessage } from './message-sequencer';
-import { advanceReadState, getMessagesById, insertMessages, lockConversations } from './queries';
+import {
+  advanceReadState,
+  disableSequentialScans,
+  getMessagesById,
+  insertMessages,
+  lockConversations,
+} from './queries';
 
 function getViewingIds(writes: MessageWrite[]): string[] {
   return writes.flatMap(({ content }) => ('viewingId' in content ? [content.viewingId] : []));
@@ -51,6 +57,7 @@ export async function writeBatch(
   const conversationIds = writes.map((write) => write.conversationId);
   const messageIds = messageWrites.map((write) => write.id);
 
+  await disableSequentialScans(transaction);
   const conversations = await lockConversations(transaction, { conversationIds });
   // These reads follow the locks, so they see what any other node committed before.
   const storedMessages = await getMessagesById(transaction, { messageIds });
