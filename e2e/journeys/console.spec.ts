@@ -63,7 +63,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         '/privacy',
       ]) {
         const response = await page.goto(server.url + path);
-        const { violations } = await new AxeBuilder({ page }).analyze();
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         expect(response?.status(), path).toBe(200);
         expect(violations, path).toEqual([]);
       }

@@ -42,7 +42,7 @@ function BlockedUserList({ users }: { users: BlockedUser[] }) {
       <EmptyState
         icon={ShieldCheck}
         title="You haven't blocked anyone"
-        message="To block someone, open your chat with them and tap the options button."
+        message="You can block someone from their listing, or from the menu in your chat with them."
       />
     );
   }

@@ -68,6 +68,8 @@ export interface SafetyTables {
     action: AuditAction;
     /** The console path of the case or campus. */
     targetPath: string | null;
+    /** The student whom the action concerns. An id, so that deleting the account erases the name. */
+    subjectId: string | null;
     detail: string;
     createdAt: Timestamp;
   };

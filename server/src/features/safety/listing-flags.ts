@@ -13,14 +13,14 @@ import { findEarliestSimilarPhoto } from './similar-photos';
 /** A price below this share of the comparable median is flagged. */
 const LOW_PRICE_RATIO = 0.5;
 
-const reasonByTextFlag: Partial<Record<TextFlag, FlagReason>> = {
-  scam: 'scam_wording',
-  discrimination: 'discriminatory_wording',
-};
+const wordingChecks: { textFlag: TextFlag; reason: FlagReason }[] = [
+  { textFlag: 'scam', reason: 'scam_wording' },
+  { textFlag: 'discrimination', reason: 'discriminatory_wording' },
+];
 
 export interface ListingFlag {
   reason: FlagReason;
-  /** The phrase, photo id or price. A listing is flagged once for each cause. */
+  /** The phrases, photo id or price. A listing is flagged once for each cause. */
   cause: string;
   note: string;
   /** Shown beside the listing's own photos. */
@@ -28,9 +28,13 @@ export interface ListingFlag {
 }
 
 function findWordingFlags({ title, description }: ListingRow): ListingFlag[] {
-  return screenText(`${title}\n${description}`, 'listing').flatMap(({ flag, phrase }) => {
-    const reason = reasonByTextFlag[flag];
-    return reason ? [{ reason, cause: phrase.toLowerCase(), note: `“${phrase}”` }] : [];
+  const findings = screenText(`${title}\n${description}`, 'listing');
+  return wordingChecks.flatMap(({ textFlag, reason }) => {
+    const phrases = findings
+      .filter(({ flag }) => flag === textFlag)
+      .map(({ phrase }) => `“${phrase}”`);
+    const note = [...new Set(phrases)].join(', ');
+    return note ? [{ reason, cause: note.toLowerCase(), note }] : [];
   });
 }
 

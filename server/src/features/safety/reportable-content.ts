@@ -2,7 +2,6 @@ import { createNotFoundError } from '@quadlet/core/contract/errors';
 import { listingTypeLabels, spaceKindLabels } from '@quadlet/core/listings/attributes';
 import { formatBathrooms, formatBedrooms, formatMonthlyPrice } from '@quadlet/core/listings/format';
 import type { ReportTarget } from '@quadlet/core/safety/report';
-import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
 import type { ListingRow } from '../listings/own-listing';
@@ -20,8 +19,7 @@ export async function snapshotListing(db: Database, listing: ListingRow): Promis
     priceMonthly !== null && formatMonthlyPrice(priceMonthly),
     bedrooms !== null && formatBedrooms(bedrooms),
     bathrooms !== null && formatBathrooms(bathrooms),
-    availableFrom !== null && `From ${availableFrom}`,
-    availableTo !== null && `Until ${availableTo}`,
+    availableFrom !== null && `${availableFrom} – ${availableTo ?? 'open-ended'}`,
     onBehalfName !== null && `On behalf of ${onBehalfName}`,
   ];
   const photos = await listPhotos(db, { listingId: listing.id });

@@ -66,6 +66,7 @@ create table audit_log (
   "operatorEmail" text not null,
   action text not null,
   "targetPath" text,
+  "subjectId" uuid references users,
   detail text not null,
   "createdAt" timestamptz(3) not null
 );

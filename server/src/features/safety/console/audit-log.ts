@@ -23,10 +23,12 @@ export async function listAuditEntries(
 ) {
   let query = db
     .selectFrom('audit_log')
-    .selectAll()
-    .orderBy('id', 'desc')
+    .leftJoin('users', 'users.id', 'audit_log.subjectId')
+    .selectAll('audit_log')
+    .select('users.displayName as subjectName')
+    .orderBy('audit_log.id', 'desc')
     .limit(CONSOLE_PAGE_SIZE + 1);
   if (targetPath) query = query.where('targetPath', '=', targetPath);
-  if (cursor) query = query.where('id', '<', decodeCursor(cursor, z.int()));
+  if (cursor) query = query.where('audit_log.id', '<', decodeCursor(cursor, z.int()));
   return buildPage(await query.execute(), CONSOLE_PAGE_SIZE, ({ id }) => id);
 }

@@ -1,24 +1,23 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
-import type { Selectable } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
-import type { Tables } from '../../../db/tables/tables';
 import { parseForm } from '../../accounts/page-forms';
 import { auditActionLabels } from '../labels';
 import { listAuditEntries } from './audit-log';
 import { renderList, renderNextPageLink, renderTime } from './components';
 import { listQuerySchema, sendConsolePage } from './layout';
 
-type AuditEntry = Selectable<Tables['audit_log']>;
+type AuditEntry = Awaited<ReturnType<typeof listAuditEntries>>['items'][number];
 
 function renderAuditEntry(entry: AuditEntry, path: string | null): SafeHtml {
   const label = auditActionLabels[entry.action];
+  const detail = [entry.subjectName, entry.detail].filter(Boolean).join(' · ');
   return html`<p class="row">
       ${path ? html`<a class="row-link" href="${path}">${label}</a>` : html`<strong>${label}</strong>`}
       <span class="muted">${entry.operatorEmail} · ${renderTime(entry.createdAt)}</span>
     </p>
-    ${entry.detail && html`<p class="verbatim">${entry.detail}</p>`}`;
+    ${detail && html`<p class="verbatim">${detail}</p>`}`;
 }
 
 /** Renders the latest actions on one case or campus, or nothing when there are none. */

@@ -16,6 +16,7 @@ import { getOperator } from './operator-guard';
 interface ActionResult {
   /** Written to the audit log. */
   detail: string;
+  subjectId?: string;
   /** The record to log and to show next, when the action deleted its own. */
   targetId?: string;
 }
@@ -66,9 +67,14 @@ export function registerResource(
   function runAction(request: FastifyRequest, { name, run }: ConsoleAction): Promise<string> {
     const id = parseResourceId(request);
     return db.transaction().execute(async (transaction) => {
-      const { detail, targetId = id } = await run(transaction, id, request.body);
+      const { targetId = id, ...result } = await run(transaction, id, request.body);
       const targetPath = `${basePath}/${targetId}`;
-      const entry = { operatorEmail: getOperator(request).email, action: name, targetPath, detail };
+      const entry = {
+        operatorEmail: getOperator(request).email,
+        action: name,
+        targetPath,
+        ...result,
+      };
       await insertAuditEntry(transaction, entry, clock.now());
       return `${targetPath}?done=${name}`;
     });

@@ -25,7 +25,7 @@ button:hover, .button:hover { filter: brightness(0.95); }
 .card input, .card textarea { font-size: 16px; resize: vertical; }
 .card p + form { margin-top: 12px; }
 .empty { padding: 48px 20px; text-align: center; }
-.muted { font-size: 14px; }
+.muted { font-size: 14px; font-weight: 400; }
 .notice { padding: 12px 16px; border-radius: 12px; background: var(--accentTint); color: var(--accent); }
 .inline { display: flex; align-items: end; gap: 8px; margin-bottom: 16px; }
 .inline label { flex: 1; margin: 0; }
@@ -51,6 +51,7 @@ blockquote { margin: 12px 0; padding: 12px 16px; border-radius: 12px; background
 
 @media (max-width: 800px) {
   nav { order: 1; width: 100%; }
+  nav a { padding: 12px; font-size: 14px; }
   .columns { grid-template-columns: minmax(0, 1fr); }
 }
 `;

@@ -6,14 +6,14 @@ import { CLOSED_CASE_RETENTION_DAYS } from '../sweep-job';
 const storedData = html`<h2>What we store</h2>
   <ul>
     <li>
-      <strong>Account:</strong> your college email, display name, campus, the date you joined and a
-      hash of your password. A sign-in lasts until 90 days after its last use. A sign-up that is
-      never verified is deleted after 7 days.
+      <strong>Account:</strong> your college email, display name, campus, the date you joined and
+      hashes of your password and of the links and codes that we mail you. A sign-in lasts until 90
+      days after its last use. A sign-up that is never verified is deleted after 7 days.
     </li>
     <li>
-      <strong>Listings:</strong> what you enter, with the address and pin, and the first name of
-      anyone you post for. We remove location and camera data from photos, and keep a fingerprint of
-      each to detect copies.
+      <strong>Listings:</strong> what you enter, with the address, the pin and the approximate
+      points that stand in for your pins, and the first name of anyone you post for. We remove
+      location and camera data from photos, and keep a fingerprint of each to detect copies.
     </li>
     <li>
       <strong>Chats:</strong> your messages and viewing times, how far you have read, and what you
@@ -65,10 +65,12 @@ const deletion = html`<h2>Download or delete it</h2>
     password, listings, photos, saved items, roommate profile, blocks and settings. These stay:
   </p>
   <ul>
-    <li>Messages that you sent, in the other person's chats, labelled “Deleted user”.</li>
+    <li>
+      Your chats, which the other person can still read, with your messages labelled “Deleted user”.
+    </li>
     <li>
       A bare record of the account and of each listing, such as its price and dates, with no name,
-      text or address.
+      text or address. A campus that you added stays too.
     </li>
     <li>
       Reports by or about you, with their copies, until ${CLOSED_CASE_RETENTION_DAYS} days after we
@@ -79,7 +81,8 @@ const deletion = html`<h2>Download or delete it</h2>
       If you are banned or have open reports against you, a keyed hash of your email. It carries
       only those over to a new account with the same address, and is deleted once neither applies.
     </li>
-  </ul>`;
+  </ul>
+  <p>Deleted data can also remain in backups until they are replaced.</p>`;
 
 export function renderPrivacyNotice({ name, email }: OperatorIdentity): SafeHtml {
   return html`<p>

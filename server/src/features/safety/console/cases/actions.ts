@@ -35,43 +35,51 @@ export function createCaseActions({ config, clock }: Context): ConsoleAction[] {
     {
       name: 'dismiss_case',
       async run(transaction, id) {
-        const { closedAt } = await lockCase(transaction, id);
+        const { closedAt, subjectId } = await lockCase(transaction, id);
         if (closedAt) throw new ProblemError(staleActionError);
         await closeCases(transaction, { id }, 'dismissed', clock.now());
-        return { detail: '' };
+        return { subjectId, detail: '' };
       },
     },
     {
       name: 'hide_listing',
       async run(transaction, id, body) {
         const { reason } = parseForm(reasonFormSchema, body);
-        const { listing, targetId, subjectId: userId } = await lockCase(transaction, id);
+        const { listing, targetId, subjectId } = await lockCase(transaction, id);
         if (!listing || listing.hiddenReason) throw new ProblemError(staleActionError);
         await setHiddenReason(transaction, listing.id, reason);
         await closeCases(transaction, { targetKind: 'listing', targetId }, 'hidden', clock.now());
-        await enqueueSanctionMail(transaction, config, { userId, kind: 'hidden', reason });
-        return { detail: reason };
+        await enqueueSanctionMail(transaction, config, {
+          userId: subjectId,
+          kind: 'hidden',
+          reason,
+        });
+        return { subjectId, detail: reason };
       },
     },
     {
       name: 'unhide_listing',
       async run(transaction, id) {
-        const { listing } = await lockCase(transaction, id);
+        const { listing, subjectId } = await lockCase(transaction, id);
         if (!listing?.hiddenReason) throw new ProblemError(staleActionError);
         await setHiddenReason(transaction, listing.id, null);
-        return { detail: '' };
+        return { subjectId, detail: '' };
       },
     },
     {
       name: 'ban_user',
       async run(transaction, id, body) {
         const { reason } = parseForm(reasonFormSchema, body);
-        const { subjectId: userId, subjectBannedAt } = await lockCase(transaction, id);
+        const { subjectId, subjectBannedAt } = await lockCase(transaction, id);
         if (subjectBannedAt) throw new ProblemError(staleActionError);
-        await banUser(transaction, userId, clock.now());
-        await closeCases(transaction, { subjectId: userId }, 'banned', clock.now());
-        await enqueueSanctionMail(transaction, config, { userId, kind: 'banned', reason });
-        return { detail: reason };
+        await banUser(transaction, subjectId, clock.now());
+        await closeCases(transaction, { subjectId }, 'banned', clock.now());
+        await enqueueSanctionMail(transaction, config, {
+          userId: subjectId,
+          kind: 'banned',
+          reason,
+        });
+        return { subjectId, detail: reason };
       },
     },
     {
@@ -80,7 +88,7 @@ export function createCaseActions({ config, clock }: Context): ConsoleAction[] {
         const { subjectId, subjectBannedAt } = await lockCase(transaction, id);
         if (!subjectBannedAt) throw new ProblemError(staleActionError);
         await unbanUser(transaction, subjectId);
-        return { detail: '' };
+        return { subjectId, detail: '' };
       },
     },
   ];

@@ -16,6 +16,15 @@ import {
   type CaseReport,
 } from './queries';
 
+function hasNewEvidence({ evidence }: CaseReport, previousReport: CaseReport | undefined): boolean {
+  if (!previousReport) return true;
+  const { photos, ...content } = evidence;
+  const { photos: previousPhotos, ...previousContent } = previousReport.evidence;
+  const previousDigests = new Set(previousPhotos.map(({ digest }) => digest));
+  const hasNewPhoto = photos.some(({ digest }) => !previousDigests.has(digest));
+  return hasNewPhoto || !isDeepStrictEqual(content, previousContent);
+}
+
 function renderEvidence(casePath: string, { evidence, createdAt }: CaseReport): SafeHtml {
   const photos = evidence.photos.map(({ digest, caption }) => {
     const photoPath = `${casePath}/photos/${digest}`;
@@ -52,8 +61,8 @@ export async function loadCasePage(
   const listing = await findCaseListing(db, moderationCase);
   const reports = await listCaseReports(db, caseId);
   const relatedCases = await listRelatedCases(db, moderationCase);
-  const reportsWithNewEvidence = reports.filter(
-    ({ evidence }, index) => !isDeepStrictEqual(evidence, reports[index - 1]?.evidence),
+  const reportsWithNewEvidence = reports.filter((report, index) =>
+    hasNewEvidence(report, reports[index - 1]),
   );
   const relatedSection = html`<h2>Other cases about ${moderationCase.subjectName}</h2>
     ${renderList(relatedCases.map(renderCaseRow))}`;

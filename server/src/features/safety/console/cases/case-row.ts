@@ -5,7 +5,7 @@ import type { ModerationCase } from './queries';
 
 export const CASES_PATH = '/console/cases';
 
-const MAX_EXCERPT_LENGTH = 90;
+const MAX_EXCERPT_LENGTH = 70;
 
 function buildExcerpt(text: string): string {
   const characters = Array.from(text);
