@@ -3,6 +3,7 @@ import { savedEndpoints } from '@quadlet/core/saved/endpoints';
 import type { Favorite } from '@quadlet/core/saved/favorite';
 import {
   infiniteQueryOptions,
+  noop,
   useInfiniteQuery,
   useMutation,
   useQueryClient,
@@ -49,7 +50,8 @@ export function useFavorites() {
 /** Fetches even when Saved has not been opened yet, so that it is complete offline. */
 async function refreshFavorites(queryClient: QueryClient, api: ApiClient): Promise<void> {
   await queryClient.cancelQueries({ queryKey: favoritesKey });
-  await queryClient.prefetchInfiniteQuery(createFavoritesQuery(api));
+  // The query keeps its error, and Saved shows it.
+  await queryClient.infiniteQuery(createFavoritesQuery(api)).catch(noop);
 }
 
 /** Updates the heart wherever the listing is cached: results, Listing Detail and Saved. */

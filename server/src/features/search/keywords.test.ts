@@ -12,7 +12,8 @@ beforeAll(async () => {
   await insertListing(server, student, { title: 'Basement bedroom', description: 'Very quiet.' });
   const listing = await insertListing(server, student, {
     title: 'Furnished studio above the Café Señor',
-    description: "Washer/dryer, AC, Wi-Fi, balcony, two closets and parking on O'Brien. Dogs welcome. 安静",
+    description:
+      "Washer/dryer, AC, Wi-Fi, balcony, two closets and parking on O'Brien. Dogs welcome. 安静",
     addressText: '12 Hiddenbrook Lane',
   });
   listingId = listing.id;

@@ -28,10 +28,10 @@ const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
           {formatCardPrice(listing)}
         </Text>
         <Text numberOfLines={1}>{listing.title}</Text>
-        <Text variant="small" color="textMuted">
+        <Text variant="caption" color="textMuted">
           {listing.seekerName ? `${listing.seekerName} needs a room` : formatRooms(listing)}
         </Text>
-        <Text variant="small" color="textMuted">
+        <Text variant="caption" color="textMuted">
           {listingTypeLabels[listing.type]} · {dates}
         </Text>
       </ThumbnailRow>
@@ -90,6 +90,8 @@ const useStyles = createThemedStyles((colors) => ({
   panel: {
     flexShrink: 1,
     paddingBottom: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
     ...floatingShadow,

@@ -52,8 +52,13 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
 
   function openPin(pin: Pin) {
     const target = pinIndex.getTarget(pin, camera.zoom);
-    setSelection(target.kind === 'listings' ? { pin, bbox: target.bbox, filter } : null);
-    if (target.kind === 'zoom') camera.zoomTo(target.zoom, pin);
+    if (target.kind === 'zoom') {
+      setSelection(null);
+      camera.zoomTo(target.zoom, pin);
+    } else {
+      setSelection({ pin, bbox: target.bbox, filter });
+      camera.panAboveMiniCards(pin);
+    }
   }
 
   const markers = [
@@ -117,7 +122,7 @@ const overlay = { position: 'absolute', pointerEvents: 'box-none' } as const;
 const styles = StyleSheet.create({
   top: { ...overlay, top: spacing.md, alignSelf: 'center', maxWidth: '60%' },
   controls: { ...overlay, top: spacing.md, right: spacing.md, gap: spacing.sm },
-  // The margin leaves the map's own attribution in sight.
+  // The margin leaves the map's own attribution visible.
   bottom: {
     ...overlay,
     left: spacing.md,

@@ -8,6 +8,8 @@ import { clampBounds, getEnclosingBounds, getZoom, zoomBounds } from './bounds';
 const INITIAL_RADIUS_METERS = 1.1 * METERS_PER_MILE;
 /** A map fits bounds approximately, and must not stop just short of the requested level. */
 const ZOOM_MARGIN = 0.3;
+/** Mini-cards can hide a point that lies below this share of the map's height. */
+const COVERED_HEIGHT_SHARE = 0.68;
 
 export function useMapCamera(campus: Point) {
   const [map, attachMap] = useState<MapHandle | null>(null);
@@ -24,6 +26,13 @@ export function useMapCamera(campus: Point) {
     map?.showBounds(zoomBounds(getEnclosingBounds([...points, ...campusCorners]), -ZOOM_MARGIN));
   }
 
+  function panAboveMiniCards(point: Point) {
+    const [west, south, east, north] = bounds;
+    const latOffset = south + (north - south) * COVERED_HEIGHT_SHARE - point.lat;
+    if (latOffset > 0)
+      map?.showBounds(clampBounds([west, south - latOffset, east, north - latOffset]));
+  }
+
   return {
     mapProps: {
       ref: attachMap,
@@ -34,6 +43,7 @@ export function useMapCamera(campus: Point) {
     zoom,
     /** Keeps the campus in view too. */
     showPoints,
+    panAboveMiniCards,
     centerOn: (center: Point) => map?.showBounds(zoomBounds(bounds, 0, center)),
     zoomBy: (zoomDelta: number) => map?.showBounds(zoomBounds(bounds, zoomDelta)),
     zoomTo: (newZoom: number, center: Point) =>

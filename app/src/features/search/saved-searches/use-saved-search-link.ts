@@ -18,7 +18,7 @@ export function useSavedSearchLink(): void {
 
   const openSavedSearch = useEffectEvent(async (savedSearchId: string) => {
     void queryClient.invalidateQueries();
-    const { items } = await queryClient.fetchQuery(createSavedSearchesQuery(api));
+    const { items } = await queryClient.query(createSavedSearchesQuery(api));
     const search = items.find(({ id }) => id === savedSearchId);
     if (search) {
       setFilter(search.filter);
