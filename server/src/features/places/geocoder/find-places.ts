@@ -24,7 +24,8 @@ export const findLocalities = prepareQuery<{ keys: string[] }, Place>((db, bind)
 /** Finds places by key or key prefix. Of too many, those nearest to one of `origins` are kept. */
 export const findPlaces = prepareQuery<SearchKeys & { origins: string[] }, Place>((db, bind) => {
   const matches = sql<Place>`(
-    select * from places where "searchKey" = any(${bind('keys')})
+    -- The subquery stops the planner from estimating each of about 1,000 keys.
+    select * from places where "searchKey" = any(array(select unnest(${bind('keys')}::text[])))
     union
     select places.* from unnest(${bind('prefixes')}::text[]) as prefix
     cross join lateral (

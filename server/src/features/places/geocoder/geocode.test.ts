@@ -26,6 +26,7 @@ beforeAll(async () => {
     '-111.055,45.680,11,E Street Northwest,Bozeman,MT,59715',
     "-111.056,45.680,12,Peña O'Neil Court,Bozeman,MT,59715",
     '-111.057,45.680,13,Blue Bird Lane,Bozeman,MT,59715',
+    '-111.057,45.681,15,Valley Parkway,Bozeman,MT,59715',
     '-111.058,45.680,14,Elm Street,Bozeman,MT,59715',
     '-111.059,45.680,16,Elk Street,Bozeman,MT,59715',
     '-111.030,45.679,50,Main Street,Bozeman,MT,59715',
@@ -78,6 +79,7 @@ describe('addresses as people type them', () => {
     ['11 E St N.W.', '11 E Street Northwest'],
     ['12 pena oneil ct', "12 Peña O'Neil Court"],
     ['13 Bluebird Ln', '13 Blue Bird Lane'],
+    ['15 Vly Pkwy', '15 Valley Parkway'],
     ['50b Mian St', '50B Main Street'],
   ])('reads "%s" as "%s"', async (text, expectedName) => {
     expect(await getFirstName(text)).toBe(`${expectedName}, Bozeman, MT 59715`);

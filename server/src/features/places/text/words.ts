@@ -45,9 +45,12 @@ const directions = new Set(Object.values(directionByAbbreviation));
 const streetTypes = new Set(uspsStreetTypes.map(({ suffix }) => normalizeUspsWord(suffix)));
 
 const canonicalWordBySpelling = new Map<string, string>([
-  ...uspsStreetTypes.flatMap(({ suffix, abbrs }) =>
-    abbrs.map((spelling) => [normalizeUspsWord(spelling), normalizeUspsWord(suffix)] as const),
-  ),
+  // Reversed so that the singular wins where it shares a spelling with the plural, as "pkwy" does.
+  ...uspsStreetTypes
+    .toReversed()
+    .flatMap(({ suffix, abbrs }) =>
+      abbrs.map((spelling) => [normalizeUspsWord(spelling), normalizeUspsWord(suffix)] as const),
+    ),
   ...Object.entries(directionByAbbreviation),
   ...ORDINALS.map((ordinal, index) => [ordinal, `${index + 1}`] as const),
   ...TENS.map((tens, index) => [tens.replace(/y$/, 'ieth'), `${index + 2}0`] as const),
