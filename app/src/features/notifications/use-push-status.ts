@@ -23,6 +23,8 @@ export function usePushStatus(): PushStatus | undefined {
     queryKey: pushStatusKey,
     queryFn: () => getPushStatus(ports),
     networkMode: 'always',
+    // On iOS, FCM has no token until the registration with APNs has finished.
+    retry: 3,
     // The student may have changed the permission in the system's settings.
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
