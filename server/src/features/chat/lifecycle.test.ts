@@ -10,6 +10,7 @@ import {
 import { createConversation, createEnquiry, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
+import { chatUserData } from './user-data';
 
 const server = setUpTestServer();
 const recipientUnavailable = { problem: { code: 'recipient_unavailable' } };
@@ -165,5 +166,14 @@ describe('the closing message', () => {
     await expect(listWaitingNames(classmate, listing.id)).rejects.toMatchObject({
       problem: { code: 'not_found' },
     });
+  });
+});
+
+it("exports my messages and not the other member's", async () => {
+  const { poster, conversationId } = await startConversation();
+  await sendMessage(server, poster, conversationId, 'Reply');
+
+  expect(await chatUserData.exportUserData(server.db, poster.id)).toMatchObject({
+    conversations: [{ id: conversationId, sentMessages: [{ text: 'Reply' }] }],
   });
 });

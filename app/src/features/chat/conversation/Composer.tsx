@@ -28,14 +28,14 @@ const MAX_EXTRA_LINES = 4;
 
 /** Owns the text, so that a keystroke renders nothing outside it. */
 export function Composer({ conversation }: { conversation: Conversation }) {
-  const { id, role, listing, restriction } = conversation;
+  const { id, role, listing, restriction, lastMessage } = conversation;
   const styles = useStyles();
   const colors = useColors();
   const client = useChatClient();
   const canSend = useCanSend(conversation);
   const requestPushPermission = useRequestPushPermission();
   const suggestion = suggestFirstMessage(conversation, useStay(), useToday());
-  const { text, setText, appendText } = useInputText(id, suggestion);
+  const { text, setText, appendText } = useInputText(id, lastMessage ? '' : suggestion);
   const { data: validText, error } = messageTextSchema.safeParse(text);
   const hasAddress = role === 'poster' && listing.isViewable && !listing.needsRoom;
 

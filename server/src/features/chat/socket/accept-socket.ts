@@ -1,5 +1,6 @@
 import { clientFrameSchema, closeCodes, tryParseJson } from '@quadlet/core/chat/frames';
 import { SECOND_MS } from '@quadlet/core/dates';
+import { clearTimeout, setTimeout } from 'node:timers';
 import type { WebSocket } from 'ws';
 import { convertToProblem } from '../../../http/problem';
 import type { Authenticator } from '../../../http/viewer';

@@ -1,6 +1,7 @@
 import { CHAT_SOCKET_PATH, closeCodes } from '@quadlet/core/chat/frames';
 import { SECOND_MS } from '@quadlet/core/dates';
 import type { FastifyInstance } from 'fastify';
+import { clearInterval, setInterval } from 'node:timers';
 import { setImmediate } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 import type { Context } from '../../../context';
