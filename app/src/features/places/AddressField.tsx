@@ -2,13 +2,14 @@ import type { Point } from '@quadlet/core/geo';
 import { MAX_ADDRESS_LENGTH } from '@quadlet/core/places/geocode';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { use, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import type { FieldProps } from '../../ui/form/Field';
+import { FieldScrollerContext } from '../../ui/form/field-scroller';
 import { TextField } from '../../ui/form/TextField';
-import { Column } from '../../ui/Layout';
+import { spacing } from '../../ui/theme';
 import { AddressSuggestions } from './AddressSuggestions';
 import { PinMap } from './PinMap';
 import { useGeocodeQuery } from './queries';
@@ -24,11 +25,18 @@ interface AddressFieldProps extends FieldProps {
 }
 
 export function AddressField({ value, onChange, center, hint, ...fieldProps }: AddressFieldProps) {
+  const fieldScroller = use(FieldScrollerContext);
+  const viewRef = useRef<View>(null);
   const [isEditing, setIsEditing] = useState(false);
   const queryText = value.addressText.trim();
   const isSearching = isEditing && queryText.length >= MIN_QUERY_LENGTH;
   const query = useGeocodeQuery(isSearching ? queryText : null);
   const { point, unappliedResult, ...pin } = useAddressPin(value, onChange);
+
+  /** The keyboard would otherwise cover the suggestions. */
+  function scrollFieldToTop() {
+    if (viewRef.current) void fieldScroller?.scrollToFirst([viewRef.current]);
+  }
 
   function closeSuggestions() {
     setIsEditing(false);
@@ -36,7 +44,7 @@ export function AddressField({ value, onChange, center, hint, ...fieldProps }: A
   }
 
   return (
-    <Column gap="sm">
+    <View ref={viewRef} collapsable={false} style={styles.container}>
       <TextField
         {...fieldProps}
         hint={isSearching ? undefined : hint}
@@ -45,6 +53,7 @@ export function AddressField({ value, onChange, center, hint, ...fieldProps }: A
           setIsEditing(true);
           pin.setAddressText(addressText);
         }}
+        onFocus={scrollFieldToTop}
         maxLength={MAX_ADDRESS_LENGTH}
         autoCapitalize="words"
         autoComplete="street-address"
@@ -99,6 +108,8 @@ export function AddressField({ value, onChange, center, hint, ...fieldProps }: A
           }}
         />
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: spacing.sm } });
