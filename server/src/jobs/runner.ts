@@ -18,6 +18,17 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
+/** graphile-worker caches a failure of its first poll forever, so starting includes that poll. */
+function waitForFirstPoll({ events }: Runner): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) =>
+      reject(new Error('First poll of the job queue failed', { cause: error })),
+    );
+  });
+}
+
 async function startWorkers(
   pgPool: pg.Pool,
   log: Context['log'],
@@ -40,6 +51,10 @@ async function startWorkers(
   });
   runner.events.on('job:error', ({ job, error }) => {
     log.error({ err: error, job: job.task_identifier, attempt: job.attempts }, 'Job failed');
+  });
+  await waitForFirstPoll(runner).catch(async (error: unknown) => {
+    await runner.stop();
+    throw error;
   });
   return runner;
 }
