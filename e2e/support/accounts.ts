@@ -3,7 +3,6 @@ import { TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { getButton } from './device';
 import { getField } from './editor';
 
-
 /** Starts on Welcome. */
 export async function submitSignUp(page: Page, email: string, displayName = 'Ana') {
   await getButton(page, 'Sign Up').click();
