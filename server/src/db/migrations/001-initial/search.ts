@@ -16,9 +16,13 @@ create index listings_by_distance on listings ("universityId", "distanceMeters",
 -- Removes accents and punctuation, which would make "washer/dryer" one token, and expands the
 -- abbreviations that would otherwise be searched for as single letters.
 create function normalize_search_text(content text) returns text immutable parallel safe
-return replace(replace(replace(replace(
-  ' ' || regexp_replace(lower(unaccent('unaccent', content)), '[[:punct:][:cntrl:]]+', ' ', 'g') || ' ',
-  ' a c ', ' ac '), ' ac ', ' air conditioning '), ' w d ', ' washer dryer '), ' wi fi ', ' wifi ');
+return replace(replace(replace(replace(replace(
+  ' ' || regexp_replace(lower(unaccent('unaccent', content)), '[[:punct:][:space:]]+', ' ', 'g') || ' ',
+  ' a c ', ' air conditioning '),
+  ' ac ', ' air conditioning '),
+  ' air conditioner ', ' air conditioner conditioning '),
+  ' w d ', ' washer dryer '),
+  ' wi fi ', ' wifi ');
 
 -- Stems match plurals. Whole words match a prefix that is longer than the stem, such as "parki".
 create function build_search_vector("normalizedText" text) returns tsvector immutable parallel safe
