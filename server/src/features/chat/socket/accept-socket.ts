@@ -1,6 +1,5 @@
 import { clientFrameSchema, closeCodes, tryParseJson } from '@quadlet/core/chat/frames';
 import { SECOND_MS } from '@quadlet/core/dates';
-import { clearTimeout, setTimeout } from 'node:timers';
 import type { WebSocket } from 'ws';
 import { convertToProblem } from '../../../http/problem';
 import type { Authenticator } from '../../../http/viewer';
@@ -41,7 +40,8 @@ async function startConnection(socket: WebSocket, token: string, services: Socke
 export function acceptSocket(socket: WebSocket, services: SocketServices): void {
   const closeForViolation = () =>
     socket.close(closeCodes.protocolViolation, 'Send authenticate first, then wait for ready');
-  const timer = setTimeout(closeForViolation, AUTHENTICATION_TIMEOUT_MS).unref();
+  const timer = setTimeout(closeForViolation, AUTHENTICATION_TIMEOUT_MS);
+  socket.once('close', () => clearTimeout(timer));
 
   socket.once('message', (data: Buffer) => {
     clearTimeout(timer);

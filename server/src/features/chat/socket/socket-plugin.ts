@@ -1,7 +1,6 @@
 import { CHAT_SOCKET_PATH, closeCodes } from '@quadlet/core/chat/frames';
 import { SECOND_MS } from '@quadlet/core/dates';
 import type { FastifyInstance } from 'fastify';
-import { clearInterval, setInterval } from 'node:timers';
 import { setImmediate } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 import type { Context } from '../../../context';
@@ -65,7 +64,10 @@ export function registerChatSocket(scope: FastifyInstance, context: Context, wri
     });
   });
 
-  const heartbeatTimer = setInterval(createHeartbeat(server), HEARTBEAT_INTERVAL_MS).unref();
+  let heartbeatTimer: Parameters<typeof clearInterval>[0];
+  scope.server.once('listening', () => {
+    heartbeatTimer = setInterval(createHeartbeat(server), HEARTBEAT_INTERVAL_MS);
+  });
   scope.addHook('preClose', async () => {
     clearInterval(heartbeatTimer);
     await drainSockets(server, writer);
