@@ -42,7 +42,8 @@ export default defineConfig(
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: testFiles,
+    // The peers' packages, and so their types, are installed only by the benchmark.
+    ignores: [...testFiles, 'bench/peers/**'],
     extends: [tseslint.configs.strictTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
