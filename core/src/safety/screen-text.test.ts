@@ -122,7 +122,7 @@ describe('contact details', () => {
     'Rooms 650 700 1100',
     '$1,200-1,450 for 850-1100 sq ft',
     '06/01/2027 - 08/15/2027, or the 2027-2028 year',
-    'Madison, WI 53703-1234',
+    'Columbus, OH 43210-1234',
     'Open house @ noon, @TheHub',
     'Floor plans at example.com',
     'Cleaning is a snap',

@@ -22,7 +22,8 @@ const phoneNumber = compileSignal(
   `(\\+?1${SEPARATOR}?)?\\(?\\d[\\do]{2}${SEPARATOR}{0,3}\\d[\\dol]{2}${SEPARATOR}{0,3}[\\dol]{2}[ -]?[\\dol]{2}`,
   `\\+\\d(${SEPARATOR}{0,2}\\d){9,13}`,
   `\\d(${SEPARATOR}{1,3}\\d){9,10}`,
-  `(?=[\\d ,.-]{0,20}${DIGIT_WORD})(\\d|${DIGIT_WORD})([ ,.-]{0,2}(\\d|${DIGIT_WORD})){9,10}`,
+  // No number starts with "oh", but "OH 43210-1234" is in Ohio.
+  `(?!oh)(?=[\\d ,.-]{0,20}${DIGIT_WORD})(\\d|${DIGIT_WORD})([ ,.-]{0,2}(\\d|${DIGIT_WORD})){9,10}`,
   `(call|text|txt|phone|cell|tel|whatsapp|my number) ~2 \\d([ .-]?\\d){6,12}`,
 );
 

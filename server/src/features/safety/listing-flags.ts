@@ -27,13 +27,19 @@ export interface ListingFlag {
   comparisonPhoto?: ContentSnapshot['photos'][number];
 }
 
+/** Leaves out a phrase that is part of another, since several rules can match the same words. */
+function quotePhrases(phrases: string[]): string {
+  return [...new Set(phrases)]
+    .filter((phrase) => !phrases.some((other) => other !== phrase && other.includes(phrase)))
+    .map((phrase) => `“${phrase}”`)
+    .join(', ');
+}
+
 function findWordingFlags({ title, description }: ListingRow): ListingFlag[] {
   const findings = screenText(`${title}\n${description}`, 'listing');
   return wordingChecks.flatMap(({ textFlag, reason }) => {
-    const phrases = findings
-      .filter(({ flag }) => flag === textFlag)
-      .map(({ phrase }) => `“${phrase}”`);
-    const note = [...new Set(phrases)].join(', ');
+    const phrases = findings.filter(({ flag }) => flag === textFlag).map(({ phrase }) => phrase);
+    const note = quotePhrases(phrases);
     return note ? [{ reason, cause: note.toLowerCase(), note }] : [];
   });
 }
