@@ -11,4 +11,5 @@ export const stackOptions: NativeStackNavigationOptions = {
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
   headerTitleAlign: 'center',
+  headerTitleStyle: { fontWeight: '600' },
 };

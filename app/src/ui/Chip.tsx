@@ -47,7 +47,7 @@ export function Chip({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { flexShrink: 1 },
+  target: { flexShrink: 1, paddingVertical: spacing.xs / 2 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

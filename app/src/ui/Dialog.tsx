@@ -70,6 +70,8 @@ const useStyles = createThemedStyles((colors) => ({
   dialog: {
     flexShrink: 1,
     margin: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.xl,
     backgroundColor: colors.background,
   },

@@ -25,7 +25,7 @@ const [DialogsContext, useDialogs] = createRequiredContext<Dialogs>('DialogsCont
 export { useDialogs };
 
 function createDialogs(setDialog: (dialog: ReactElement | null) => void): Dialogs {
-  const closeThen = (action: () => void) => () => {
+  const createCloseHandler = (action: () => void) => () => {
     setDialog(null);
     action();
   };
@@ -34,11 +34,11 @@ function createDialogs(setDialog: (dialog: ReactElement | null) => void): Dialog
     askToConfirm: ({ confirmLabel, isDestructive, ...text }) =>
       new Promise((resolve) => {
         setDialog(
-          <Dialog {...text} onCancel={closeThen(() => resolve(false))}>
+          <Dialog {...text} onCancel={createCloseHandler(() => resolve(false))}>
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
-              onPress={closeThen(() => resolve(true))}
+              onPress={createCloseHandler(() => resolve(true))}
             />
           </Dialog>,
         );
@@ -52,7 +52,7 @@ function createDialogs(setDialog: (dialog: ReactElement | null) => void): Dialog
                 key={item.label}
                 accessory={null}
                 {...item}
-                onPress={closeThen(item.onPress)}
+                onPress={createCloseHandler(item.onPress)}
               />
             ))}
           </CardList>

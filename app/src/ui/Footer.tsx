@@ -1,11 +1,17 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, spacing } from './theme';
+import { FontScaleLimit } from './Text';
+import { createThemedStyles, maxFontScales, spacing } from './theme';
 
 /** Holds the main action below the scrolling body of a screen or a sheet. */
 export function Footer({ children }: PropsWithChildren) {
   const styles = useStyles();
-  return children ? <View style={styles.footer}>{children}</View> : null;
+  if (!children) return null;
+  return (
+    <View style={styles.footer}>
+      <FontScaleLimit max={maxFontScales.bar}>{children}</FontScaleLimit>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

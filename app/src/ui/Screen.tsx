@@ -26,7 +26,7 @@ interface ScreenProps extends ScreenBodyProps {
   header?: ReactNode;
 }
 
-/** Settles safe areas, the keyboard, scrolling and the offline bar for every screen. */
+/** Handles safe areas, the keyboard, scrolling and the offline bar for every screen. */
 export function Screen({
   isScrollable = true,
   safeEdges = ['bottom'],
@@ -80,9 +80,7 @@ export function TabScreen({
   const header = (
     <Row gap="xs" style={styles.tabHeader}>
       <Column gap="none" isFlexible>
-        <Heading variant="display" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Heading>
+        <Heading variant="display">{title}</Heading>
         {subtitle !== undefined && (
           <Text variant="small" color="textMuted" numberOfLines={1}>
             {subtitle}

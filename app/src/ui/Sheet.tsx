@@ -8,7 +8,7 @@ import { Row } from './Layout';
 import { Scrim } from './Scrim';
 import { ScrollArea } from './ScrollArea';
 import { Heading } from './Text';
-import { createThemedStyles, radii, spacing } from './theme';
+import { createThemedStyles, maxFontScales, radii, spacing } from './theme';
 
 interface SheetProps {
   title: string;
@@ -45,7 +45,7 @@ export function Sheet({
       >
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row isSpread style={styles.header}>
-            <Heading>{title}</Heading>
+            <Heading maxFontSizeMultiplier={maxFontScales.bar}>{title}</Heading>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
           <ScrollArea submitCount={submitCount}>{children}</ScrollArea>
@@ -64,5 +64,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.background,
   },
-  header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  header: {
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
 }));

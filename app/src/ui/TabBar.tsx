@@ -5,11 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles, radii, sizes, spacing } from './theme';
+import { createThemedStyles, maxFontScales, radii, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
 
-/** Five labels share the width, so they scale less than other text, as the platforms' own do. */
-const MAX_LABEL_SCALE = 1.25;
 const MAX_SHOWN_COUNT = 99;
 
 export function TabBar({ children }: PropsWithChildren) {
@@ -53,7 +51,7 @@ export function TabBarItem({ label, icon, isSelected, unreadCount, onPress }: Ta
         variant="caption"
         color={color}
         isStrong={isSelected}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={maxFontScales.grid}
       >
         {label}
       </Text>

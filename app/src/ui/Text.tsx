@@ -1,12 +1,20 @@
 import type { ColorName } from '@quadlet/core/palette';
+import { createContext, use, type PropsWithChildren } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors } from './theme';
+import { maxFontScales, typography, useColors } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   isStrong?: boolean;
   isCentered?: boolean;
+}
+
+const MaxFontScaleContext = createContext(Infinity);
+
+/** Limits the font scale of the text inside, for an area that can neither scroll nor grow. */
+export function FontScaleLimit({ max, children }: PropsWithChildren<{ max: number }>) {
+  return <MaxFontScaleContext value={max}>{children}</MaxFontScaleContext>;
 }
 
 export function Text({
@@ -18,8 +26,10 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
+  const maxFontScale = Math.min(maxFontScales[variant], use(MaxFontScaleContext));
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         styles.base,

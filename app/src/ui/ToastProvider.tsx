@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../client/errors';
 import { createRequiredContext } from '../required-context';
 import { Text } from './Text';
-import { createThemedStyles, floatingShadow, radii, spacing } from './theme';
+import { createThemedStyles, floatingShadow, radii, sizes, spacing } from './theme';
 
 const TOAST_DURATION_MS = 4000;
+const NAVIGATION_BAR_CLEARANCE = sizes.touchTarget + spacing.xl;
 
 const [ToastContext, useShowToast] =
   createRequiredContext<(message: string) => void>('ToastContext');
@@ -18,7 +19,7 @@ export function useShowError(): (error: unknown) => void {
   return useCallback((error) => showToast(getErrorMessage(error)), [showToast]);
 }
 
-/** Toasts appear at the top, where neither the keyboard nor a footer can cover them. */
+/** Toasts appear below the navigation bar, where the keyboard cannot cover them. */
 export function ToastProvider({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,7 +37,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { top: insets.top + spacing.sm }]}>
+        <View role="status" style={[styles.toast, { top: insets.top + NAVIGATION_BAR_CLEARANCE }]}>
           <Text variant="small" color="background" isStrong>
             {toast.message}
           </Text>

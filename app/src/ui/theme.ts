@@ -22,6 +22,19 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
+/** As in the platforms' own type scales, large text grows less with the system's font size. */
+export const maxFontScales = {
+  display: 1.4,
+  title: 1.7,
+  body: 2,
+  small: 2,
+  caption: 2,
+  /** A footer or a sheet's header, which takes its height from the scrolling content. */
+  bar: 1.4,
+  /** Cells of a fixed width: tabs, calendar days and photo tiles. */
+  grid: 1.25,
+} as const;
+
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
 /** For controls that float over a map or a photo. */

@@ -1,10 +1,13 @@
 import type { CalendarDate } from '@quadlet/core/dates';
+import type { ColorName } from '@quadlet/core/palette';
 import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import DateTimePicker from 'react-native-ui-datepicker';
+import DateTimePicker, { type CalendarComponents } from 'react-native-ui-datepicker';
 import { Icon } from '../Icon';
-import { radii, sizes, typography, useColors } from '../theme';
+import { FontScaleLimit, Text } from '../Text';
+import { createThemedStyles, maxFontScales, radii, sizes } from '../theme';
+import { Touchable } from '../Touchable';
 
 export interface CalendarProps {
   value: CalendarDate | null | undefined;
@@ -13,53 +16,83 @@ export interface CalendarProps {
   minDate?: CalendarDate;
 }
 
-const components = {
-  IconPrev: <Icon icon={ChevronLeft} />,
-  IconNext: <Icon icon={ChevronRight} />,
-};
+interface CellState {
+  isSelected: boolean;
+  isDisabled?: boolean;
+  isToday?: boolean;
+}
 
-const arrowStyle = {
-  width: sizes.touchTarget,
-  height: sizes.touchTarget,
-  alignItems: 'center',
-  justifyContent: 'center',
-} as const;
+function getCellColor({ isSelected, isDisabled, isToday }: CellState): ColorName {
+  if (isSelected) return 'onAccent';
+  if (isDisabled) return 'borderStrong';
+  return isToday ? 'accent' : 'text';
+}
 
-export function Calendar({ value, onChange, minDate }: CalendarProps) {
-  const colors = useColors();
-  const initialMonth = dayjs(value ?? minDate);
-  const label = { color: colors.text, fontSize: typography.body.fontSize };
-  const strongLabel = { ...label, fontWeight: '600' } as const;
-  const selected = { backgroundColor: colors.accent, borderRadius: radii.md };
-  const selectedLabel = { ...strongLabel, color: colors.onAccent };
-
+function renderCell(text: string, state: CellState) {
   return (
-    <DateTimePicker
-      mode="single"
-      date={value ?? undefined}
-      minDate={minDate}
-      month={initialMonth.month()}
-      year={initialMonth.year()}
-      onChange={({ date }) => onChange(dayjs(date).format('YYYY-MM-DD'))}
-      components={components}
-      styles={{
-        button_prev: arrowStyle,
-        button_next: arrowStyle,
-        month_selector_label: strongLabel,
-        year_selector_label: strongLabel,
-        weekday_label: { ...typography.caption, color: colors.textMuted },
-        day_label: label,
-        month_label: label,
-        year_label: label,
-        today_label: { ...strongLabel, color: colors.accent },
-        disabled_label: { color: colors.borderStrong },
-        selected,
-        selected_month: selected,
-        selected_year: selected,
-        selected_label: selectedLabel,
-        selected_month_label: selectedLabel,
-        selected_year_label: selectedLabel,
-      }}
-    />
+    <Text color={getCellColor(state)} isStrong={state.isSelected || state.isToday}>
+      {text}
+    </Text>
   );
 }
+
+function renderSelector({ text, onPress }: { text: string; onPress: () => void }) {
+  return (
+    <Touchable onPress={onPress}>
+      <Text isStrong isCentered>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const components: CalendarComponents = {
+  IconPrev: <Icon icon={ChevronLeft} />,
+  IconNext: <Icon icon={ChevronRight} />,
+  MonthSelector: renderSelector,
+  YearSelector: ({ year, yearRange, isOpen, onPress }) =>
+    renderSelector({ text: isOpen ? yearRange : year, onPress }),
+  Day: (day) => renderCell(day.text, day),
+  Month: (month) => renderCell(month.name.short, month),
+  Year: (year) => renderCell(year.text, year),
+  Weekday: ({ name }) => (
+    <Text variant="caption" color="textMuted">
+      {name.min}
+    </Text>
+  ),
+};
+
+export function Calendar({ value, onChange, minDate }: CalendarProps) {
+  const styles = useStyles();
+  const initialMonth = dayjs(value ?? minDate);
+  return (
+    <FontScaleLimit max={maxFontScales.grid}>
+      <DateTimePicker
+        mode="single"
+        date={value ?? undefined}
+        minDate={minDate}
+        month={initialMonth.month()}
+        year={initialMonth.year()}
+        onChange={({ date }) => onChange(dayjs(date).format('YYYY-MM-DD'))}
+        components={components}
+        styles={{
+          button_prev: styles.arrow,
+          button_next: styles.arrow,
+          selected: styles.selected,
+          selected_month: styles.selected,
+          selected_year: styles.selected,
+        }}
+      />
+    </FontScaleLimit>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  arrow: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: { borderRadius: radii.md, backgroundColor: colors.accent },
+}));

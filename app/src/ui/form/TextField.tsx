@@ -1,16 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { sizes, useColors } from '../theme';
+import { Icon } from '../Icon';
+import { sizes, spacing, useColors } from '../theme';
 import { Field, type FieldProps } from './Field';
 import { useInputStyles } from './input-styles';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
+  /** Shown before the text. */
+  icon?: LucideIcon;
   /** An `IconButton` at the end of the box. */
   accessory?: ReactElement;
 }
 
-export function TextField({ label, hint, error, accessory, ...inputProps }: TextFieldProps) {
+export function TextField({ label, hint, error, icon, accessory, ...inputProps }: TextFieldProps) {
   const colors = useColors();
   const inputStyles = useInputStyles();
   return (
@@ -27,9 +31,15 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
             inputStyles.text,
             error !== undefined && inputStyles.invalid,
             inputProps.multiline && styles.multiline,
+            icon && styles.withIcon,
             accessory && styles.withAccessory,
           ]}
         />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon icon={icon} color="textMuted" size={sizes.iconSmall} />
+          </View>
+        )}
         {accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
     </Field>
@@ -39,6 +49,8 @@ export function TextField({ label, hint, error, accessory, ...inputProps }: Text
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
   multiline: { minHeight: sizes.control * 2.5, textAlignVertical: 'top' },
+  withIcon: { paddingLeft: spacing.xxl },
+  icon: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   withAccessory: { paddingRight: sizes.control },
   accessory: { position: 'absolute', right: 0 },
 });
