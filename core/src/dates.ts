@@ -22,13 +22,16 @@ export function countDays(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }
 
+const DAY_FORMAT = 'MMM D';
+const FULL_FORMAT = 'MMM D, YYYY';
+
 function isSameYear(first: CalendarDate, second: CalendarDate): boolean {
   return first.slice(0, 4) === second.slice(0, 4);
 }
 
 /** "Jun 1", with the year when it differs from that of `today`. */
 export function formatDate(date: CalendarDate, today: CalendarDate): string {
-  return dayjs(date).format(isSameYear(date, today) ? 'MMM D' : 'MMM D, YYYY');
+  return dayjs(date).format(isSameYear(date, today) ? DAY_FORMAT : FULL_FORMAT);
 }
 
 /** "Jun 1 – Aug 15", "From Jun 1", "Until Aug 15" or "Any dates". */
@@ -37,7 +40,11 @@ export function formatDateRange(
   to: CalendarDate | null | undefined,
   today: CalendarDate,
 ): string {
-  if (from && to) return `${formatDate(from, today)} – ${formatDate(to, today)}`;
+  if (from && to) {
+    // "Aug 21 – Aug 14, 2028" would read as reversed, so both ends have a year or neither does.
+    const format = isSameYear(from, today) && isSameYear(to, today) ? DAY_FORMAT : FULL_FORMAT;
+    return `${dayjs(from).format(format)} – ${dayjs(to).format(format)}`;
+  }
   if (from) return `From ${formatDate(from, today)}`;
   return to ? `Until ${formatDate(to, today)}` : 'Any dates';
 }
