@@ -3,6 +3,7 @@ import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import {
   generateEmail,
+  readBackupCode,
   readResetCode,
   readVerificationToken,
   signIn,
@@ -26,6 +27,11 @@ async function startListingDraft(page: Page, title: string) {
   await pressProfileButton(page, 'Post a listing');
   await getField(page, 'Title').fill(title);
   await goBack(page);
+}
+
+async function exceedRateLimit(sendRequest: () => Promise<unknown>) {
+  await Promise.allSettled(Array.from({ length: 10 }, sendRequest));
+  await expect(sendRequest()).rejects.toHaveProperty('problem.status', 429);
 }
 
 const readDeviceStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -91,6 +97,42 @@ test('a forgotten password is reset with the mailed code', async ({ server, open
   await getButton(page, 'Send code').click();
   await getField(page, 'New password').fill('blue-kettle-morning');
   await getField(page, 'Code').fill(await readResetCode(server, email));
+  await getButton(page, 'Reset password').click();
+
+  await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
+});
+
+test("a phone that has signed in before is unaffected by a stranger's wrong passwords", async ({
+  server,
+  openDevice,
+}) => {
+  const { email } = await createStudent(server);
+  const page = await openDevice();
+  await submitSignIn(page, email);
+  await pressProfileButton(page, 'Sign Out');
+  await exceedRateLimit(() => signIn(server, email, 'wrong'));
+
+  await submitSignIn(page, email);
+
+  await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
+});
+
+test('the backup code works after a stranger has exhausted the reset limits', async ({
+  server,
+  openDevice,
+}) => {
+  const { email } = await createStudent(server);
+  const stranger = server.createClient();
+  const body = { email, code: '00000000', newPassword: 'stranger-password' };
+  await exceedRateLimit(() => stranger.request(accountEndpoints.requestResetCode, { body }));
+  await exceedRateLimit(() => stranger.request(accountEndpoints.resetPassword, { body }));
+  const page = await openDevice();
+  await submitSignIn(page, email, 'forgotten-password');
+
+  await getButton(page, 'Forgot password?').click();
+  await getButton(page, 'Send code').click();
+  await getField(page, 'New password').fill('blue-kettle-morning');
+  await getField(page, 'Code').fill(await readBackupCode(server, email));
   await getButton(page, 'Reset password').click();
 
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();

@@ -3,14 +3,14 @@ import type { EndpointTable } from '../contract/endpoint';
 import { accountErrors } from './errors';
 import {
   changePasswordSchema,
-  credentialsSchema,
   emailInputSchema,
   nameInputSchema,
   passwordInputSchema,
   resetPasswordSchema,
+  signInSchema,
   signUpSchema,
 } from './inputs';
-import { profileSchema, sessionSchema } from './profile';
+import { knownDeviceSchema, newSessionSchema, profileSchema } from './profile';
 
 export const accountEndpoints = {
   signUp: {
@@ -19,7 +19,7 @@ export const accountEndpoints = {
     summary: 'Start an unverified account and mail its verification link',
     access: 'public',
     body: signUpSchema,
-    output: sessionSchema,
+    output: newSessionSchema,
   },
   resendVerificationMail: {
     method: 'POST',
@@ -51,8 +51,8 @@ export const accountEndpoints = {
     path: '/sessions',
     summary: 'Start a session',
     access: 'public',
-    body: credentialsSchema,
-    output: sessionSchema,
+    body: signInSchema,
+    output: newSessionSchema,
     errors: [accountErrors.wrongCredentials, accountErrors.banned],
   },
   signOut: {
@@ -74,7 +74,7 @@ export const accountEndpoints = {
     summary: 'Set a password with the mailed code, end all sessions and start a new one',
     access: 'public',
     body: resetPasswordSchema,
-    output: sessionSchema,
+    output: newSessionSchema,
     errors: [accountErrors.banned],
   },
   changePassword: {
@@ -83,6 +83,7 @@ export const accountEndpoints = {
     summary: 'Change the password and end the other sessions',
     access: 'verifiedEmail',
     body: changePasswordSchema,
+    output: knownDeviceSchema,
   },
   getProfile: {
     method: 'GET',

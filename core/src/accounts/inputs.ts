@@ -7,6 +7,8 @@ export const DELETED_USER_NAME = 'Deleted user';
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 export const RESET_CODE_LENGTH = 8;
+/** The reset mail's second code. It is too long to guess, so it needs no attempt limit. */
+export const BACKUP_CODE_LENGTH = 20;
 export const RESEND_COOLDOWN_SECONDS = 60;
 
 const displayNameSchema = createPublicTextSchema({ label: 'Name', min: 2, max: 40 }).refine(
@@ -34,9 +36,13 @@ const newPasswordSchema = createPasswordSchema(
 const resetCodeMessage = `Enter the ${RESET_CODE_LENGTH}-digit code from the email`;
 const resetCodeSchema = z
   .string(resetCodeMessage)
-  .trim()
-  .length(RESET_CODE_LENGTH, resetCodeMessage)
-  .regex(/^\d+$/, resetCodeMessage);
+  .overwrite((code) => code.replace(/\s/g, ''))
+  .regex(/^\d+$/, resetCodeMessage)
+  .min(RESET_CODE_LENGTH, resetCodeMessage)
+  .refine(
+    (code) => code.length <= RESET_CODE_LENGTH || code.length === BACKUP_CODE_LENGTH,
+    `The code has ${RESET_CODE_LENGTH} digits, and the backup code has ${BACKUP_CODE_LENGTH}`,
+  );
 
 export const emailInputSchema = z.object({ email: collegeEmailSchema });
 export const nameInputSchema = z.object({ displayName: displayNameSchema });
@@ -53,7 +59,15 @@ export const credentialsSchema = z.object({
   email: collegeEmailSchema,
   password: currentPasswordSchema,
 });
-export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const signInSchema = credentialsSchema.extend({
+  knownDeviceToken: z
+    .string()
+    .max(200)
+    .optional()
+    .describe("From an earlier session. Exempts this device from other callers' failed attempts"),
+});
+export type SignInInput = z.infer<typeof signInSchema>;
 
 export const resetPasswordSchema = z.object({
   email: collegeEmailSchema,

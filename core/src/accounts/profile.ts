@@ -14,3 +14,9 @@ export type Profile = z.infer<typeof profileSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), profile: profileSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** The device keeps `knownDeviceToken` after sign-out, and sends it with its next sign-in. */
+export const knownDeviceSchema = z.object({ knownDeviceToken: z.string() });
+
+export const newSessionSchema = sessionSchema.extend(knownDeviceSchema.shape);
+export type NewSession = z.infer<typeof newSessionSchema>;

@@ -1,7 +1,7 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { changePasswordSchema } from '@quadlet/core/accounts/inputs';
 import type { ScreenProps } from '../../navigation/routes';
-import { useApi } from '../../services';
+import { useApi, usePorts } from '../../services';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
 import { useNextField } from '../../ui/form/use-next-field';
@@ -9,17 +9,20 @@ import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/ToastProvider';
+import { saveKnownDeviceToken } from './known-device';
 import { PasswordField } from './PasswordField';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const api = useApi();
+  const { secureStorage } = usePorts();
   const showToast = useShowToast();
   const [newPasswordRef, focusNewPasswordProps] = useNextField();
   const form = useForm({
     schema: changePasswordSchema,
     initialValues: { password: '', newPassword: '' },
     async onSubmit(body) {
-      await api.request(accountEndpoints.changePassword, { body });
+      const { knownDeviceToken } = await api.request(accountEndpoints.changePassword, { body });
+      void saveKnownDeviceToken(secureStorage, knownDeviceToken);
       showToast('Password changed');
       navigation.goBack();
     },

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import type { KeyValueStorage } from '../../ports';
 import { useIsOnline, usePorts, useServerUrl } from '../../services';
+import { saveKnownDeviceToken } from './known-device';
 import { sendPendingSignOut } from './pending-sign-out';
 import {
   SessionActionsContext,
@@ -45,7 +46,10 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   const actions = useMemo<SessionActions>(
     () => ({
-      startSession: (newSession) => setState({ session: newSession }),
+      startSession({ knownDeviceToken, ...newSession }) {
+        void saveKnownDeviceToken(secureStorage, knownDeviceToken);
+        setState({ session: newSession });
+      },
       // An unchanged profile keeps its identity, so a routine refresh re-renders nothing.
       updateProfile: (profile) =>
         setState((current) =>
@@ -59,7 +63,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
         ),
       clearSession: () => setState({ session: null }),
     }),
-    [],
+    [secureStorage],
   );
 
   if (!state) return null;

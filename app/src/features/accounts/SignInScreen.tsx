@@ -1,7 +1,7 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { credentialsSchema } from '@quadlet/core/accounts/inputs';
 import type { ScreenProps } from '../../navigation/routes';
-import { useApi } from '../../services';
+import { useApi, usePorts } from '../../services';
 import { Button } from '../../ui/Button';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { useForm } from '../../ui/form/use-form';
@@ -10,17 +10,22 @@ import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
 import { EmailField } from './EmailField';
 import { FormIntro } from './FormIntro';
+import { readKnownDeviceToken } from './known-device';
 import { PasswordField } from './PasswordField';
 import { useSessionActions } from './session';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const api = useApi();
+  const { secureStorage } = usePorts();
   const { startSession } = useSessionActions();
   const [passwordRef, focusPasswordProps] = useNextField();
   const form = useForm({
     schema: credentialsSchema,
     initialValues: { email: '', password: '' },
-    onSubmit: async (body) => startSession(await api.request(accountEndpoints.signIn, { body })),
+    async onSubmit(credentials) {
+      const body = { ...credentials, knownDeviceToken: await readKnownDeviceToken(secureStorage) };
+      startSession(await api.request(accountEndpoints.signIn, { body }));
+    },
   });
 
   return (

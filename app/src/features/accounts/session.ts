@@ -1,10 +1,10 @@
-import type { Profile, Session } from '@quadlet/core/accounts/profile';
+import type { NewSession, Profile, Session } from '@quadlet/core/accounts/profile';
 import type { University } from '@quadlet/core/campuses/university';
 import { getDateInTimeZone, type CalendarDate } from '@quadlet/core/dates';
 import { createRequiredContext } from '../../required-context';
 
 export interface SessionActions {
-  startSession: (session: Session) => void;
+  startSession: (session: NewSession) => void;
   /** Ignored when `profile` belongs to an account that has since signed out. */
   updateProfile: (profile: Profile) => void;
   /** Call when the server rejects `token`. Ignored when it has been replaced. Stored data stays. */

@@ -19,7 +19,7 @@ export interface AccountsTables {
   sessions: { id: Generated<string>; userId: string; createdAt: Timestamp; expiresAt: Timestamp };
   account_tokens: {
     tokenHash: string;
-    purpose: 'verification' | 'password_reset' | 'data_export';
+    purpose: 'verification' | 'password_reset' | 'password_reset_backup' | 'data_export';
     userId: string;
     /** The address that the account had when the token was issued. */
     emailKey: string;

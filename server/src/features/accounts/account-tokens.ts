@@ -7,7 +7,9 @@ import { selectAccounts, type Account } from './accounts';
 
 export const tokenLifetimesMs = {
   verification: 24 * HOUR_MS,
-  password_reset: 30 * MINUTE_MS,
+  // As long as the mail limit's window, so a mailbox that has reached the limit has a valid code.
+  password_reset: HOUR_MS,
+  password_reset_backup: HOUR_MS,
   data_export: 5 * MINUTE_MS,
 };
 

@@ -1,4 +1,5 @@
 import { commonErrors, ProblemError } from '@quadlet/core/contract/errors';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { SessionViewer } from '../../http/viewer';
 
@@ -34,4 +35,9 @@ export function findVerifiedAccount(db: Database, emailKey: string): Promise<Acc
     .where('emailKey', '=', emailKey)
     .where('emailVerified', '=', true)
     .executeTakeFirst();
+}
+
+/** Serializes the transactions that issue or consume the mailed tokens of `emailKey`. */
+export async function lockAddress(transaction: Database, emailKey: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${emailKey}))`.execute(transaction);
 }

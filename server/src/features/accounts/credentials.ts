@@ -1,18 +1,19 @@
 import { getEmailKey } from '@quadlet/core/accounts/email';
 import { accountErrors } from '@quadlet/core/accounts/errors';
-import type { Credentials } from '@quadlet/core/accounts/inputs';
+import type { SignInInput } from '@quadlet/core/accounts/inputs';
 import { createFieldError, ProblemError } from '@quadlet/core/contract/errors';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { findAccount, findVerifiedAccount, selectAccounts, type Account } from './accounts';
-import { hashPassword, verifyPassword } from './password';
+import { readKnownDeviceId } from './known-device';
+import { verifyPassword } from './password';
 import {
   accountThrottles,
   countAttempt,
   countPublicRequest,
   getNetwork,
-  resetPasswordAttempts,
+  resetAttempts,
 } from './throttles';
 
 /** Bounds the Argon2 work of one sign-in. */
@@ -22,11 +23,10 @@ export function createWrongPasswordError(): ProblemError {
   return createFieldError({ password: 'Wrong password' });
 }
 
-export async function hashNewPassword(password: string, fieldName: string): Promise<string> {
+export function assertUncommonPassword(password: string, fieldName: string): void {
   if (dictionary['passwords-common'].includes(password.toLowerCase())) {
     throw createFieldError({ [fieldName]: 'That password is too easy to guess. Choose another' });
   }
-  return hashPassword(password);
 }
 
 async function findSignUpByPassword(db: Database, emailKey: string, password: string) {
@@ -42,23 +42,39 @@ async function findSignUpByPassword(db: Database, emailKey: string, password: st
   return undefined;
 }
 
+/**
+ * A known device has its own counter, which no other caller can exhaust. Unknown devices share
+ * counters, narrowest first, so that one network cannot exhaust the limit of the address.
+ */
+function getSignInCounters(emailKey: string, ip: string, knownDeviceId: string | null) {
+  if (knownDeviceId !== null) {
+    return [{ throttle: accountThrottles.passwordAttempts, subject: [knownDeviceId] }];
+  }
+  return [
+    { throttle: accountThrottles.signInBurst, subject: [emailKey, getNetwork(ip)] },
+    { throttle: accountThrottles.signInsPerAddressAndNetwork, subject: [emailKey, getNetwork(ip)] },
+    { throttle: accountThrottles.signInsPerAddress, subject: [emailKey] },
+  ];
+}
+
 /** Returns the verified account or the unverified sign-up that the credentials belong to. */
 export async function requireCredentials(
   context: Context,
-  { email, password }: Credentials,
+  { email, password, knownDeviceToken }: SignInInput,
   ip: string,
 ): Promise<Account> {
-  const { db } = context;
+  const { config, db } = context;
   const emailKey = getEmailKey(email);
-  // Counted per network, so that wrong passwords from elsewhere cannot lock the owner out.
-  const throttleSubject = [emailKey, getNetwork(ip)];
-  await countPublicRequest(context, ip);
-  await countAttempt(db, context, accountThrottles.passwordAttempts, throttleSubject);
-
   const account = await findVerifiedAccount(db, emailKey);
+  const knownDeviceId = account ? readKnownDeviceId(config, account, knownDeviceToken) : null;
+
+  if (knownDeviceId === null) await countPublicRequest(context, ip);
+  const counters = getSignInCounters(emailKey, ip, knownDeviceId);
+  for (const { throttle, subject } of counters) await countAttempt(db, context, throttle, subject);
+
   const isCorrect = await verifyPassword(account?.passwordHash, password);
   if (account && isCorrect) {
-    await resetPasswordAttempts(context, throttleSubject);
+    for (const { throttle, subject } of counters) await resetAttempts(context, throttle, subject);
     return account;
   }
 
@@ -78,6 +94,6 @@ export async function requirePassword(
   const account = await findAccount(context.db, userId);
   const isCorrect = await verifyPassword(account?.passwordHash, password);
   if (!account || !isCorrect) throw createWrongPasswordError();
-  await resetPasswordAttempts(context, [userId]);
+  await resetAttempts(context, accountThrottles.passwordAttempts, [userId]);
   return account;
 }

@@ -3,6 +3,7 @@ import { APP_NAME } from '@quadlet/core/links';
 import { composeMail } from '../../mail/compose-mail';
 import type { Mail } from '../../ports';
 import { tokenLifetimesMs } from './account-tokens';
+import type { ResetCodes } from './reset-codes';
 
 // No mail here quotes a display name, because a stranger can sign up with any address and name.
 
@@ -33,13 +34,15 @@ export function composeExistingAccountMail(to: string): Mail {
   });
 }
 
-export function composeResetCodeMail(to: string, code: string): Mail {
+export function composeResetCodeMail(to: string, { code, backupCode }: ResetCodes): Mail {
+  const groupedBackupCode = backupCode.replace(/\d{4}(?=\d)/g, '$& ');
   return composeMail({
     to,
     subject: `Reset your ${APP_NAME} password`,
     paragraphs: [
       `Your code is ${code}`,
       `Enter it in the app within ${tokenLifetimesMs.password_reset / MINUTE_MS} minutes. Never share it: anyone who asks for it is trying to take your account.`,
+      `If the app doesn't accept it, enter this backup code instead: ${groupedBackupCode}`,
     ],
     footer: IGNORE_FOOTER,
   });

@@ -1,12 +1,18 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
-import { MINUTE_MS } from '@quadlet/core/dates';
+import { HOUR_MS, MINUTE_MS } from '@quadlet/core/dates';
 import {
   createSession,
   createStudent,
   TEST_PASSWORD,
   type TestSession,
 } from '@quadlet/dev/testing/fixtures/accounts';
-import { generateEmail, readResetCode, signIn } from '@quadlet/dev/testing/fixtures/sign-ups';
+import {
+  generateEmail,
+  readBackupCode,
+  readResetCode,
+  signIn,
+  signUp,
+} from '@quadlet/dev/testing/fixtures/sign-ups';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { accountThrottles } from './throttles';
 
@@ -29,6 +35,11 @@ describe('password reset', () => {
     const student = await createStudent(server);
     await requestCode(student.email);
     return { ...student, code: await readResetCode(server, student.email) };
+  }
+
+  async function exhaustResetAttempts(email: string) {
+    const { limit } = accountThrottles.resetAttempts;
+    await Promise.allSettled(Array.from({ length: limit }, () => resetPassword(email, '00000000')));
   }
 
   it('replaces the password', async () => {
@@ -55,9 +66,9 @@ describe('password reset', () => {
     await expect(resetPassword(email, code)).rejects.toHaveProperty('problem.fields.code');
   });
 
-  it('rejects a code after 30 minutes', async () => {
+  it('rejects a code after an hour', async () => {
     const { email, code } = await createStudentWithCode();
-    await server.advanceTime(30 * MINUTE_MS);
+    await server.advanceTime(HOUR_MS);
 
     await expect(resetPassword(email, code)).rejects.toHaveProperty('problem.fields.code');
   });
@@ -79,13 +90,73 @@ describe('password reset', () => {
 
   it('counts attempts across codes', async () => {
     const { email } = await createStudent(server);
-    const { limit } = accountThrottles.resetAttempts;
-    await Promise.allSettled(Array.from({ length: limit }, () => resetPassword(email, '00000000')));
+    await exhaustResetAttempts(email);
     await requestCode(email);
 
     const request = resetPassword(email, await readResetCode(server, email));
 
     await expect(request).rejects.toMatchObject({ problem: { status: 429 } });
+  });
+
+  it('accepts the backup code after a stranger has exhausted the attempts', async () => {
+    const { email, id } = await createStudentWithCode();
+    await exhaustResetAttempts(email);
+
+    const { profile } = await resetPassword(email, await readBackupCode(server, email));
+
+    expect(profile.uid).toBe(id);
+  });
+
+  it('accepts the backup code after a stranger has requested a newer one', async () => {
+    const { email, id } = await createStudentWithCode();
+    const backupCode = await readBackupCode(server, email);
+    await requestCode(email);
+    await server.waitForJobs();
+
+    expect(await resetPassword(email, backupCode)).toMatchObject({ profile: { uid: id } });
+  });
+
+  it('rejects the backup code once the short code was used', async () => {
+    const { email, code } = await createStudentWithCode();
+    const backupCode = await readBackupCode(server, email);
+    await resetPassword(email, code);
+
+    await expect(resetPassword(email, backupCode)).rejects.toHaveProperty('problem.fields.code');
+  });
+
+  it('keeps a code valid while a stranger has exhausted the mail limit', async () => {
+    const { email, id } = await createStudent(server);
+    const { limit, windowMs } = accountThrottles.mailsPerAddressAndNetwork;
+    await Promise.all(Array.from({ length: limit }, () => requestCode(email)));
+    await server.advanceTime(windowMs - MINUTE_MS);
+
+    const { profile } = await resetPassword(email, await readBackupCode(server, email));
+
+    expect(profile.uid).toBe(id);
+  });
+
+  it("mails a code after a stranger's sign-ups have reached their mail limit", async () => {
+    const { email } = await createStudent(server);
+    const { limit } = accountThrottles.mailsPerAddressAndNetwork;
+    await Promise.all(Array.from({ length: limit }, () => signUp(server, { email })));
+    await server.waitForJobs();
+
+    await requestCode(email);
+
+    expect(await readResetCode(server, email)).toHaveLength(8);
+  });
+
+  it('keeps one short code valid after concurrent requests', async () => {
+    const { email, id } = await createStudent(server);
+
+    await Promise.all(Array.from({ length: 8 }, () => requestCode(email)));
+    await server.waitForJobs();
+
+    const shortCodes = server.db
+      .selectFrom('account_tokens')
+      .select('tokenHash')
+      .where((eb) => eb.and({ userId: id, purpose: 'password_reset' }));
+    expect(await shortCodes.execute()).toHaveLength(1);
   });
 
   it('tells only the mailbox that an address has no account', async () => {

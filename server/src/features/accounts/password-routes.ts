@@ -1,19 +1,21 @@
 import { getEmailKey } from '@quadlet/core/accounts/email';
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
-import { createFieldError } from '@quadlet/core/contract/errors';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { createRoute, type Route } from '../../http/route';
 import { enqueueJob } from '../../jobs/job';
 import { enqueueMail } from '../../mail/send-mail-job';
 import { consumeToken, deleteTokens } from './account-tokens';
-import type { Account } from './accounts';
-import { createWrongPasswordError, hashNewPassword, requirePassword } from './credentials';
+import { lockAddress, type Account } from './accounts';
+import { assertUncommonPassword, createWrongPasswordError, requirePassword } from './credentials';
+import { createKnownDeviceToken } from './known-device';
 import { composePasswordChangedMail } from './mails';
-import { buildResetToken, resetMailJob } from './reset-mail-job';
+import { hashPassword } from './password';
+import { createWrongCodeError, requireResetToken } from './reset-codes';
+import { resetMailJob } from './reset-mail-job';
 import { revokeSessions } from './sessions';
 import { startSession } from './start-session';
-import { accountThrottles, countAttempt, countMailRequest, countPublicRequest } from './throttles';
+import { countMailRequest, countPublicRequest } from './throttles';
 
 /** Fails when the password has changed since `account` was read. */
 async function replacePassword(transaction: Database, account: Account, passwordHash: string) {
@@ -29,23 +31,24 @@ async function replacePassword(transaction: Database, account: Account, password
 }
 
 export function createPasswordRoutes(context: Context): Route[] {
-  const { db } = context;
+  const { config, db } = context;
   return [
     createRoute(accountEndpoints.requestResetCode, async ({ body, ip }) => {
       await countPublicRequest(context, ip);
-      await countMailRequest(db, context, { emailKey: getEmailKey(body.email), ip });
+      const emailKey = getEmailKey(body.email);
+      await countMailRequest(db, context, { purpose: 'password_reset', emailKey, ip });
       await enqueueJob(db, resetMailJob, body);
     }),
 
     createRoute(accountEndpoints.resetPassword, async ({ body, ip }) => {
       const emailKey = getEmailKey(body.email);
-      await countPublicRequest(context, ip);
-      const passwordHash = await hashNewPassword(body.newPassword, 'newPassword');
-      await countAttempt(db, context, accountThrottles.resetAttempts, [emailKey]);
-      const token = buildResetToken(emailKey, body.code);
+      assertUncommonPassword(body.newPassword, 'newPassword');
+      const token = await requireResetToken(context, { emailKey, code: body.code, ip });
+      const passwordHash = await hashPassword(body.newPassword);
       return db.transaction().execute(async (transaction) => {
+        await lockAddress(transaction, emailKey);
         const account = await consumeToken(transaction, context, token);
-        if (!account) throw createFieldError({ code: 'That code is wrong or has expired' });
+        if (!account) throw createWrongCodeError();
         await replacePassword(transaction, account, passwordHash);
         await revokeSessions(transaction, account.id);
         return startSession(transaction, context, { id: account.id, passwordHash });
@@ -54,11 +57,13 @@ export function createPasswordRoutes(context: Context): Route[] {
 
     createRoute(accountEndpoints.changePassword, async ({ viewer, body }) => {
       const account = await requirePassword(context, viewer.userId, body.password);
-      const passwordHash = await hashNewPassword(body.newPassword, 'newPassword');
+      assertUncommonPassword(body.newPassword, 'newPassword');
+      const passwordHash = await hashPassword(body.newPassword);
       await db.transaction().execute(async (transaction) => {
         await replacePassword(transaction, account, passwordHash);
         await revokeSessions(transaction, account.id, { exceptSessionId: viewer.sessionId });
       });
+      return { knownDeviceToken: createKnownDeviceToken(config, { id: account.id, passwordHash }) };
     }),
   ];
 }

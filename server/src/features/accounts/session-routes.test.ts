@@ -1,12 +1,9 @@
-import { MINUTE_MS } from '@quadlet/core/dates';
 import { signUpAndVerify } from '@quadlet/dev/sign-up';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { generateEmail, signIn, signUp } from '@quadlet/dev/testing/fixtures/sign-ups';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
-import { accountThrottles } from './throttles';
 
-const server = setUpTestServer({ TRUSTED_PROXY: '127.0.0.1' });
-const ATTEMPT_LIMIT = accountThrottles.passwordAttempts.limit;
+const server = setUpTestServer();
 const wrongCredentials = {
   problem: { status: 401, code: 'wrong_credentials', title: 'Wrong email or password' },
 };
@@ -55,74 +52,5 @@ describe('sign-in', () => {
     await server.db.updateTable('users').set({ bannedAt }).where('id', '=', id).execute();
 
     await expect(signIn(server, email)).rejects.toHaveProperty('problem.code', 'account_banned');
-  });
-});
-
-describe('sign-in throttle', () => {
-  const FIRST_IP = '192.0.2.1';
-  const SECOND_IP = '192.0.2.2';
-
-  async function getSignInStatus(ip: string, email: string, password = TEST_PASSWORD) {
-    const response = await fetch(`${server.url}/sessions`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json', 'x-forwarded-for': ip },
-      body: JSON.stringify({ email, password }),
-    });
-    return response.status;
-  }
-
-  const sendWrongPasswords = (ip: string, email: string, count: number) =>
-    Promise.all(Array.from({ length: count }, () => getSignInStatus(ip, email, 'wrong')));
-
-  it('holds under concurrent attempts', async () => {
-    const { email } = await createStudent(server);
-
-    const statuses = await sendWrongPasswords(FIRST_IP, email, ATTEMPT_LIMIT + 3);
-
-    expect(statuses.filter((status) => status === 429)).toHaveLength(3);
-  });
-
-  it('does not lock out the owner on another network', async () => {
-    const { email } = await createStudent(server);
-
-    await sendWrongPasswords(FIRST_IP, email, ATTEMPT_LIMIT + 1);
-
-    expect(await getSignInStatus(SECOND_IP, email)).toBe(200);
-  });
-
-  it('treats an IPv6 /64 as one network', async () => {
-    const { email } = await createStudent(server);
-
-    await sendWrongPasswords('2001:db8::1', email, ATTEMPT_LIMIT);
-
-    expect(await getSignInStatus('2001:db8::2', email)).toBe(429);
-  });
-
-  it('expires after ten minutes', async () => {
-    const { email } = await createStudent(server);
-    await sendWrongPasswords(FIRST_IP, email, ATTEMPT_LIMIT);
-
-    await server.advanceTime(10 * MINUTE_MS);
-
-    expect(await getSignInStatus(FIRST_IP, email)).toBe(200);
-  });
-
-  it('is reset by the correct password', async () => {
-    const { email } = await createStudent(server);
-    await sendWrongPasswords(FIRST_IP, email, ATTEMPT_LIMIT - 1);
-
-    await getSignInStatus(FIRST_IP, email);
-
-    expect(await getSignInStatus(FIRST_IP, email)).toBe(200);
-  });
-
-  it('is not reset by the password of an unverified sign-up', async () => {
-    const { email } = await createStudent(server);
-    await signUp(server, { email, password: 'stranger-password' });
-    await sendWrongPasswords(FIRST_IP, email, ATTEMPT_LIMIT - 1);
-
-    await getSignInStatus(FIRST_IP, email, 'stranger-password');
-
-    expect(await getSignInStatus(FIRST_IP, email, 'wrong')).toBe(429);
   });
 });

@@ -5,7 +5,8 @@ import { ProblemError } from '@quadlet/core/contract/errors';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
 import { getViewerAccount } from './accounts';
-import { hashNewPassword } from './credentials';
+import { assertUncommonPassword } from './credentials';
+import { hashPassword } from './password';
 import { getProfile } from './profile';
 import { startSession } from './start-session';
 import { countPublicRequest } from './throttles';
@@ -19,7 +20,8 @@ export function createSignUpRoutes(context: Context): Route[] {
     createRoute(accountEndpoints.signUp, async ({ body: { email, password, displayName }, ip }) => {
       await countPublicRequest(context, ip);
       const emailKey = getEmailKey(email);
-      const passwordHash = await hashNewPassword(password, 'password');
+      assertUncommonPassword(password, 'password');
+      const passwordHash = await hashPassword(password);
       return db.transaction().execute(async (transaction) => {
         const { id } = await transaction
           .insertInto('users')

@@ -1,9 +1,10 @@
 import { accountErrors } from '@quadlet/core/accounts/errors';
-import type { Session } from '@quadlet/core/accounts/profile';
+import type { NewSession } from '@quadlet/core/accounts/profile';
 import { ProblemError } from '@quadlet/core/contract/errors';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { Account } from './accounts';
+import { createKnownDeviceToken } from './known-device';
 import { getProfile } from './profile';
 import { createSessionTokens } from './session-token';
 import { insertSession } from './sessions';
@@ -12,7 +13,7 @@ export async function startSession(
   transaction: Database,
   { config, clock }: Pick<Context, 'config' | 'clock'>,
   { id, passwordHash }: Pick<Account, 'id' | 'passwordHash'>,
-): Promise<Session> {
+): Promise<NewSession> {
   // A reset, ban or deletion can commit while the password is being checked. Under the row lock,
   // it either is seen here or waits and then revokes the new session.
   const user = await transaction
@@ -29,5 +30,6 @@ export async function startSession(
   return {
     token: await createSessionTokens(config.SESSION_SECRET).signToken(sessionId),
     profile: await getProfile(transaction, id),
+    knownDeviceToken: createKnownDeviceToken(config, { id, passwordHash }),
   };
 }

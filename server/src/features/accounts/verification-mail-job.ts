@@ -21,7 +21,7 @@ export async function requestVerificationMail(
   { userId, emailKey, ip }: { userId: string; emailKey: string; ip: string },
 ): Promise<void> {
   await countAttempt(transaction, context, accountThrottles.resendCooldown, [userId, emailKey]);
-  await countMailRequest(transaction, context, { emailKey, ip });
+  await countMailRequest(transaction, context, { purpose: 'verification', emailKey, ip });
   await enqueueJob(transaction, verificationMailJob, { userId });
 }
 

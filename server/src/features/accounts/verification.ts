@@ -1,10 +1,9 @@
 import { accountErrors } from '@quadlet/core/accounts/errors';
 import { ProblemError } from '@quadlet/core/contract/errors';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { applyCarriedSanctions } from '../safety/carried-sanctions';
 import { consumeToken, deleteTokens } from './account-tokens';
-import { findVerifiedAccount, type Account } from './accounts';
+import { findVerifiedAccount, lockAddress, type Account } from './accounts';
 
 /**
  * Verifies `signUp` with its mailed token, and cancels the other sign-ups for its address.
@@ -16,8 +15,7 @@ export async function verifySignUp(
   tokenValue: string,
 ): Promise<void> {
   const { isBanned } = await context.db.transaction().execute(async (transaction) => {
-    // Serializes competing sign-ups for one address.
-    await sql`select pg_advisory_xact_lock(hashtext(${emailKey}))`.execute(transaction);
+    await lockAddress(transaction, emailKey);
     const token = { purpose: 'verification', value: tokenValue } as const;
     const tokenOwner = await consumeToken(transaction, context, token);
     const isOwnToken = tokenOwner?.id === userId && tokenOwner.emailKey === emailKey;

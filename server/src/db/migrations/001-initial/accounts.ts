@@ -27,7 +27,8 @@ create index on sessions ("expiresAt");
 
 create table account_tokens (
   "tokenHash" text primary key,
-  purpose text not null check (purpose in ('verification', 'password_reset', 'data_export')),
+  purpose text not null
+    check (purpose in ('verification', 'password_reset', 'password_reset_backup', 'data_export')),
   "userId" uuid not null references users on delete cascade,
   "emailKey" text not null,
   "expiresAt" timestamptz(3) not null

@@ -14,7 +14,7 @@ import {
   countAttempt,
   countPublicRequest,
   getNetwork,
-  resetPasswordAttempts,
+  resetAttempts,
 } from '../../accounts/throttles';
 import {
   deleteOperatorSession,
@@ -52,7 +52,7 @@ async function signIn(context: Context, { body, ip }: FastifyRequest): Promise<s
   const isCorrect = await verifyPassword(operator?.passwordHash, password);
   if (!operator || !isCorrect) throw new ProblemError(accountErrors.wrongCredentials);
 
-  await resetPasswordAttempts(context, throttleSubject);
+  await resetAttempts(context, passwordThrottle, throttleSubject);
   await insertAuditEntry(db, { operatorEmail: email, action: 'sign_in', detail: '' }, clock.now());
   return insertOperatorSession(db, operator.id, clock.now());
 }
