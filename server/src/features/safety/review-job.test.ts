@@ -27,7 +27,7 @@ async function listOpenFlags(listingId: string) {
 
 describe('wording', () => {
   it.each([
-    ['scam_wording', 'Wire the deposit today.', '“Wire the deposit”'],
+    ['scam_wording', 'Wire the deposit today.', '“Wire the deposit today”'],
     ['discriminatory_wording', 'Lovely house, adults only.', '“adults only”'],
   ])('flags %s with its phrase', async (reason, description, note) => {
     const { id } = await publishListing(server, await createStudent(server), { description });
