@@ -1,11 +1,14 @@
 import { DAY_MS } from '@quadlet/core/dates';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
+import { notificationEndpoints } from '@quadlet/core/notifications/endpoints';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
+import { createEnquiry, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { getListing, insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 
 const server = setUpTestServer();
+const reminderMail = expect.objectContaining({ subject: 'Still available?' });
 let owner: TestStudent;
 
 beforeEach(async () => {
@@ -41,6 +44,35 @@ test('an edit restarts the 21 days', async () => {
   await updateListing(owner, id, { priceMonthly: 950 });
   await sendRemindersAfterDays(20);
   expect(await server.getMails(owner.email)).toEqual([]);
+});
+
+test("the poster's reply in a chat restarts the 21 days", async () => {
+  const { id } = await insertListing(server, owner);
+  const { conversationId } = await createEnquiry(server, owner, id, 'Sam');
+  await sendRemindersAfterDays(20);
+  await sendMessage(server, owner, conversationId, 'Yes, it is');
+  await sendRemindersAfterDays(20);
+  expect(await server.getMails(owner.email)).not.toContainEqual(reminderMail);
+  await sendRemindersAfterDays(1);
+  expect(await server.getMails(owner.email)).toContainEqual(reminderMail);
+});
+
+test("a seeker's message does not restart the 21 days", async () => {
+  const { id } = await insertListing(server, owner);
+  await sendRemindersAfterDays(20);
+  await createEnquiry(server, owner, id, 'Sam');
+  await sendRemindersAfterDays(1);
+  expect(await server.getMails(owner.email)).toContainEqual(reminderMail);
+});
+
+test.each([
+  { settings: { listingRemindersEnabled: false }, expectedMails: [] },
+  { settings: { pushEnabled: false }, expectedMails: [reminderMail] },
+])('the mail follows the settings $settings', async ({ settings, expectedMails }) => {
+  await owner.api.request(notificationEndpoints.updateNotificationSettings, { body: settings });
+  await insertListing(server, owner);
+  await sendRemindersAfterDays(21);
+  expect(await server.getMails(owner.email)).toEqual(expectedMails);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { buildWebLink } from '@quadlet/core/links';
 import { CONFIRMATION_INTERVAL_MS } from '@quadlet/core/listings/freshness';
-import { sql } from 'kysely';
+import type { NotificationSettings } from '@quadlet/core/notifications/settings';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { createScheduledHandler, type JobHandler } from '../../jobs/job';
@@ -8,6 +9,7 @@ import { composeMail } from '../../mail/compose-mail';
 import { enqueueMail } from '../../mail/send-mail-job';
 import type { Mail } from '../../ports';
 import { enqueueNotifications, type UserNotification } from '../notifications/notification-job';
+import { applyOverrides } from '../notifications/settings';
 import { isActiveOn } from './visibility';
 
 const BATCH_SIZE = 200;
@@ -17,6 +19,15 @@ interface DueListing {
   title: string;
   ownerId: string;
   email: string;
+  settingOverrides: Partial<NotificationSettings> | null;
+}
+
+/** A reply delays the reminder but leaves `confirmedAt`, since it may say that the place is taken. */
+function hasOwnerRepliedSince(cutoff: Date): RawBuilder<boolean> {
+  return sql`exists (
+    select from conversations join messages on messages."conversationId" = conversations.id
+    where conversations."listingId" = listings.id
+      and messages."senderId" = listings."ownerId" and messages."sentAt" > ${cutoff})`;
 }
 
 /** Marks one batch as asked, so that each period of inactivity causes one reminder. */
@@ -32,6 +43,7 @@ function claimDueListings(transaction: Database, now: Date): Promise<DueListing[
     .where(sql<boolean>`coalesce("availableTo", 'infinity') >= ${now}::timestamptz::date - 1`)
     .where('confirmationRequestedAt', 'is', null)
     .where('confirmedAt', '<=', cutoff.toISOString())
+    .where((eb) => eb.not(hasOwnerRepliedSince(cutoff)))
     .where('hiddenReason', 'is', null)
     .where('isOwnerBanned', '=', false)
     .limit(BATCH_SIZE)
@@ -45,6 +57,13 @@ function claimDueListings(transaction: Database, now: Date): Promise<DueListing[
     .whereRef('users.id', '=', 'listings.ownerId')
     .where('listings.id', 'in', dueIds)
     .returning(['listings.id', 'listings.title', 'listings.ownerId', 'users.email'])
+    .returning((eb) =>
+      eb
+        .selectFrom('notification_settings')
+        .select('overrides')
+        .whereRef('userId', '=', 'users.id')
+        .as('settingOverrides'),
+    )
     .execute();
 }
 
@@ -72,6 +91,8 @@ function composeReminderMail(publicUrl: string, { id, title, email }: DueListing
       label: 'Answer in the app',
       url: buildWebLink(publicUrl, { screen: 'confirm-listing', id }),
     },
+    footer:
+      'To stop these emails, turn off Listing reminders in the app, under Notification settings.',
   });
 }
 
@@ -80,6 +101,7 @@ export function createReminderHandler({ config, db, clock }: Context): JobHandle
     const listings = await claimDueListings(transaction, clock.now());
     await enqueueNotifications(transaction, listings.map(buildReminderPush));
     for (const listing of listings) {
+      if (!applyOverrides(listing.settingOverrides).listingRemindersEnabled) continue;
       await enqueueMail(transaction, composeReminderMail(config.PUBLIC_URL, listing));
     }
     return listings.length;
