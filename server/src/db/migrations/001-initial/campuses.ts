@@ -26,9 +26,12 @@ create table university_sources (
 create index on university_sources ("universityId");
 
 create table bundled_campus_versions (checksum text primary key);
+`;
 
+/** Separate from `campusesSchema`, because it refers to `users`, which refers to `universities`. */
+export const campusReportsSchema = `
 create table campus_reports (
-  "userId" uuid not null,
+  "userId" uuid not null references users on delete cascade,
   reason text not null check (reason in ('wrong_name', 'wrong_pin', 'missing_campus')),
   "universityId" uuid not null references universities on delete cascade,
   note text not null check (char_length(note) <= 500),

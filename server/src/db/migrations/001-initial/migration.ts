@@ -1,6 +1,6 @@
 import { sql, type Migration } from 'kysely';
 import { accountsSchema } from './accounts';
-import { campusesSchema } from './campuses';
+import { campusesSchema, campusReportsSchema } from './campuses';
 import { chatSchema } from './chat';
 import { commonSchema } from './common';
 import { listingsSchema } from './listings';
@@ -17,6 +17,7 @@ const schemas = [
   commonSchema,
   campusesSchema,
   accountsSchema,
+  campusReportsSchema,
   placesSchema,
   listingsSchema,
   photosSchema,
