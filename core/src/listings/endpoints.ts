@@ -47,6 +47,7 @@ export const listingEndpoints = {
       listingErrors.rented,
       listingErrors.hidden,
       listingErrors.activeLimit,
+      listingErrors.draftLimit,
     ],
   },
   deleteListing: {

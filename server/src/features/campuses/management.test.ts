@@ -1,12 +1,17 @@
 import { getDistanceMeters } from '@quadlet/core/geo';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
-import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
+import { MAX_OFFSET_METERS } from '@quadlet/core/listings/public-point';
+import { runDuringTransaction } from '@quadlet/dev/testing/concurrent-transaction';
+import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
 import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { Database } from '../../db/database';
 import { findCampusesByDomain } from './find-campuses';
 import { mergeCampuses, moveCampus, REASSIGNED_TABLES } from './management';
+import { leaveCampus } from './membership';
 import { getCampusSummary, listCampusSummaries } from './summaries';
 
 const server = setUpTestServer();
@@ -93,6 +98,38 @@ describe('mergeCampuses', () => {
     expect(new Set(rows.map(({ name }) => name))).toEqual(
       new Set([...REASSIGNED_TABLES, 'listings', 'university_domains']),
     );
+  });
+});
+
+describe('a listing that is saved during', () => {
+  function saveDraftDuring({ api }: TestStudent, change: (transaction: Database) => Promise<void>) {
+    const input = { params: { id: randomUUID() }, body: DENVER };
+    return runDuringTransaction(server.db, change, () =>
+      api.request(listingEndpoints.createListing, input),
+    );
+  }
+
+  test('a move is measured from the new location', async () => {
+    const poster = await createStudent(server);
+    const { id } = await saveDraftDuring(poster, (transaction) =>
+      moveCampus(transaction, poster.campus.id, DENVER),
+    );
+    expect(await getStoredDistance(id)).toBeLessThanOrEqual(MAX_OFFSET_METERS);
+  });
+
+  test('a merge is measured from the target', async () => {
+    const poster = await createStudent(server);
+    const target = await createCampus(server, DENVER);
+    const { id } = await saveDraftDuring(poster, (transaction) =>
+      mergeCampuses(transaction, { sourceId: poster.campus.id, targetId: target.id }),
+    );
+    expect(await getStoredDistance(id)).toBeLessThanOrEqual(MAX_OFFSET_METERS);
+  });
+
+  test("its owner's change of campus is refused", async () => {
+    const poster = await createStudent(server);
+    const request = saveDraftDuring(poster, (transaction) => leaveCampus(transaction, poster.id));
+    await expect(request).rejects.toHaveProperty('problem.code', 'campus_unconfirmed');
   });
 });
 

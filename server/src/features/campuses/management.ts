@@ -80,6 +80,13 @@ export async function mergeCampuses(
 ): Promise<void> {
   if (sourceId === targetId) throw createFieldError({ targetId: 'Choose a different campus' });
   await lockCatalog(transaction);
+  // Students come before campuses, as in `withStudentLock`. The opposite order would deadlock.
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('universityId', '=', sourceId)
+    .forNoKeyUpdate()
+    .execute();
   await lockCampus(transaction, sourceId);
   const target = await lockCampus(transaction, targetId);
 

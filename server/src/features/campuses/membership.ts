@@ -18,8 +18,8 @@ export async function hasListingsOrChats(db: Database, userId: string): Promise<
     .selectFrom('listings')
     .select('id')
     .where('ownerId', '=', userId)
-    .where('status', '!=', 'removed')
-    .where('version', '!=', BLANK_DRAFT_VERSION);
+    .where('status', '<>', 'removed')
+    .where('version', '<>', BLANK_DRAFT_VERSION);
   const conversations = db
     .selectFrom('conversation_members')
     .select('conversationId as id')
@@ -37,6 +37,7 @@ export async function joinCampus(
     .updateTable('users')
     .set({ universityId })
     .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
     .where((eb) => eb('universityId', 'is', null).or('universityId', '=', universityId))
     .returning('id')
     .executeTakeFirstOrThrow(() => new ProblemError(campusErrors.alreadyConfirmed));

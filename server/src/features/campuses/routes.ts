@@ -3,6 +3,7 @@ import { createNotFoundError } from '@quadlet/core/contract/errors';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
 import { getProfile } from '../accounts/profile';
+import { withStudentLock } from '../accounts/student-lock';
 import { saveCampusReport } from './campus-reports';
 import { withCatalogLock } from './catalog-lock';
 import { getRegisteredDomain } from './domains';
@@ -11,7 +12,8 @@ import { getUserDomain, hasListingsOrChats, joinCampus, leaveCampus } from './me
 import { deleteUnusedProvisionalCampus, findOrCreateProvisionalCampus } from './provisional-campus';
 import { suggestCampusName } from './suggested-name';
 
-export function createCampusRoutes({ db, clock }: Context): Route[] {
+export function createCampusRoutes(context: Context): Route[] {
+  const { db, clock } = context;
   return [
     createRoute(campusEndpoints.getCampusOptions, async ({ viewer }) => {
       const domain = await getUserDomain(db, viewer.userId);
@@ -52,7 +54,9 @@ export function createCampusRoutes({ db, clock }: Context): Route[] {
     ),
 
     createRoute(campusEndpoints.reportCampus, ({ viewer, body }) =>
-      saveCampusReport(db, viewer, body, clock.now()),
+      withStudentLock(context, viewer, (transaction, student) =>
+        saveCampusReport(transaction, student, body, clock.now()),
+      ),
     ),
   ];
 }

@@ -4,11 +4,12 @@ import { BLANK_DRAFT_VERSION } from '@quadlet/core/listings/own-listing';
 import { hasEnded } from '@quadlet/core/listings/status';
 import type { Context } from '../../context';
 import type { Viewer } from '../../http/viewer';
+import { withStudentLock } from '../accounts/student-lock';
 import { listPhotos } from '../photos/photo-set';
 import { copyPhoto } from '../photos/store-photo';
 import { findOrCreateListing } from './drafts';
 import { editListing } from './edit-listing';
-import { extractContent, requireOwnListing, withOwnerLock, type ListingRow } from './own-listing';
+import { extractContent, requireOwnListing, type ListingRow } from './own-listing';
 
 /** "Post again". The draft stays blank until its photos are stored, so a retry can finish it. */
 export async function copyListing(
@@ -21,8 +22,8 @@ export async function copyListing(
   if (source.status !== 'rented') throw new ProblemError(listingErrors.invalidTransition);
 
   const { db, clock } = context;
-  const { version } = await withOwnerLock(db, viewer, (transaction) =>
-    findOrCreateListing(transaction, viewer, draftId, clock.now()),
+  const { version } = await withStudentLock(context, viewer, (transaction, owner) =>
+    findOrCreateListing(transaction, owner, draftId, clock.now()),
   );
   if (version !== BLANK_DRAFT_VERSION) return;
 
@@ -33,8 +34,8 @@ export async function copyListing(
     ...extractContent(source, photos),
     ...(hasEnded(source.availableTo, viewer.today) && { availableFrom: null, availableTo: null }),
   };
-  await withOwnerLock(db, viewer, async (transaction) => {
-    const draft = await requireOwnListing(transaction, viewer, draftId);
-    await editListing(transaction, viewer, draft, { ...content, version }, clock.now());
+  await withStudentLock(context, viewer, async (transaction, owner) => {
+    const draft = await requireOwnListing(transaction, owner, draftId);
+    await editListing(transaction, owner, draft, { ...content, version }, clock.now());
   });
 }

@@ -19,17 +19,19 @@ const creationThrottle: Throttle = {
   message: "You've started a lot of listings today. Try again tomorrow",
 };
 
-async function countDrafts(db: Database, ownerId: string): Promise<number> {
-  const { draftCount } = await db
+/** Blank drafts do not count, because their owner cannot see or delete them. */
+export async function assertBelowDraftLimit(transaction: Database, viewer: Viewer): Promise<void> {
+  const { draftCount } = await transaction
     .selectFrom('listings')
     .select((eb) => eb.fn.countAll<number>().as('draftCount'))
-    .where('ownerId', '=', ownerId)
+    .where('ownerId', '=', viewer.userId)
     .where('status', '=', 'draft')
+    .where('version', '<>', BLANK_DRAFT_VERSION)
     .executeTakeFirstOrThrow();
-  return draftCount;
+  if (draftCount >= MAX_DRAFTS) throw new ProblemError(listingErrors.draftLimit);
 }
 
-/** Inserts a blank draft unless `listingId` exists. Call under `withOwnerLock`. */
+/** Inserts a blank draft unless `listingId` exists. Call under `withStudentLock`. */
 export async function findOrCreateListing(
   transaction: Database,
   viewer: Viewer,
@@ -51,11 +53,7 @@ export async function findOrCreateListing(
     .returning('id')
     .executeTakeFirst();
 
-  if (insertedRow) {
-    await consumeThrottle(transaction, creationThrottle, viewer.userId, now);
-    const draftCount = await countDrafts(transaction, viewer.userId);
-    if (draftCount > MAX_DRAFTS) throw new ProblemError(listingErrors.draftLimit);
-  }
+  if (insertedRow) await consumeThrottle(transaction, creationThrottle, viewer.userId, now);
   return requireOwnListing(transaction, viewer, listingId);
 }
 

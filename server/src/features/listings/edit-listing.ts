@@ -10,6 +10,7 @@ import { listPhotos, replacePhotos } from '../photos/photo-set';
 import { enqueueListingReview } from '../safety/listing-review';
 import { enqueuePriceDropAlert } from '../saved/price-drop';
 import { enqueueListingAlerts } from '../search/alerts';
+import { assertBelowDraftLimit } from './drafts';
 import { extractContent, type ListingRow } from './own-listing';
 import { planEdit, type EditPlan } from './plan-edit';
 import { resolvePublicLocation } from './public-location';
@@ -83,7 +84,7 @@ async function enqueueFollowUpJobs(transaction: Database, listing: ListingRow, p
   }
 }
 
-/** The only write path for a listing's content and status. Call under `withOwnerLock`. */
+/** The only write path for a listing's content and status. Call under `withStudentLock`. */
 export async function editListing(
   transaction: Database,
   viewer: Viewer,
@@ -94,6 +95,7 @@ export async function editListing(
   const photos = await listPhotos(transaction, { listingId: listing.id });
   const plan = planEdit(listing, extractContent(listing, photos), edit, viewer.today);
   if (plan.isActivation) await assertBelowActiveLimit(transaction, viewer);
+  if (plan.isNewDraft) await assertBelowDraftLimit(transaction, viewer);
 
   if (plan.hasContentChanged) await writeContent(transaction, viewer, listing, plan.content);
   await transaction

@@ -48,12 +48,17 @@ describe('drafts', () => {
 
   test('the draft limit holds under concurrent requests', async () => {
     const results = await Promise.allSettled(
-      Array.from({ length: MAX_DRAFTS + 2 }, () => createDraft({})),
+      Array.from({ length: MAX_DRAFTS + 2 }, () => createDraft({ title: 'Hi' })),
     );
     const failures = results.filter(({ status }) => status === 'rejected');
     expect(failures).toMatchObject(
       Array(2).fill({ reason: { problem: listingErrors.draftLimit } }),
     );
+  });
+
+  test('blank drafts do not count toward the draft limit', async () => {
+    await Promise.all(Array.from({ length: MAX_DRAFTS }, () => createDraft({})));
+    expect(await createDraft({ title: 'Hi' })).toMatchObject({ title: 'Hi' });
   });
 
   test('a blank draft is swept after a week, and a saved one is kept', async () => {

@@ -1,4 +1,4 @@
-import { commonErrors, createNotFoundError, ProblemError } from '@quadlet/core/contract/errors';
+import { createNotFoundError } from '@quadlet/core/contract/errors';
 import type { CalendarDate } from '@quadlet/core/dates';
 import { listingContentSchema, type ListingContent } from '@quadlet/core/listings/content';
 import type { OwnListing } from '@quadlet/core/listings/own-listing';
@@ -25,25 +25,6 @@ export function requireOwnListing(
     .where('ownerId', '=', viewer.userId)
     .where('status', '<>', 'removed')
     .executeTakeFirstOrThrow(createNotFoundError);
-}
-
-/** Serializes one owner's writes, so that limits and version checks hold under concurrency. */
-export function withOwnerLock<Result>(
-  db: Database,
-  viewer: Viewer,
-  write: (transaction: Database) => Promise<Result>,
-): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', viewer.userId)
-      .where('bannedAt', 'is', null)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => new ProblemError(commonErrors.unauthenticated));
-    return write(transaction);
-  });
 }
 
 export function extractContent(listing: ListingRow, photos: PhotoRow[]): ListingContent {

@@ -3,6 +3,7 @@ import type { CalendarDate } from '@quadlet/core/dates';
 import { normalizeContent, type ListingContent } from '@quadlet/core/listings/content';
 import type { ListingEdit } from '@quadlet/core/listings/endpoints';
 import { listingErrors } from '@quadlet/core/listings/errors';
+import { BLANK_DRAFT_VERSION } from '@quadlet/core/listings/own-listing';
 import {
   canChangeStatus,
   getEffectiveStatus,
@@ -16,6 +17,8 @@ export interface EditPlan {
   content: ListingContent;
   status: ListingStatus;
   hasContentChanged: boolean;
+  /** The edit saves the first content of a blank draft without publishing it. */
+  isNewDraft: boolean;
   /** The edit publishes or resumes the listing, or moves the end date of an expired one. */
   isActivation: boolean;
   /** Other students can see the listing after the edit. */
@@ -23,8 +26,9 @@ export interface EditPlan {
 }
 
 function assertStatusChangeAllowed(listing: ListingRow, from: ListingStatus, to: ListingStatus) {
-  if (to === 'active' && listing.hiddenReason !== null)
+  if (to === 'active' && listing.hiddenReason !== null) {
     throw new ProblemError(listingErrors.hidden);
+  }
   if (to !== from && !canChangeStatus(from, to)) {
     throw new ProblemError(listingErrors.invalidTransition);
   }
@@ -58,6 +62,7 @@ export function planEdit(
     content,
     status,
     hasContentChanged,
+    isNewDraft: hasContentChanged && status === 'draft' && listing.version === BLANK_DRAFT_VERSION,
     isActivation: isActive && currentStatus !== 'active',
     isPublic: isActive && listing.hiddenReason === null,
   };

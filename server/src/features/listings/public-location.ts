@@ -40,8 +40,9 @@ export async function resolvePublicLocation(
   viewer: Viewer,
   { lat, lon }: ListingContent,
 ): Promise<Pick<ListingRow, 'approxLat' | 'approxLon' | 'distanceMeters'>> {
-  if (lat === null || lon === null)
+  if (lat === null || lon === null) {
     return { approxLat: null, approxLon: null, distanceMeters: null };
+  }
   const publicPoint = await findOrCreatePublicPoint(transaction, viewer.userId, { lat, lon });
   return {
     approxLat: publicPoint.lat,

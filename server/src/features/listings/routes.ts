@@ -7,12 +7,13 @@ import { getEffectiveStatus } from '@quadlet/core/listings/status';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
 import { consumeThrottle, type Throttle } from '../../throttle';
+import { withStudentLock } from '../accounts/student-lock';
 import { copyListing } from './copy-listing';
 import { getListingDetail } from './detail';
 import { findOrCreateListing } from './drafts';
 import { editListing } from './edit-listing';
 import { listOwnListings } from './list-own-listings';
-import { getOwnListing, requireOwnListing, withOwnerLock } from './own-listing';
+import { getOwnListing, requireOwnListing } from './own-listing';
 import { removeListing } from './remove-listing';
 
 const editThrottle: Throttle = { name: 'listing-edit', limit: 600, windowMs: HOUR_MS };
@@ -33,26 +34,26 @@ export function createListingRoutes(context: Context): Route[] {
     ),
 
     createRoute(listingEndpoints.createListing, async ({ viewer, params, body }) => {
-      await withOwnerLock(db, viewer, async (transaction) => {
-        const listing = await findOrCreateListing(transaction, viewer, params.id, clock.now());
+      await withStudentLock(context, viewer, async (transaction, owner) => {
+        const listing = await findOrCreateListing(transaction, owner, params.id, clock.now());
         if (listing.version !== BLANK_DRAFT_VERSION) return;
-        await editListing(transaction, viewer, listing, body, clock.now());
+        await editListing(transaction, owner, listing, body, clock.now());
       });
       return getOwnListing(context, viewer, params.id);
     }),
 
     createRoute(listingEndpoints.updateListing, async ({ viewer, params, body }) => {
       await consumeThrottle(db, editThrottle, viewer.userId, clock.now());
-      await withOwnerLock(db, viewer, async (transaction) => {
-        const listing = await requireOwnListing(transaction, viewer, params.id);
-        await editListing(transaction, viewer, listing, body, clock.now());
+      await withStudentLock(context, viewer, async (transaction, owner) => {
+        const listing = await requireOwnListing(transaction, owner, params.id);
+        await editListing(transaction, owner, listing, body, clock.now());
       });
       return getOwnListing(context, viewer, params.id);
     }),
 
     createRoute(listingEndpoints.deleteListing, ({ viewer, params }) =>
-      withOwnerLock(db, viewer, async (transaction) => {
-        const listing = await requireOwnListing(transaction, viewer, params.id);
+      withStudentLock(context, viewer, async (transaction, owner) => {
+        const listing = await requireOwnListing(transaction, owner, params.id);
         await removeListing(transaction, listing.id, clock.now());
       }),
     ),

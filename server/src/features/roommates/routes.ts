@@ -2,6 +2,7 @@ import { createNotFoundError } from '@quadlet/core/contract/errors';
 import { roommateEndpoints } from '@quadlet/core/roommates/endpoints';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
+import { withStudentLock } from '../accounts/student-lock';
 import { getFitsByUserId } from './fit';
 import {
   deleteRoommateProfile,
@@ -10,14 +11,17 @@ import {
   saveRoommateProfile,
 } from './roommate-profiles';
 
-export function createRoommateRoutes({ db }: Context): Route[] {
+export function createRoommateRoutes(context: Context): Route[] {
+  const { db } = context;
   return [
     createRoute(roommateEndpoints.getOwnRoommateProfile, async ({ viewer }) => ({
       profile: await findRoommateProfile(db, viewer.userId),
     })),
 
     createRoute(roommateEndpoints.saveRoommateProfile, async ({ viewer, body }) => {
-      await saveRoommateProfile(db, viewer.userId, body);
+      await withStudentLock(context, viewer, (transaction, { userId }) =>
+        saveRoommateProfile(transaction, userId, body),
+      );
       return { profile: body };
     }),
 
