@@ -1,6 +1,6 @@
-import { getFieldErrors, ProblemError } from '@quadlet/core/contract/errors';
+import { getFieldErrors, ProblemError, type FieldErrors } from '@quadlet/core/contract/errors';
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { z } from 'zod';
 import { getErrorMessage } from '../../client/errors';
 
@@ -16,6 +16,11 @@ type TextFieldName<Values> = {
   [Name in FieldName<Values>]: Values[Name] extends string ? Name : never;
 }[FieldName<Values>];
 
+function validateValues(schema: z.ZodType, values: unknown): FieldErrors {
+  const { error } = schema.safeParse(values);
+  return error ? getFieldErrors(error) : {};
+}
+
 /** Formik, validated by a zod schema, with the server's field errors shown by their fields. */
 export function useForm<Values extends object, Output>({
   schema,
@@ -29,10 +34,9 @@ export function useForm<Values extends object, Output>({
 
   const formik = useFormik<Values>({
     initialValues,
-    validate(values) {
-      const { error } = schema.safeParse(values);
-      return error ? getFieldErrors(error) : {};
-    },
+    validate: (values) => validateValues(schema, values),
+    validateOnChange: false,
+    validateOnBlur: false,
     async onSubmit(values) {
       setFailure(undefined);
       try {
@@ -43,9 +47,12 @@ export function useForm<Values extends object, Output>({
     },
   });
 
+  // Formik validates a change against the last render's values, which is wrong for two in a row.
+  const errors = useMemo(() => validateValues(schema, formik.values), [schema, formik.values]);
+
   function getError(name: FieldName<Values>): string | undefined {
-    const { touched, error } = formik.getFieldMeta(name);
-    if (error && (touched || formik.submitCount > 0)) return error;
+    const isErrorShown = formik.getFieldMeta(name).touched || formik.submitCount > 0;
+    if (isErrorShown && errors[name]) return errors[name];
     return failure?.values[name] === formik.values[name] ? serverErrors[name] : undefined;
   }
 
