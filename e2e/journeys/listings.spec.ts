@@ -1,11 +1,12 @@
 import { buildSchemeLink } from '@quadlet/core/links';
+import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import {
   getOwnListing,
   insertListing,
   updateListing,
 } from '@quadlet/dev/testing/fixtures/listings';
-import { getButton, getText, openTab, updateDeviceSettings } from '../support/device';
+import { getButton, getText, goBack, openTab, updateDeviceSettings } from '../support/device';
 import {
   chooseDateInNextMonth,
   chooseListingAction,
@@ -78,6 +79,50 @@ test('a conflicting edit keeps the typed text, which can still be saved', async 
   await getButton(page, 'Save Changes').click();
   await getButton(page, 'Save my version').click();
   await expect(getButton(page, 'Manage Typed on this phone')).toBeVisible();
+});
+
+test('a term sets both dates and clears both errors', async ({ server, openDevice }) => {
+  const page = await openDevice(await createStudent(server));
+  await openNewListing(page);
+  await getButton(page, 'Publish').click();
+
+  await page.getByRole('radio', { name: /^Summer/ }).click();
+
+  await expect(getButton(page, /^Available from: Jun 1,/)).toBeVisible();
+  await expect(getText(page, /: photos, title, price, location$/)).toBeVisible();
+});
+
+test('My Listings leads back to unsaved changes', async ({ server, openDevice }) => {
+  const poster = await createStudent(server);
+  const { title } = await insertListing(server, poster);
+  const page = await openDevice(poster);
+  await chooseListingAction(page, title, 'Edit');
+  await getField(page, 'Title').fill('Typed on this phone');
+  await goBack(page);
+  await expect(getText(page, 'Not saved yet')).toBeVisible();
+
+  await getButton(page, 'Continue').click();
+
+  await expect(getField(page, 'Title')).toHaveValue('Typed on this phone');
+});
+
+test('changes to a listing that another device deleted are saved as a new one', async ({
+  server,
+  openDevice,
+}) => {
+  const poster = await createStudent(server);
+  const { id, title } = await insertListing(server, poster);
+  const page = await openDevice(poster);
+  await chooseListingAction(page, title, 'Edit');
+  await getField(page, 'Title').fill('Typed on this phone');
+  await poster.api.request(listingEndpoints.deleteListing, { params: { id } });
+
+  await getButton(page, 'Save Changes').click();
+  await expect(getText(page, 'This listing was closed or deleted')).toBeVisible();
+  await getButton(page, 'Save Draft').click();
+
+  await expect(getButton(page, 'Manage Typed on this phone')).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeHidden();
 });
 
 test('discriminatory wording is pointed out and may be kept', async ({ server, openDevice }) => {

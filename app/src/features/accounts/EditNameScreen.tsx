@@ -1,15 +1,15 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { nameInputSchema } from '@quadlet/core/accounts/inputs';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services';
 import { SubmitButton } from '../../ui/form/SubmitButton';
+import { useDiscardGuard } from '../../ui/form/use-discard-guard';
 import { useForm } from '../../ui/form/use-form';
 import { Screen } from '../../ui/Screen';
 import { DisplayNameField } from './DisplayNameField';
 import { useProfile, useSessionActions } from './session';
 
-export function EditNameScreen({ navigation }: ScreenProps<'EditName'>) {
+export function EditNameScreen() {
   const api = useApi();
   const queryClient = useQueryClient();
   const { displayName } = useProfile();
@@ -20,9 +20,10 @@ export function EditNameScreen({ navigation }: ScreenProps<'EditName'>) {
     async onSubmit(body) {
       updateProfile(await api.request(accountEndpoints.changeName, { body }));
       void queryClient.invalidateQueries();
-      navigation.goBack();
+      leaveScreen();
     },
   });
+  const leaveScreen = useDiscardGuard(form.values.displayName !== displayName);
 
   return (
     <Screen footer={<SubmitButton label="Save" form={form} />}>

@@ -2,6 +2,7 @@ import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { useMutation } from '@tanstack/react-query';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../client/errors';
 import { useApi } from '../../services';
 import { Banner } from '../../ui/Banner';
@@ -13,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { CorrectEmailSheet } from './CorrectEmailSheet';
 import { ResendButton } from './ResendButton';
 import { useProfile, useSessionActions } from './session';
-import { useSignOut } from './use-sign-out';
+import { SignOutButton } from './SignOutButton';
 import { useVerificationLink } from './use-verification-link';
 
 export function VerifyEmailScreen() {
@@ -21,7 +22,6 @@ export function VerifyEmailScreen() {
   const { email, createdAt } = useProfile();
   const [initialEmail] = useState(email);
   const { updateProfile } = useSessionActions();
-  const signOut = useSignOut();
   const verification = useVerificationLink();
   const [isCorrecting, setIsCorrecting] = useState(false);
   const refresh = useMutation({
@@ -53,12 +53,12 @@ export function VerifyEmailScreen() {
   return (
     <Screen footer={footer}>
       <EmptyState icon={MailOpen} title="Check your inbox" message="We sent a verification link to">
-        <Text isStrong isCentered>
+        <Text isStrong isCentered style={styles.email}>
           {email}
         </Text>
-        <Row isWrapping>
+        <Row isWrapping style={styles.actions}>
           <Button label="Change email" variant="plain" onPress={() => setIsCorrecting(true)} />
-          <Button label="Sign Out" variant="plain" onPress={signOut} />
+          <SignOutButton />
         </Row>
         <Text variant="small" color="textMuted" isCentered>
           College mail can take a few minutes, and sometimes lands in spam or quarantine.
@@ -68,3 +68,8 @@ export function VerifyEmailScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  email: { alignSelf: 'stretch' },
+  actions: { justifyContent: 'center' },
+});

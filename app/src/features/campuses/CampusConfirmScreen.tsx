@@ -2,11 +2,11 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { typography } from '../../ui/theme';
+import { SignOutButton } from '../accounts/SignOutButton';
 import { CAMPUS_MAP_HEIGHT } from './CampusCard';
 import { ChooseCampusForm } from './ChooseCampusForm';
 import { NewCampusForm } from './NewCampusForm';
 import { useCampusOptionsQuery } from './queries';
-import { SignOutButton } from './SignOutButton';
 
 const skeleton = (
   <>

@@ -8,10 +8,11 @@ import { Button } from '../../ui/Button';
 import { RadioList } from '../../ui/form/RadioList';
 import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
-import { Heading, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
+import { FormIntro } from '../accounts/FormIntro';
+import { SignOutButton } from '../accounts/SignOutButton';
 import { CampusCard } from './CampusCard';
 import { useConfirmCampus } from './queries';
-import { SignOutButton } from './SignOutButton';
 
 interface ChooseCampusFormProps {
   domain: string;
@@ -29,6 +30,9 @@ export function ChooseCampusForm({ domain, campuses, defaultCampus }: ChooseCamp
   const [selectedId, setSelectedId] = useState(defaultCampus.id);
   const campus = campuses.find(({ id }) => id === selectedId) ?? defaultCampus;
   const hasChoice = campuses.length > 1;
+  const matchReason = hasChoice
+    ? `${campuses.length} campuses use ${domain}.`
+    : `We matched it to your ${domain} email.`;
 
   const footer = (
     <>
@@ -44,17 +48,10 @@ export function ChooseCampusForm({ domain, campuses, defaultCampus }: ChooseCamp
 
   return (
     <Screen footer={footer}>
-      <Column gap="sm">
-        <Heading variant="display">
-          {hasChoice ? 'Which campus is yours?' : 'Is this your campus?'}
-        </Heading>
-        <Text color="textMuted">
-          {hasChoice
-            ? `${campuses.length} campuses use ${domain}.`
-            : `We matched it to your ${domain} email.`}{' '}
-          You'll only see listings from verified students on your campus.
-        </Text>
-      </Column>
+      <FormIntro
+        title={hasChoice ? 'Which campus is yours?' : 'Is this your campus?'}
+        message={`${matchReason} You'll only see listings from verified students on your campus.`}
+      />
       {hasChoice && (
         <RadioList
           label="Campus"

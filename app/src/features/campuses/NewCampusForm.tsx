@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { useForm } from '../../ui/form/use-form';
-import { Column } from '../../ui/Layout';
 import { Screen } from '../../ui/Screen';
-import { Heading, Text } from '../../ui/Text';
+import { FormIntro } from '../accounts/FormIntro';
+import { SignOutButton } from '../accounts/SignOutButton';
 import { AddressField } from '../places/AddressField';
 import { useCreateCampus } from './queries';
-import { SignOutButton } from './SignOutButton';
 
 interface NewCampusFormProps {
   domain: string;
@@ -31,12 +30,10 @@ export function NewCampusForm({ domain, suggestedName }: NewCampusFormProps) {
 
   return (
     <Screen footer={footer} submitCount={form.submitCount}>
-      <Column gap="sm">
-        <Heading variant="display">Add your campus</Heading>
-        <Text color="textMuted">
-          You're the first student from {domain}. Name your school and put the pin on its campus.
-        </Text>
-      </Column>
+      <FormIntro
+        title="Add your campus"
+        message={`You're the first student from ${domain}. Name your school and put the pin on its campus.`}
+      />
       <TextField
         label="University name"
         {...form.getTextProps('name')}

@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useState } from 'react';
-import { useAccountStorage } from '../../services';
+import { useCallback } from 'react';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
 import { QueryView } from '../../ui/QueryView';
@@ -10,25 +10,22 @@ import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
-import { getDraftKey, readLocalDraft } from './local-drafts';
 import { MyListingRow } from './MyListingRow';
-import { useOwnListings } from './queries';
+import { useLocalDrafts, useOwnListings } from './queries';
 
 export function MyListings() {
   const navigation = useNavigation();
-  const storage = useAccountStorage();
   const query = useOwnListings();
-  const { refetch } = query;
-  const [hasUnsavedListing, setHasUnsavedListing] = useState(false);
+  const { refetch: refetchListings } = query;
+  const { data: localDrafts = [], refetch: refetchLocalDrafts } = useLocalDrafts();
+  const hasUnsavedListing = localDrafts.some(({ listingId }) => listingId === undefined);
 
   // The Profile tab stays mounted, while other students keep changing the saves and enquiries.
   useFocusEffect(
     useCallback(() => {
-      void refetch({ cancelRefetch: false });
-      void readLocalDraft(storage, getDraftKey()).then((draft) =>
-        setHasUnsavedListing(draft !== null),
-      );
-    }, [refetch, storage]),
+      void refetchListings({ cancelRefetch: false });
+      void refetchLocalDrafts();
+    }, [refetchListings, refetchLocalDrafts]),
   );
 
   return (
@@ -38,6 +35,20 @@ export function MyListings() {
         icon={hasUnsavedListing ? Pencil : Plus}
         onPress={() => navigation.navigate('ListingEditor')}
       />
+      {localDrafts.map(
+        ({ listingId, title }) =>
+          listingId !== undefined && (
+            <Banner
+              key={listingId}
+              tone="warning"
+              message={`Unsaved changes to ${title ? `“${title}”` : 'an untitled listing'}`}
+              action={{
+                label: 'Continue',
+                onPress: () => navigation.navigate('ListingEditor', { listingId }),
+              }}
+            />
+          ),
+      )}
       <QueryView query={query} skeleton={<Skeleton height={sizes.control * 2} radius="lg" />}>
         {(listings) =>
           listings.length === 0 ? (

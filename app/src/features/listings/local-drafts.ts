@@ -32,10 +32,25 @@ export async function readLocalDraft(
   }
 }
 
+async function listDraftKeys(storage: AccountStorage): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+}
+
+/** Returns the title of each draft, and the `listingId` that `getDraftKey` takes for it. */
+export async function listLocalDrafts(storage: AccountStorage) {
+  const summaries: { listingId: string | undefined; title: string }[] = [];
+  for (const key of await listDraftKeys(storage)) {
+    const draft = await readLocalDraft(storage, key);
+    const listingId = key === getDraftKey() ? undefined : key.slice(KEY_PREFIX.length);
+    if (draft) summaries.push({ listingId, title: draft.values.title });
+  }
+  return summaries;
+}
+
 /** Also deletes the picked photos that the draft holds. */
 export async function discardLocalDraft(
   storage: AccountStorage,
-  photoPicker: PhotoPicker,
+  photoPicker: Pick<PhotoPicker, 'deletePhoto'>,
   key: string,
 ): Promise<void> {
   const draft = await readLocalDraft(storage, key);
@@ -46,8 +61,8 @@ export async function discardLocalDraft(
 
 export async function discardLocalDrafts(
   storage: AccountStorage,
-  photoPicker: PhotoPicker,
+  photoPicker: Pick<PhotoPicker, 'deletePhoto'>,
 ): Promise<void> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const keys = await listDraftKeys(storage);
   await Promise.all(keys.map((key) => discardLocalDraft(storage, photoPicker, key)));
 }

@@ -10,7 +10,8 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
 import { persistedQueryOptions } from '../../client/query-cache';
-import { useApi } from '../../services';
+import { useAccountStorage, useApi } from '../../services';
+import { listLocalDrafts } from './local-drafts';
 
 const getListingKey = (listingId: string) => ['listing', listingId];
 export const getOpenedCardKey = (listingId: string) => ['opened-listing-card', listingId];
@@ -71,5 +72,14 @@ export function useOwnListings() {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useLocalDrafts() {
+  const storage = useAccountStorage();
+  return useQuery({
+    queryKey: ['local-drafts'],
+    queryFn: () => listLocalDrafts(storage),
+    networkMode: 'always',
   });
 }

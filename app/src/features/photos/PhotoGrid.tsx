@@ -4,8 +4,8 @@ import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../ui/DialogProvider';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { FontScaleLimit, Text } from '../../ui/Text';
+import { maxFontScales, spacing } from '../../ui/theme';
 import { PhotoTile, type EditablePhoto } from './PhotoTile';
 
 interface PhotoGridProps {
@@ -43,12 +43,14 @@ export function PhotoGrid({ photos, onMove, onRemove }: PhotoGridProps) {
       <View style={styles.grid}>
         {photos.map((photo, index) => (
           <View key={photo.id} style={styles.cell}>
-            <PhotoTile
-              photo={photo}
-              index={index}
-              onPress={() => showPhotoMenu(photo.id, index)}
-              onRemove={() => onRemove(photo.id)}
-            />
+            <FontScaleLimit max={maxFontScales.grid}>
+              <PhotoTile
+                photo={photo}
+                index={index}
+                onPress={() => showPhotoMenu(photo.id, index)}
+                onRemove={() => onRemove(photo.id)}
+              />
+            </FontScaleLimit>
           </View>
         ))}
       </View>

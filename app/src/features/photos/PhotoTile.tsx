@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { usePorts } from '../../services';
 import { Badge } from '../../ui/Badge';
@@ -64,7 +63,7 @@ export function PhotoTile({ photo: { uri, upload }, index, onPress, onRemove }: 
           onPress={onRemove}
           style={styles.recoveryButton}
         >
-          <Badge label="Remove" tone="danger" icon={Trash} />
+          <Badge label="Remove" tone="danger" />
         </Touchable>
       )}
       {upload?.status === 'failed' && (

@@ -1,6 +1,7 @@
 import { commonErrors, isProblem } from '@quadlet/core/contract/errors';
 import { photoErrors } from '@quadlet/core/photos/errors';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { useState } from 'react';
 import { getErrorMessage } from '../../client/errors';
 import { useApi, usePorts } from '../../services';
@@ -16,6 +17,9 @@ export type PendingUpload =
 
 /** Progress is rounded down to this step, which bounds the re-renders of one upload. */
 const PROGRESS_STEP_PERCENT = 10;
+
+/** A phone opens four or five connections to a host. More uploads would time other requests out. */
+const MAX_CONCURRENT_UPLOADS = 2;
 
 const fileErrors = [
   photoErrors.tooLarge,
@@ -51,6 +55,7 @@ export function usePhotoUploads(options: PhotoUploadOptions): Map<string, Pendin
   const { listingId, localUrisByPhotoId, ensureListing } = options;
   const api = useApi();
   const { photoPicker } = usePorts();
+  const [limitConcurrency] = useState(() => pLimit(MAX_CONCURRENT_UPLOADS));
   const [percentByPhotoId, setPercentByPhotoId] = useState<Record<string, number>>({});
 
   function recordProgress(photoId: string, fraction: number) {
@@ -72,7 +77,7 @@ export function usePhotoUploads(options: PhotoUploadOptions): Map<string, Pendin
   const queries = useQueries({
     queries: Object.entries(localUrisByPhotoId).map(([photoId, uri]) => ({
       queryKey: ['photo-upload', listingId, photoId],
-      queryFn: () => uploadLocalPhoto(photoId, uri),
+      queryFn: () => limitConcurrency(() => uploadLocalPhoto(photoId, uri)),
       staleTime: 'static' as const,
     })),
   });

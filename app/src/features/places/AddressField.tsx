@@ -1,6 +1,5 @@
 import type { Point } from '@quadlet/core/geo';
 import { MAX_ADDRESS_LENGTH } from '@quadlet/core/places/geocode';
-import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { use, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -24,7 +23,7 @@ interface AddressFieldProps extends FieldProps {
   center?: Point;
 }
 
-export function AddressField({ value, onChange, center, hint, ...fieldProps }: AddressFieldProps) {
+export function AddressField({ value, onChange, center, label, hint, error }: AddressFieldProps) {
   const fieldScroller = use(FieldScrollerContext);
   const viewRef = useRef<View>(null);
   const [isEditing, setIsEditing] = useState(false);
@@ -32,8 +31,9 @@ export function AddressField({ value, onChange, center, hint, ...fieldProps }: A
   const isSearching = isEditing && queryText.length >= MIN_QUERY_LENGTH;
   const query = useGeocodeQuery(isSearching ? queryText : null);
   const { point, unappliedResult, ...pin } = useAddressPin(value, onChange);
+  const needsConfirmation = point !== undefined && value.point === null;
 
-  /** The keyboard would otherwise cover the suggestions. */
+  /** The keyboard or the footer would otherwise cover the suggestions and the map. */
   function scrollFieldToTop() {
     if (viewRef.current) void fieldScroller?.scrollToFirst([viewRef.current]);
   }
@@ -41,19 +41,25 @@ export function AddressField({ value, onChange, center, hint, ...fieldProps }: A
   function closeSuggestions() {
     setIsEditing(false);
     Keyboard.dismiss();
+    scrollFieldToTop();
   }
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.container}>
       <TextField
-        {...fieldProps}
+        label={label}
+        error={error !== undefined && needsConfirmation ? 'Confirm the pin below' : error}
         hint={isSearching ? undefined : hint}
         value={value.addressText}
         onChangeText={(addressText) => {
           setIsEditing(true);
           pin.setAddressText(addressText);
         }}
-        onFocus={scrollFieldToTop}
+        onFocus={() => {
+          // A restored draft can have an address and no pin yet.
+          if (!point) setIsEditing(true);
+          scrollFieldToTop();
+        }}
         maxLength={MAX_ADDRESS_LENGTH}
         autoCapitalize="words"
         autoComplete="street-address"
@@ -75,12 +81,6 @@ export function AddressField({ value, onChange, center, hint, ...fieldProps }: A
           action={{ label: 'Move to address', onPress: () => pin.movePinToResult(unappliedResult) }}
         />
       )}
-      {point && !value.point && (
-        <Banner
-          tone="warning"
-          message="This pin is approximate. Tap the right spot, hold and drag the pin, or confirm it."
-        />
-      )}
       {point && (
         <PinMap
           key={pin.mapKey}
@@ -89,12 +89,11 @@ export function AddressField({ value, onChange, center, hint, ...fieldProps }: A
           onMove={pin.setPin}
         />
       )}
-      {point && !value.point && (
-        <Button
-          label="Confirm pin"
-          variant="secondary"
-          icon={Check}
-          onPress={() => pin.setPin(point)}
+      {needsConfirmation && (
+        <Banner
+          tone="warning"
+          message="This pin is approximate. Tap the right spot, or confirm it."
+          action={{ label: 'Confirm pin', onPress: () => pin.setPin(point) }}
         />
       )}
       {!point && (

@@ -7,7 +7,8 @@ import { useApi } from '../../services';
 const DEBOUNCE_MS = 300;
 const MIN_REQUEST_INTERVAL_MS = SECOND_MS;
 
-const waitFor = (delayMs: number) => new Promise<void>((resolve) => setTimeout(resolve, delayMs));
+const waitForDelay = (delayMs: number) =>
+  new Promise<void>((resolve) => setTimeout(resolve, delayMs));
 
 /** Searches as `text` changes, with at most one request a second. Null searches for nothing. */
 export function useGeocodeQuery(text: string | null) {
@@ -19,7 +20,7 @@ export function useGeocodeQuery(text: string | null) {
     enabled: text !== null,
     placeholderData: text === null ? undefined : keepPreviousData,
     queryFn: async ({ signal }) => {
-      await waitFor(Math.max(DEBOUNCE_MS, nextRequestTimeRef.current - Date.now()));
+      await waitForDelay(Math.max(DEBOUNCE_MS, nextRequestTimeRef.current - Date.now()));
       // The signal aborts when `text` changes, and this result is then discarded.
       if (signal.aborted || text === null) return [];
       nextRequestTimeRef.current = Date.now() + MIN_REQUEST_INTERVAL_MS;

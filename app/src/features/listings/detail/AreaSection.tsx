@@ -10,16 +10,17 @@ import { useCampus } from '../../accounts/session';
 import { CampusMarker } from '../../search/map/CampusMarker';
 
 /** Beyond this distance, fitting the campus in would shrink the circle to a dot. */
-const MAX_CAMPUS_DISTANCE_METERS = 3000;
-const MARGIN_METERS = MAX_OFFSET_METERS * 1.25;
+const MAX_CAMPUS_DISTANCE_METERS = 1200;
+const MIN_RADIUS_METERS = MAX_OFFSET_METERS * 2;
+/** Keeps the campus marker clear of the map's edge. */
+const CAMPUS_MARGIN_RATIO = 1.3;
 /** 20% opacity, as the last two digits of a hex colour. */
 const CIRCLE_ALPHA_HEX = '33';
 
 function getMapBounds(center: Point, campus: Point): BoundingBox {
   const distanceMeters = getDistanceMeters(center, campus);
-  if (distanceMeters > MAX_CAMPUS_DISTANCE_METERS) return getBoundingBox(center, MARGIN_METERS * 2);
-  const midpoint = { lat: (center.lat + campus.lat) / 2, lon: (center.lon + campus.lon) / 2 };
-  return getBoundingBox(midpoint, distanceMeters / 2 + MARGIN_METERS);
+  if (distanceMeters > MAX_CAMPUS_DISTANCE_METERS) return getBoundingBox(center, MIN_RADIUS_METERS);
+  return getBoundingBox(center, Math.max(MIN_RADIUS_METERS, distanceMeters * CAMPUS_MARGIN_RATIO));
 }
 
 export function AreaSection({ listing }: { listing: ListingDetail }) {

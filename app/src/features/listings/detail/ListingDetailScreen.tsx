@@ -36,9 +36,12 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
   }
 
   const listing: ListingDetail | ListingCard | undefined = query.data ?? card;
+  // The owner can open a paused, closed or hidden listing, which cannot be shared or saved.
+  const isPublic =
+    !query.data || (query.data.status === 'active' && query.data.hiddenReason === null);
   return (
     <Screen isScrollable={false} footer={listing && <DetailFooter listing={listing} />}>
-      <DetailToolbar listing={listing} isOpaque={isToolbarOpaque} />
+      <DetailToolbar listing={isPublic ? listing : null} isOpaque={isToolbarOpaque} />
       <ScrollView
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>

@@ -16,7 +16,11 @@ import { FactRow } from './FactRow';
 function formatSpace({ space, bedrooms, bathrooms }: ListingCard): string {
   const spaceLabel = spaceKindLabels[space];
   if (bedrooms === null || bathrooms === null) return `Looking for a ${spaceLabel.toLowerCase()}`;
-  return `${spaceLabel} · ${formatBedrooms(bedrooms)} · ${formatBathrooms(bathrooms)}`;
+  const isRoomInHome = space !== 'whole_place' && bedrooms > 0;
+  const rooms = isRoomInHome
+    ? `${spaceLabel} in ${bedrooms === 8 ? 'an' : 'a'} ${bedrooms}-bedroom`
+    : `${spaceLabel} · ${formatBedrooms(bedrooms)}`;
+  return `${rooms} · ${formatBathrooms(bathrooms)}`;
 }
 
 function formatDistance(miles: number): string {

@@ -75,7 +75,7 @@ export function AboutSection({ form }: { form: EditorForm }) {
             hint={
               values.space === 'whole_place'
                 ? undefined
-                : 'Count the whole home, not just this room.'
+                : 'Count every bedroom and bathroom in the home.'
             }
             value={values.bathrooms}
             min={BATHROOM_STEP}

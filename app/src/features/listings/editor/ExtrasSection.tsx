@@ -1,7 +1,7 @@
 import { amenities, amenityLabels } from '@quadlet/core/listings/attributes';
 import { MultipleChoice } from '../../../ui/form/ChipGroup';
 import { SwitchRow } from '../../../ui/form/SwitchRow';
-import { TextField } from '../../../ui/form/TextField';
+import { DollarField } from '../../../ui/form/DollarField';
 import { CollapsibleSection } from '../../../ui/Section';
 import type { EditorForm } from './use-editor-form';
 
@@ -26,22 +26,13 @@ export function ExtrasSection({ form }: { form: EditorForm }) {
         onChange={(isIncluded) => form.setValue('utilitiesIncluded', isIncluded)}
       />
       {!values.utilitiesIncluded && (
-        <TextField
+        <DollarField
           label="Utilities per month"
           hint="An estimate is fine."
-          placeholder="$"
-          inputMode="numeric"
-          enterKeyHint="done"
           {...form.getTextProps('utilitiesMonthly')}
         />
       )}
-      <TextField
-        label="Deposit"
-        placeholder="$"
-        inputMode="numeric"
-        enterKeyHint="done"
-        {...form.getTextProps('deposit')}
-      />
+      <DollarField label="Deposit" {...form.getTextProps('deposit')} />
     </CollapsibleSection>
   );
 }

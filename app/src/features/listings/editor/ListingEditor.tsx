@@ -1,52 +1,24 @@
-import { BLANK_DRAFT_VERSION, type OwnListing } from '@quadlet/core/listings/own-listing';
+import type { OwnListing } from '@quadlet/core/listings/own-listing';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useAccountStorage, usePorts } from '../../../services';
 import { useDialogs } from '../../../ui/DialogProvider';
 import { Screen } from '../../../ui/Screen';
 import { useShowError, useShowToast } from '../../../ui/ToastProvider';
 import { useRequestPushPermission } from '../../notifications/use-request-push-permission';
-import { discardLocalDraft, getDraftKey, readLocalDraft, type LocalDraft } from '../local-drafts';
-import { convertToEditorValues, newListingValues } from './editor-values';
+import { ListingUnavailable } from '../ListingUnavailable';
+import type { EditorTarget } from './initial-draft';
 import { ListingForm } from './ListingForm';
+import { useRestoredDraft } from './use-restored-draft';
 
 /** Restores unsaved work before the form mounts, and leaves the screen after a save. */
-export function ListingEditor({ listing }: { listing: OwnListing | null }) {
-  const storage = useAccountStorage();
-  const { createId, photoPicker } = usePorts();
+export function ListingEditor(target: EditorTarget) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { askToConfirm } = useDialogs();
   const showToast = useShowToast();
   const showError = useShowError();
   const requestPushPermission = useRequestPushPermission();
-  const [formState, setFormState] = useState<{
-    key: string;
-    draft: LocalDraft;
-    isRestored: boolean;
-  }>();
-  const draftKey = getDraftKey(listing?.id);
-
-  function resetForm(storedDraft: LocalDraft | null) {
-    const cleanDraft = listing
-      ? {
-          listingId: listing.id,
-          baseVersion: listing.version,
-          values: convertToEditorValues(listing),
-        }
-      : { listingId: createId(), baseVersion: BLANK_DRAFT_VERSION, values: newListingValues };
-    setFormState({
-      key: createId(),
-      draft: storedDraft ?? cleanDraft,
-      isRestored: storedDraft !== null,
-    });
-  }
-
-  const handleDraftRead = useEffectEvent(resetForm);
-  useEffect(() => {
-    readLocalDraft(storage, draftKey).then((draft) => handleDraftRead(draft), showError);
-  }, [storage, draftKey, showError]);
+  const { formState, resetForm, discardDraft } = useRestoredDraft(target);
 
   async function discardChanges() {
     const isConfirmed = await askToConfirm({
@@ -55,16 +27,16 @@ export function ListingEditor({ listing }: { listing: OwnListing | null }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await discardLocalDraft(storage, photoPicker, draftKey);
-    resetForm(null);
+    await discardDraft();
+    resetForm();
   }
 
   async function closeEditor(savedListing: OwnListing) {
-    await discardLocalDraft(storage, photoPicker, draftKey);
+    await discardDraft();
     void queryClient.invalidateQueries();
     // The student may have gone back while the save was in flight.
     const isOpen = navigation.isFocused();
-    if (savedListing.status === 'active' && listing?.status !== 'active') {
+    if (savedListing.status === 'active' && target.listing?.status !== 'active') {
       showToast('Your listing is live');
       requestPushPermission();
       if (isOpen)
@@ -75,12 +47,12 @@ export function ListingEditor({ listing }: { listing: OwnListing | null }) {
     }
   }
 
-  if (!formState) return <Screen />;
+  if (!formState?.initialDraft) return <Screen>{formState && <ListingUnavailable />}</Screen>;
   return (
     <ListingForm
       key={formState.key}
-      listing={listing}
-      initialDraft={formState.draft}
+      {...target}
+      initialDraft={formState.initialDraft}
       isRestored={formState.isRestored}
       onDiscard={() => void discardChanges().catch(showError)}
       onSaved={closeEditor}

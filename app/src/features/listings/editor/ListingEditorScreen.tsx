@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
 import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
-import { ListingUnavailable } from '../ListingUnavailable';
 import { useOwnListing } from '../queries';
 import { ListingEditor } from './ListingEditor';
 
@@ -11,14 +10,17 @@ function SavedListingEditor({ listingId }: { listingId: string }) {
   // A cached version could make the first save a conflict, so the form waits for one refresh.
   const [hasRefreshed, setHasRefreshed] = useState(false);
   if (!hasRefreshed && !query.isFetching) setHasRefreshed(true);
-  const listing = hasRefreshed ? query.data : undefined;
 
-  if (listing) return <ListingEditor listing={listing} />;
-  return (
-    <Screen>
-      <QueryView query={{ ...query, data: listing }}>{() => <ListingUnavailable />}</QueryView>
-    </Screen>
-  );
+  if (!hasRefreshed || query.data === undefined) {
+    return (
+      <Screen>
+        <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  const listing = query.data?.status === 'rented' ? null : query.data;
+  // The key restarts the editor when another device deletes or closes the listing.
+  return <ListingEditor key={listing?.id} listingId={listingId} listing={listing} />;
 }
 
 export function ListingEditorScreen({ route: { params } }: ScreenProps<'ListingEditor'>) {

@@ -20,7 +20,10 @@ interface ListingFormProps extends EditorFormOptions {
   onDiscard: () => void;
 }
 
-function getDraftNotice({ listing, initialDraft, isRestored }: ListingFormProps) {
+function getDraftNotice({ listingId, listing, initialDraft, isRestored }: ListingFormProps) {
+  if (listingId !== undefined && listing === null) {
+    return 'This listing was closed or deleted. You can post your changes as a new one.';
+  }
   if (listing && listing.version !== initialDraft.baseVersion) {
     return 'Another device saved a newer version. Discard yours to see it.';
   }

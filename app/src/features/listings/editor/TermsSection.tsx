@@ -1,11 +1,11 @@
 import { addDays } from '@quadlet/core/dates';
 import { spaceKindLabels } from '@quadlet/core/listings/attributes';
 import { isRoomRequest } from '@quadlet/core/listings/content';
-import { StyleSheet } from 'react-native';
 import { SingleChoice } from '../../../ui/form/ChipGroup';
 import { DateField } from '../../../ui/form/DateField';
-import { TextField } from '../../../ui/form/TextField';
-import { Column, Row } from '../../../ui/Layout';
+import { DollarField } from '../../../ui/form/DollarField';
+import { FieldPair } from '../../../ui/form/FieldPair';
+import { TermChoice } from '../../../ui/form/TermChoice';
 import { Section } from '../../../ui/Section';
 import { useToday } from '../../accounts/session';
 import { PriceComparison } from '../../search/PriceComparison';
@@ -20,16 +20,13 @@ export function TermsSection({ form }: { form: EditorForm }) {
   const dayAfterStart = addDays(values.availableFrom ?? today, 1);
   return (
     <Section title={needsRoom ? 'Budget and dates' : 'Price and dates'}>
-      <TextField
+      <DollarField
         label={needsRoom ? 'Budget per month' : 'Price per month'}
         hint={
           needsRoom
             ? 'The most you would pay.'
             : `For the ${spaceKindLabels[values.space].toLowerCase()}.`
         }
-        placeholder="$"
-        inputMode="numeric"
-        enterKeyHint="done"
         {...form.getTextProps('priceMonthly')}
       />
       {!needsRoom && (
@@ -40,8 +37,17 @@ export function TermsSection({ form }: { form: EditorForm }) {
           listingId={form.listingId}
         />
       )}
-      <Row gap="md" style={styles.dates}>
-        <Column isFlexible>
+      <TermChoice
+        today={today}
+        from={values.availableFrom}
+        to={values.availableTo}
+        onChange={(term) => {
+          form.setValue('availableFrom', term?.from ?? null);
+          form.setValue('availableTo', term?.to ?? null);
+        }}
+      />
+      <FieldPair
+        start={
           <DateField
             label={needsRoom ? 'Needed from' : 'Available from'}
             value={values.availableFrom}
@@ -49,8 +55,8 @@ export function TermsSection({ form }: { form: EditorForm }) {
             error={form.getError('availableFrom')}
             onChange={(date) => form.setValue('availableFrom', date)}
           />
-        </Column>
-        <Column isFlexible>
+        }
+        end={
           <DateField
             label={needsRoom ? 'Needed to' : 'Available to'}
             placeholder={isSublet ? 'Choose' : 'Optional'}
@@ -59,8 +65,8 @@ export function TermsSection({ form }: { form: EditorForm }) {
             error={form.getError('availableTo')}
             onChange={(date) => form.setValue('availableTo', date)}
           />
-        </Column>
-      </Row>
+        }
+      />
       {isSublet && (
         <SingleChoice
           label="Has your landlord agreed to the sublet?"
@@ -73,5 +79,3 @@ export function TermsSection({ form }: { form: EditorForm }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ dates: { alignItems: 'flex-start' } });

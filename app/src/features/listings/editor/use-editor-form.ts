@@ -1,25 +1,31 @@
 import type { ListingContent } from '@quadlet/core/listings/content';
 import type { OwnListing } from '@quadlet/core/listings/own-listing';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm } from '../../../ui/form/use-form';
 import { useCampus, useToday } from '../../accounts/session';
-import { usePhotoUploads } from '../../photos/use-photo-uploads';
+import { usePhotoUploads, type PendingUpload } from '../../photos/use-photo-uploads';
 import { getDraftKey, type LocalDraft } from '../local-drafts';
 import { convertToEditorValues, createEditorSchema, newListingValues } from './editor-values';
+import type { EditorTarget } from './initial-draft';
 import { useDraftAutosave } from './use-draft-autosave';
 import { useSaveListing } from './use-save-listing';
 
 /** `save` keeps the listing's status. `publish` makes it active. */
 export type SubmitIntent = 'save' | 'publish';
 
-export interface EditorFormOptions {
-  /** Null for a new listing. */
-  listing: OwnListing | null;
+export interface EditorFormOptions extends EditorTarget {
   initialDraft: LocalDraft;
   onSaved: (savedListing: OwnListing) => Promise<void>;
 }
 
-export function useEditorForm({ listing, initialDraft, onSaved }: EditorFormOptions) {
+function describePendingUploads(uploads: PendingUpload[]): string {
+  return uploads.some(({ status }) => status === 'rejected')
+    ? "Remove each photo that can't be used"
+    : 'Every photo has to finish uploading first';
+}
+
+export function useEditorForm(options: EditorFormOptions) {
+  const { listing, initialDraft, onSaved } = options;
   const { ensureListing, saveListing } = useSaveListing(initialDraft, listing);
   const [submitRequest, setSubmitRequest] = useState<{ intent: SubmitIntent }>();
   const requestedStatus = submitRequest?.intent === 'publish' ? 'active' : undefined;
@@ -28,16 +34,18 @@ export function useEditorForm({ listing, initialDraft, onSaved }: EditorFormOpti
     ? (requestedStatus ?? listing?.status ?? 'draft')
     : 'draft';
 
-  const form = useForm({
-    schema: createEditorSchema(validationStatus, useToday(), useCampus()),
-    initialValues: initialDraft.values,
-    onSubmit: saveContent,
-  });
+  const today = useToday();
+  const campus = useCampus();
+  const schema = useMemo(
+    () => createEditorSchema(validationStatus, today, campus),
+    [validationStatus, today, campus],
+  );
+  const form = useForm({ schema, initialValues: initialDraft.values, onSubmit: saveContent });
   const { localUrisByPhotoId } = form.values;
   const { listingId } = initialDraft;
   const pendingUploads = usePhotoUploads({ listingId, localUrisByPhotoId, ensureListing });
   useDraftAutosave(
-    getDraftKey(listing?.id),
+    getDraftKey(options.listingId),
     { ...initialDraft, values: form.values },
     listing ? convertToEditorValues(listing) : newListingValues,
   );
@@ -58,7 +66,7 @@ export function useEditorForm({ listing, initialDraft, onSaved }: EditorFormOpti
 
   const getError: typeof form.getError = (name) =>
     name === 'photoIds' && form.submitCount > 0 && pendingUploads.size > 0
-      ? 'Every photo has to finish uploading first'
+      ? describePendingUploads([...pendingUploads.values()])
       : form.getError(name);
 
   return {

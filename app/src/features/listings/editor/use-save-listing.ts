@@ -1,4 +1,4 @@
-import { createNotFoundError, isProblem } from '@quadlet/core/contract/errors';
+import { commonErrors, createNotFoundError, isProblem } from '@quadlet/core/contract/errors';
 import type { ListingContent } from '@quadlet/core/listings/content';
 import { listingEndpoints, type ListingEdit } from '@quadlet/core/listings/endpoints';
 import { listingErrors } from '@quadlet/core/listings/errors';
@@ -60,8 +60,12 @@ export function useSaveListing({ listingId, baseVersion }: LocalDraft, listing: 
       const body = { ...edit, version: baseVersion };
       return await api.request(listingEndpoints.updateListing, { params, body });
     } catch (error) {
-      if (!isProblem(error, listingErrors.staleEdit)) throw error;
-      return resolveConflict(edit, localPhotoIds);
+      if (isProblem(error, listingErrors.staleEdit)) return resolveConflict(edit, localPhotoIds);
+      if (isProblem(error, commonErrors.notFound) || isProblem(error, listingErrors.rented)) {
+        // The refresh restarts the editor, which then offers the changes as a new listing.
+        await queryClient.query(createOwnListingQuery(api, listingId));
+      }
+      throw error;
     }
   }
 

@@ -1,5 +1,5 @@
 import { Button } from '../../ui/Button';
-import { useSignOut } from '../accounts/use-sign-out';
+import { useSignOut } from './use-sign-out';
 
 export function SignOutButton() {
   const signOut = useSignOut();
