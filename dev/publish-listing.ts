@@ -23,19 +23,28 @@ export async function uploadListingPhoto(api: ApiClient, listingId: string, phot
   return params.photoId;
 }
 
-/** Makes the same requests as the editor: create a draft, upload `photos`, publish. */
+/** Makes the editor's requests up to Publish. `publishDraft` makes the last one. */
+export async function createDraftWithPhotos(
+  api: ApiClient,
+  fields: ListingFields,
+  photos: Buffer[],
+) {
+  const id = randomUUID();
+  await api.request(listingEndpoints.createListing, { params: { id }, body: fields });
+  const photoIds = await Promise.all(photos.map((photo) => uploadListingPhoto(api, id, photo)));
+  const publishDraft = () =>
+    api.request(listingEndpoints.updateListing, {
+      params: { id },
+      body: { photoIds, status: 'active' },
+    });
+  return { id, publishDraft };
+}
+
 export async function publishListingWithPhotos(
   api: ApiClient,
   fields: ListingFields,
   photos: Buffer[],
 ): Promise<OwnListing> {
-  const params = { id: randomUUID() };
-  await api.request(listingEndpoints.createListing, { params, body: fields });
-  const photoIds = await Promise.all(
-    photos.map((photo) => uploadListingPhoto(api, params.id, photo)),
-  );
-  return api.request(listingEndpoints.updateListing, {
-    params,
-    body: { photoIds, status: 'active' },
-  });
+  const { publishDraft } = await createDraftWithPhotos(api, fields, photos);
+  return publishDraft();
 }

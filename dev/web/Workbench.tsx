@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { DEMO_PASSWORD, DEMO_STUDENT_EMAILS } from '../demo/accounts';
+import { DEMO_OPERATOR_EMAIL, DEMO_PASSWORD, DEMO_STUDENT_EMAILS } from '../demo/accounts';
 import { onDeviceCommand, type DeviceCommand } from './device-state';
 import type { HostSettings } from './host-settings';
 
@@ -26,10 +26,28 @@ export function Workbench({
       <aside>
         <section>
           <h1>Quadlet on {deviceName}</h1>
-          <p>
-            Sign in as <code>{seekerEmail}</code> or <code>{posterEmail}</code> with the password{' '}
-            <code>{DEMO_PASSWORD}</code>, or sign up with any .edu address.
-          </p>
+          <p>Sign up with any .edu address, or sign in to the demo campus:</p>
+          <dl>
+            <dt>Seeker</dt>
+            <dd>
+              <code>{seekerEmail}</code>
+            </dd>
+            <dt>Poster</dt>
+            <dd>
+              <code>{posterEmail}</code>
+            </dd>
+            <dt>Operator</dt>
+            <dd>
+              <code>{DEMO_OPERATOR_EMAIL}</code>
+              <a href={`${settings.serverUrl}/console`} target="_blank">
+                Console
+              </a>
+            </dd>
+            <dt>Password</dt>
+            <dd>
+              <code>{DEMO_PASSWORD}</code>
+            </dd>
+          </dl>
           <button onClick={() => sendCommand({ type: 'open-settings' })}>Device settings</button>
           <a href="/" target="_blank">
             Open another phone

@@ -4,9 +4,12 @@
   --panel: light-dark(#faf8f4, #151412);
   --line: light-dark(#d5cfc2, #38352f);
   --accent: light-dark(#14573f, #7ed0a9);
-  font:
-    15px/1.45 system-ui,
-    sans-serif;
+  --font: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  font: 15px/1.45 var(--font);
+}
+/* A phone has one system font. React Navigation and react-native-web name different ones. */
+[role='heading'] {
+  font-family: var(--font) !important;
 }
 html,
 body,
@@ -65,6 +68,15 @@ body,
 .workbench a {
   margin-left: 12px;
   color: var(--accent);
+}
+.workbench dl {
+  display: grid;
+  grid-template-columns: auto 1fr;
+  gap: 4px 16px;
+  align-items: baseline;
+}
+.workbench dd {
+  margin: 0;
 }
 .workbench code {
   font-weight: 600;

@@ -13,7 +13,7 @@ import { drawStudy, pickStudyCamera } from './study';
 
 const JPEG_QUALITY = 90;
 /** SVG's default is 72. Seeding time is proportional to the pixel count. */
-const DOTS_PER_INCH = 60;
+const DOTS_PER_INCH = 54;
 
 export const subjects = [
   'bedroom',
