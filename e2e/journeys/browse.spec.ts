@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { PAGE_SIZE } from '@quadlet/core/contract/page';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import { insertListings } from '@quadlet/dev/testing/fixtures/search';
@@ -8,6 +9,14 @@ import { expect, test } from '../support/test';
 
 async function waitForStoredText(page: Page, text: string) {
   await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+}
+
+async function scrollUntilVisible(page: Page, target: Locator) {
+  await getCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(target).toBeInViewport({ timeout: 200 });
+  }).toPass();
 }
 
 test.describe('Browse', { tag: '@search' }, () => {
@@ -21,12 +30,27 @@ test.describe('Browse', { tag: '@search' }, () => {
     const page = await openDevice(student);
     await getButton(page, 'Newest').click();
     await getButton(page, 'Lowest price').click();
-    await getCard(page, 'Room number 1.').hover();
+    await expect(getCard(page, 'Room number 1.')).toBeInViewport();
 
-    await expect(async () => {
-      await page.mouse.wheel(0, 4000);
-      await expect(getCard(page, 'Room number 22.')).toBeInViewport({ timeout: 200 });
-    }).toPass();
+    await scrollUntilVisible(page, getCard(page, 'Room number 22.'));
+  });
+
+  test('offers Show more after the next page has failed', async ({ server, openDevice }) => {
+    const student = await createStudent(server);
+    await insertListing(server, student, { title: 'Oldest room', publishedAt: new Date(0) });
+    await insertListings(
+      server,
+      student,
+      Array.from({ length: PAGE_SIZE }, () => ({})),
+    );
+    const page = await openDevice(student);
+    await page.route(/cursor=/, (route) => route.abort());
+    await scrollUntilVisible(page, getButton(page, 'Show more'));
+    await page.unroute(/cursor=/);
+
+    await getButton(page, 'Show more').click();
+
+    await expect(getCard(page, 'Oldest room')).toBeVisible();
   });
 
   test('shows a new listing at the top after Refresh', async ({ server, openDevice }) => {

@@ -1,7 +1,7 @@
 import { movePoint } from '@quadlet/core/geo';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { insertListings } from '@quadlet/dev/testing/fixtures/search';
-import { getButton, openTab, updateDeviceSettings } from '../support/device';
+import { getButton, getText, openTab, updateDeviceSettings } from '../support/device';
 import { getCards, getPins } from '../support/search';
 import { expect, test } from '../support/test';
 
@@ -56,7 +56,7 @@ test.describe('Map', { tag: '@search' }, () => {
     await expect(getPins(page)).toHaveCount(1);
 
     await getButton(page, 'Search this area').click();
-    await expect(getButton(page, 'View 1 listing')).toBeVisible();
+    await expect(getText(page, /^1 listing$/)).toBeVisible();
     await openTab(page, 'Browse');
     await expect(getCards(page)).toHaveText([/Near campus/]);
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { REQUEST_TIMEOUT_MS } from '@quadlet/app/client/api-client';
 import { addDays, getDateInTimeZone } from '@quadlet/core/dates';
 import { buildSchemeLink } from '@quadlet/core/links';
 import { listTermPresets } from '@quadlet/core/search/terms';
@@ -109,6 +110,37 @@ test.describe('search', { tag: '@search' }, () => {
 
     await expect(page.getByRole('searchbox')).toHaveValue('');
     await expect(getCards(page)).toHaveCount(1);
+  });
+
+  test('sets the max price by dragging its thumb', async ({ server, openDevice }) => {
+    const student = await createStudent(server);
+    await insertListings(server, student, [{ priceMonthly: 400 }, { priceMonthly: 2000 }]);
+    const page = await openDevice(student);
+    await getButton(page, 'Filters').click();
+
+    await page
+      .getByRole('slider', { name: 'Highest price' })
+      .dragTo(page.getByRole('img', { name: /^Price chart/ }));
+    await getButton(page, 'Show 1 listing').click();
+
+    await expect(getCards(page)).toHaveText([/\$400/]);
+  });
+
+  test("shows no count while a changed filter's count is loading", async ({
+    server,
+    openDevice,
+  }) => {
+    const student = await createStudent(server);
+    await insertListing(server, student, { type: 'sublet' });
+    const page = await openDevice(student);
+    await getButton(page, 'Filters').click();
+    await expect(getButton(page, 'Show 1 listing')).toBeVisible();
+    // The request gets no response.
+    await page.route(/types=rental/, () => undefined);
+
+    await page.getByRole('checkbox', { name: 'Rental' }).click();
+
+    await expect(getButton(page, 'Show listings')).toBeVisible({ timeout: REQUEST_TIMEOUT_MS });
   });
 
   test('shows a reversed price range as an error by its field', async ({ server, openDevice }) => {

@@ -46,26 +46,29 @@ export function HabitRow({ habit, answer, isDealBreaker, outcome }: HabitRowProp
   return (
     <Row gap="md" style={styles.row}>
       <Icon icon={habitIcons[habit]} color="textMuted" />
-      <Column gap="none" isFlexible>
-        <Text variant="small" color="textMuted">
-          {habitLabels[habit]}
-        </Text>
-        <Text isStrong>{label}</Text>
-        {isDealBreaker && conflict && (
+      <Row isFlexible isSpread isWrapping>
+        <Column gap="none" style={styles.answer}>
           <Text variant="small" color="textMuted">
-            Can't live with {conflict.description}
+            {habitLabels[habit]}
           </Text>
+          <Text isStrong>{label}</Text>
+          {isDealBreaker && conflict && (
+            <Text variant="small" color="textMuted">
+              Can't live with {conflict.description}
+            </Text>
+          )}
+        </Column>
+        {outcome && (
+          <View>
+            <Badge {...outcomeBadges[outcome]} />
+          </View>
         )}
-      </Column>
-      {outcome && (
-        <View>
-          <Badge {...outcomeBadges[outcome]} />
-        </View>
-      )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  answer: { flexShrink: 1 },
 });

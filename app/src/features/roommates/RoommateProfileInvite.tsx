@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { View, type ViewStyle } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -10,30 +11,32 @@ import { useOwnRoommateProfile } from './queries';
 import { useInviteDismissal } from './use-invite-dismissal';
 
 /** Renders nothing once the student has a profile or has declined. */
-export function RoommateProfileInvite() {
+export function RoommateProfileInvite({ style }: { style?: ViewStyle }) {
   const navigation = useNavigation();
   const { data } = useOwnRoommateProfile();
   const { isDismissed, dismissInvite } = useInviteDismissal();
   if (data?.profile !== null || isDismissed !== false) return null;
   return (
-    <Card>
-      <Row gap="md">
-        <Icon icon={UsersRound} color="roommate" size={sizes.iconLarge} />
-        <Column gap="none" isFlexible>
-          <Text isStrong>See who you'd get along with</Text>
-          <Text variant="small" color="textMuted">
-            Six quick habits. It's optional, and only your campus sees them.
-          </Text>
-        </Column>
-      </Row>
-      <Row isWrapping>
-        <Button
-          label="Add my habits"
-          variant="secondary"
-          onPress={() => navigation.navigate('RoommateProfileEditor')}
-        />
-        <Button label="Not now" variant="plain" onPress={dismissInvite} />
-      </Row>
-    </Card>
+    <View style={style}>
+      <Card>
+        <Row gap="md">
+          <Icon icon={UsersRound} color="roommate" size={sizes.iconLarge} />
+          <Column gap="none" isFlexible>
+            <Text isStrong>See who you'd get along with</Text>
+            <Text variant="small" color="textMuted">
+              Six quick habits. It's optional, and only your campus sees them.
+            </Text>
+          </Column>
+        </Row>
+        <Row isWrapping>
+          <Button
+            label="Add my habits"
+            variant="secondary"
+            onPress={() => navigation.navigate('RoommateProfileEditor')}
+          />
+          <Button label="Not now" variant="plain" onPress={dismissInvite} />
+        </Row>
+      </Card>
+    </View>
   );
 }

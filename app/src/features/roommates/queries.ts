@@ -6,12 +6,13 @@ import { useApi } from '../../services';
 
 const ownProfileKey = ['own-roommate-profile'];
 
-export function useOwnRoommateProfile() {
+export function useOwnRoommateProfile({ isEnabled = true } = {}) {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
     queryKey: ownProfileKey,
     queryFn: () => api.request(roommateEndpoints.getOwnRoommateProfile),
+    enabled: isEnabled,
   });
 }
 

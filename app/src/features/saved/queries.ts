@@ -1,4 +1,3 @@
-import type { Page } from '@quadlet/core/contract/page';
 import { savedEndpoints } from '@quadlet/core/saved/endpoints';
 import type { Favorite } from '@quadlet/core/saved/favorite';
 import {
@@ -7,18 +6,16 @@ import {
   useInfiniteQuery,
   useMutation,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
 import { getErrorMessage } from '../../client/errors';
+import { flattenPages, mapPageItems, type Pages } from '../../client/pages';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useApi } from '../../services';
 import { useShowToast } from '../../ui/ToastProvider';
 import { setDetailSaved } from '../listings/queries';
 import { setResultSaved } from '../search/queries';
-
-type FavoritePages = InfiniteData<Page<Favorite>>;
 
 interface SavedChange {
   listingId: string;
@@ -26,8 +23,6 @@ interface SavedChange {
 }
 
 const favoritesKey = ['favorites'];
-
-const flattenPages = ({ pages }: FavoritePages) => pages.flatMap((page) => page.items);
 
 function createFavoritesQuery(api: ApiClient) {
   return infiniteQueryOptions({
@@ -63,10 +58,8 @@ function setCachedHeart(queryClient: QueryClient, { listingId, isSaved }: SavedC
     favorite.listing?.id === listingId
       ? { ...favorite, listing: { ...favorite.listing, isSaved } }
       : favorite;
-  const updatePage = (page: Page<Favorite>) => ({ ...page, items: page.items.map(updateFavorite) });
-  queryClient.setQueryData<FavoritePages>(
-    favoritesKey,
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  queryClient.setQueryData<Pages<Favorite>>(favoritesKey, (data) =>
+    mapPageItems(data, updateFavorite),
   );
 }
 

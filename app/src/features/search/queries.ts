@@ -1,27 +1,37 @@
 import type { EndpointInput } from '@quadlet/core/contract/endpoint';
-import type { Page } from '@quadlet/core/contract/page';
+import { MINUTE_MS, SECOND_MS } from '@quadlet/core/dates';
+import type { BoundingBox } from '@quadlet/core/geo';
 import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import { isEmptyFilter, type ListingFilter } from '@quadlet/core/search/filter';
 import type { SearchResult } from '@quadlet/core/search/results';
 import type { ListingSort } from '@quadlet/core/search/sort';
 import { getStay } from '@quadlet/core/search/stay';
 import {
+  hashKey,
   keepPreviousData,
   skipToken,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
+import { flattenPages, mapPageItems, type Pages } from '../../client/pages';
 import { persistedQueryOptions } from '../../client/query-cache';
+import { useRefetchOnFocus } from '../../client/use-refetch-on-focus';
 import { useApi, useIsOnline } from '../../services';
+import type { MapDetail } from './map/map-detail';
+import { useIsOutdated } from './use-is-outdated';
 
-type ResultPages = InfiniteData<Page<SearchResult>>;
+type ResultPages = Pages<SearchResult>;
 
 /** A cold start shows the default results. Their own kind keeps searches from evicting them. */
 const DEFAULT_RESULTS_KIND = 'browse-results';
 const SEARCH_RESULTS_KIND = 'search-results';
+const SUMMARY_KIND = 'search-summary';
+
+const STALE_TIME_MS = 15 * SECOND_MS;
+/** A refetch requests every loaded page, and new listings shift the cards that are in view. */
+const MULTI_PAGE_STALE_TIME_MS = 10 * MINUTE_MS;
 
 /** Offline, no answer would ever replace the previous filter's data. */
 function usePreviousDataOptions() {
@@ -42,6 +52,8 @@ export function useSearchResults(filter: ListingFilter, sort: ListingSort) {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    staleTime: ({ state }) =>
+      (state.data?.pages.length ?? 0) > 1 ? MULTI_PAGE_STALE_TIME_MS : STALE_TIME_MS,
   });
 
   /** `refetch` alone would request every loaded page, one after another. */
@@ -51,56 +63,67 @@ export function useSearchResults(filter: ListingFilter, sort: ListingSort) {
       (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
       { updatedAt: query.dataUpdatedAt },
     );
+    void queryClient.invalidateQueries({ queryKey: [SUMMARY_KIND] });
     return query.refetch();
   }
 
   return { query, refetchFirstPage };
 }
 
-function flattenPages({ pages }: ResultPages): SearchResult[] {
-  return pages.flatMap((page) => page.items);
-}
-
 /** Every other result keeps its identity, so only this listing's row renders again. */
 export function setResultSaved(queryClient: QueryClient, listingId: string, isSaved: boolean) {
-  const updatePage = (page: Page<SearchResult>) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === listingId ? { ...item, isSaved } : item)),
-  });
+  const updateResult = (result: SearchResult) =>
+    result.id === listingId ? { ...result, isSaved } : result;
   const queries = [DEFAULT_RESULTS_KIND, SEARCH_RESULTS_KIND].flatMap((kind) =>
     queryClient.getQueryCache().findAll({ queryKey: [kind] }),
   );
   for (const { queryKey, state } of queries) {
-    queryClient.setQueryData<ResultPages>(
-      queryKey,
-      (data) => data && { ...data, pages: data.pages.map(updatePage) },
-      { updatedAt: state.dataUpdatedAt },
-    );
+    queryClient.setQueryData<ResultPages>(queryKey, (data) => mapPageItems(data, updateResult), {
+      updatedAt: state.dataUpdatedAt,
+    });
   }
 }
 
-/** A null `filter` requests nothing. */
-export function useSearchMap(filter: ListingFilter | null) {
+export function useSearchMap(filter: ListingFilter) {
   const api = useApi();
   return useQuery({
     ...usePreviousDataOptions(),
     queryKey: ['search-map', filter],
-    queryFn: filter
-      ? () => api.request(searchEndpoints.getSearchMap, { query: filter })
-      : skipToken,
+    queryFn: () => api.request(searchEndpoints.getSearchMap, { query: filter }),
   });
 }
 
-/** A null `filter` requests nothing. */
+/** While `bbox` loads, returns the previous detail for the same `filter`. A null `bbox` has none. */
+export function useMapDetail(filter: ListingFilter, bbox: BoundingBox | null) {
+  const api = useApi();
+  const filterHash = hashKey([filter]);
+  async function fetchDetail(detailBounds: BoundingBox): Promise<MapDetail> {
+    const query = { ...filter, bbox: detailBounds };
+    return { ...(await api.request(searchEndpoints.getSearchMap, { query })), bbox: detailBounds };
+  }
+  return useQuery({
+    queryKey: ['map-detail', filterHash, bbox],
+    queryFn: bbox ? () => fetchDetail(bbox) : skipToken,
+    placeholderData: (previousDetail, previousQuery) =>
+      bbox && previousQuery?.queryKey[1] === filterHash ? previousDetail : undefined,
+  }).data;
+}
+
+/** A null `filter` requests nothing. `matchCount` is undefined while it is unknown. */
 export function useSearchSummary(filter: ListingFilter | null) {
   const api = useApi();
-  return useQuery({
+  const query = useQuery({
     ...usePreviousDataOptions(),
-    queryKey: ['search-summary', filter],
+    queryKey: [SUMMARY_KIND, filter],
     queryFn: filter
       ? () => api.request(searchEndpoints.getSearchSummary, { query: filter })
       : skipToken,
   });
+  useRefetchOnFocus(query);
+  return {
+    matchCount: useIsOutdated(query) ? undefined : query.data?.matchCount,
+    priceHistogram: query.data?.priceHistogram,
+  };
 }
 
 export function useFilterToDrop(filter: ListingFilter) {

@@ -3,8 +3,11 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { loadNextPage } from '../../../client/pages';
+import { NextPageButton } from '../../../ui/NextPageButton';
 import { QueryView } from '../../../ui/QueryView';
-import { spacing } from '../../../ui/theme';
+import { opacities, spacing } from '../../../ui/theme';
+import { useIsOutdated } from '../use-is-outdated';
 import { CardSkeleton } from './CardSkeleton';
 
 /** The next page is requested this many screens before the end. */
@@ -34,14 +37,11 @@ export function CardFeed<Item>({
   onRefresh,
 }: CardFeedProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const isOutdated = useIsOutdated(query);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
 
   const skeleton = (
     <View style={styles.skeleton}>
@@ -51,7 +51,7 @@ export function CardFeed<Item>({
   );
 
   return (
-    <View style={styles.container}>
+    <View aria-busy={isOutdated} style={[styles.container, isOutdated && styles.outdated]}>
       <QueryView query={query} skeleton={skeleton}>
         {(items) => (
           <FlashList
@@ -61,8 +61,10 @@ export function CardFeed<Item>({
             renderItem={renderItem}
             ListHeaderComponent={header}
             ListEmptyComponent={query.isPlaceholderData ? CardSkeleton : emptyState}
-            ListFooterComponent={query.isFetchingNextPage ? CardSkeleton : null}
-            onEndReached={loadNextPage}
+            ListFooterComponent={
+              query.isFetchingNextPage ? CardSkeleton : <NextPageButton query={query} />
+            }
+            onEndReached={() => void loadNextPage(query)}
             onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
             refreshing={isRefreshing}
             onRefresh={onRefresh}
@@ -80,6 +82,7 @@ export function CardFeed<Item>({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
+  outdated: { opacity: opacities.disabled },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   skeleton: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

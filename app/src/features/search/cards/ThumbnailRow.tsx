@@ -16,7 +16,7 @@ export function ThumbnailRow({ listing, size, children }: ThumbnailRowProps) {
   const openListing = useOpenListing();
   return (
     <Touchable onPress={() => openListing(listing)}>
-      <Row gap="md">
+      <Row gap="md" style={styles.row}>
         <CoverPhoto listing={listing} style={styles[size]} />
         <Column gap="none" isFlexible>
           {children}
@@ -27,6 +27,7 @@ export function ThumbnailRow({ listing, size, children }: ThumbnailRowProps) {
 }
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
   small: { width: sizes.control, height: sizes.control, borderRadius: radii.sm },
   large: { width: LARGE_THUMBNAIL_SIZE, height: LARGE_THUMBNAIL_SIZE, borderRadius: radii.md },
 });

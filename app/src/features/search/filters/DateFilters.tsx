@@ -4,7 +4,7 @@ import { listTermPresets } from '@quadlet/core/search/terms';
 import { SingleChoice } from '../../../ui/form/ChipGroup';
 import { DateField } from '../../../ui/form/DateField';
 import { SwitchRow } from '../../../ui/form/SwitchRow';
-import { Column } from '../../../ui/Layout';
+import { Section } from '../../../ui/Section';
 import { useToday } from '../../accounts/session';
 import { FieldPair } from './FieldPair';
 import type { FilterSectionProps } from './use-filter-form';
@@ -30,9 +30,9 @@ export function DateFilters({ form: { values, setValue, getError } }: FilterSect
   });
 
   return (
-    <Column>
+    <Section title="Dates">
       <SingleChoice
-        label="Dates"
+        label="Term"
         options={terms}
         getLabel={(term) => term.label}
         value={selectedTerm}
@@ -59,6 +59,6 @@ export function DateFilters({ form: { values, setValue, getError } }: FilterSect
           />
         </>
       )}
-    </Column>
+    </Section>
   );
 }

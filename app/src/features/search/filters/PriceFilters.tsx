@@ -1,10 +1,9 @@
 import type { PriceHistogram } from '@quadlet/core/search/results';
-import { Field } from '../../../ui/form/Field';
 import { TextField } from '../../../ui/form/TextField';
-import { Column } from '../../../ui/Layout';
+import { Section } from '../../../ui/Section';
 import { FieldPair } from './FieldPair';
-import { PriceHistogramChart } from './PriceHistogramChart';
-import type { FilterSectionProps } from './use-filter-form';
+import { PriceSlider } from './PriceSlider';
+import { parseTypedPrice, type FilterSectionProps } from './use-filter-form';
 
 interface PriceFiltersProps extends FilterSectionProps {
   histogram: PriceHistogram | undefined;
@@ -14,14 +13,13 @@ const priceInputProps = { inputMode: 'numeric', enterKeyHint: 'done', placeholde
 
 export function PriceFilters({ form, histogram }: PriceFiltersProps) {
   return (
-    <Column>
-      <Field label="Price per month">
-        <PriceHistogramChart
-          histogram={histogram}
-          minPrice={form.draftFilter?.minPrice}
-          maxPrice={form.draftFilter?.maxPrice}
-        />
-      </Field>
+    <Section title="Price per month">
+      <PriceSlider
+        histogram={histogram}
+        minPrice={parseTypedPrice(form.values.minPrice)}
+        maxPrice={parseTypedPrice(form.values.maxPrice)}
+        onChange={(name, price) => form.setValue(name, String(price ?? ''))}
+      />
       <FieldPair
         start={
           <TextField label="Min price" {...priceInputProps} {...form.getTextProps('minPrice')} />
@@ -30,6 +28,6 @@ export function PriceFilters({ form, histogram }: PriceFiltersProps) {
           <TextField label="Max price" {...priceInputProps} {...form.getTextProps('maxPrice')} />
         }
       />
-    </Column>
+    </Section>
   );
 }

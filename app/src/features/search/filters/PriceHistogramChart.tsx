@@ -1,23 +1,20 @@
 import { formatDollars } from '@quadlet/core/listings/format';
 import type { PriceHistogram } from '@quadlet/core/search/results';
 import { View } from 'react-native';
-import { Column, Row } from '../../../ui/Layout';
-import { Text } from '../../../ui/Text';
+import { Row } from '../../../ui/Layout';
 import { createThemedStyles, sizes, spacing } from '../../../ui/theme';
 
 const CHART_HEIGHT = sizes.control;
 const MIN_BAR_HEIGHT = spacing.xs;
-const emptyHistogram: PriceHistogram = { barWidth: 0, counts: [] };
 
 interface PriceHistogramChartProps {
-  /** Undefined while it loads. The chart keeps its height meanwhile. */
-  histogram: PriceHistogram | undefined;
+  histogram: PriceHistogram;
   minPrice?: number;
   maxPrice?: number;
 }
 
 export function PriceHistogramChart({
-  histogram: { barWidth, counts } = emptyHistogram,
+  histogram: { barWidth, counts },
   minPrice = 0,
   maxPrice = Infinity,
 }: PriceHistogramChartProps) {
@@ -32,33 +29,17 @@ export function PriceHistogramChart({
   const getBarHeight = (count: number) =>
     count === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, (count / maxCount) * CHART_HEIGHT);
   const isInRange = (index: number) =>
-    index * barWidth <= maxPrice && (index === lastIndex || (index + 1) * barWidth > minPrice);
+    index * barWidth < maxPrice && (index === lastIndex || (index + 1) * barWidth > minPrice);
 
   return (
-    <Column gap="xs" accessible role="img" aria-label={label}>
-      <Row style={styles.chart}>
-        {counts.map((count, index) => (
-          <View
-            key={index}
-            style={[
-              styles.bar,
-              isInRange(index) && styles.inRange,
-              { height: getBarHeight(count) },
-            ]}
-          />
-        ))}
-      </Row>
-      <Row isSpread>
-        <Text variant="caption" color="textMuted">
-          {formatDollars(0)}
-        </Text>
-        {maxCount > 0 && (
-          <Text variant="caption" color="textMuted">
-            {formatDollars(lastIndex * barWidth)}+
-          </Text>
-        )}
-      </Row>
-    </Column>
+    <Row accessible role="img" aria-label={label} style={styles.chart}>
+      {counts.map((count, index) => (
+        <View
+          key={index}
+          style={[styles.bar, isInRange(index) && styles.inRange, { height: getBarHeight(count) }]}
+        />
+      ))}
+    </Row>
   );
 }
 
@@ -67,8 +48,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'flex-end',
     gap: spacing.xs / 2,
     height: CHART_HEIGHT,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.borderStrong,
   },
   bar: {
     flex: 1,

@@ -48,7 +48,7 @@ export function SearchBox({ keywords, onChange }: SearchBoxProps) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        style={[inputStyles.box, inputStyles.text, styles.input]}
+        style={[inputStyles.box, inputStyles.text, styles.input, text !== '' && styles.filledInput]}
       />
       <View style={styles.icon}>
         <Icon icon={Search} color="textMuted" />
@@ -65,10 +65,11 @@ export function SearchBox({ keywords, onChange }: SearchBoxProps) {
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, justifyContent: 'center' },
   input: {
-    paddingHorizontal: sizes.touchTarget,
+    paddingLeft: sizes.touchTarget,
     borderColor: colors.border,
     borderRadius: radii.round,
   },
+  filledInput: { paddingRight: sizes.touchTarget },
   icon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: spacing.xs },
 }));

@@ -1,14 +1,15 @@
 import { listingTypeLabels, listingTypes } from '@quadlet/core/listings/attributes';
 import { listActiveFilters } from '@quadlet/core/search/active-filters';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../../ui/Button';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../ui/Chip';
+import { ChipScroller } from '../../../ui/ChipScroller';
 import { Row } from '../../../ui/Layout';
-import { radii, spacing } from '../../../ui/theme';
+import { spacing } from '../../../ui/theme';
 import { useToday } from '../../accounts/session';
 import { useSearchState } from '../search-state';
+import { FiltersButton } from './FiltersButton';
 import { FilterSheet } from './FilterSheet';
 import { SearchBox } from './SearchBox';
 
@@ -18,30 +19,27 @@ export function SearchControls({ leadingChip }: { leadingChip?: ReactNode }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The keywords are shown in the search box instead.
   const activeFilters = listActiveFilters(filter, useToday()).filter(({ key }) => key !== 'q');
+  const hasDates = (filter.from ?? filter.to) !== undefined;
   const typeShortcuts = filter.types ? [] : listingTypes;
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
 
   return (
     <View>
       <Row style={styles.searchRow}>
         <SearchBox keywords={filter.q ?? ''} onChange={(q) => setFilter({ ...filter, q })} />
-        <Button
-          label="Filters"
-          variant="secondary"
-          icon={SlidersHorizontal}
-          onPress={() => setIsSheetOpen(true)}
-          style={styles.filtersButton}
-        />
+        <FiltersButton activeFilterCount={activeFilters.length} onPress={openSheet} />
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      {/* A new key resets the scroll offset, so that the active filters are in view. */}
+      <ChipScroller key={activeFilters.length} style={styles.chips}>
         {leadingChip}
         {activeFilters.map(({ key, label, remainder }) => (
           <Chip key={key} label={label} isRemovable onPress={() => setFilter(remainder)} />
         ))}
+        {!hasDates && <Chip icon={CalendarIcon} label="Dates" onPress={openSheet} />}
         {typeShortcuts.map((type) => (
           <Chip
             key={type}
@@ -49,7 +47,7 @@ export function SearchControls({ leadingChip }: { leadingChip?: ReactNode }) {
             onPress={() => setFilter({ ...filter, types: [type] })}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
       {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
@@ -57,6 +55,5 @@ export function SearchControls({ leadingChip }: { leadingChip?: ReactNode }) {
 
 const styles = StyleSheet.create({
   searchRow: { paddingHorizontal: spacing.lg },
-  filtersButton: { borderRadius: radii.round },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  chips: { marginVertical: spacing.xs },
 });

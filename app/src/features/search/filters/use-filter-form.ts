@@ -1,5 +1,9 @@
 import { typedDollarsSchema } from '@quadlet/core/listings/dollars';
-import { listingFilterSchema, type ListingFilter } from '@quadlet/core/search/filter';
+import {
+  listingFilterSchema,
+  normalizeFilter,
+  type ListingFilter,
+} from '@quadlet/core/search/filter';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { useForm } from '../../../ui/form/use-form';
@@ -9,7 +13,13 @@ const typedPriceSchema = typedDollarsSchema.transform((price) => price ?? undefi
 const filterFormSchema = z
   .looseObject({ minPrice: typedPriceSchema, maxPrice: typedPriceSchema })
   .transform((values): z.input<typeof listingFilterSchema> => values)
-  .pipe(listingFilterSchema);
+  .pipe(listingFilterSchema)
+  .transform(normalizeFilter);
+
+/** Returns undefined when `text` is empty or invalid. */
+export function parseTypedPrice(text: string): number | undefined {
+  return typedPriceSchema.safeParse(text).data;
+}
 
 function convertToFormValues(filter: ListingFilter) {
   return {

@@ -8,6 +8,14 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
+/** Larger text would cover most of the map. */
+export const MAX_OVERLAY_TEXT_SCALE = 1.4;
+const labelProps = {
+  variant: 'small',
+  isStrong: true,
+  maxFontSizeMultiplier: MAX_OVERLAY_TEXT_SCALE,
+} as const;
+
 /** Stacks icon buttons on one surface over the map. */
 export function MapButtonGroup({ children }: PropsWithChildren) {
   const styles = useStyles();
@@ -20,11 +28,25 @@ export function MapPillButton({ icon, label, onPress }: Action & { icon: LucideI
     <Touchable onPress={onPress} style={[styles.surface, styles.pill]}>
       <Row>
         <Icon icon={icon} size={sizes.iconSmall} />
-        <Text variant="small" isStrong>
-          {label}
-        </Text>
+        <Text {...labelProps}>{label}</Text>
       </Row>
     </Touchable>
+  );
+}
+
+export function MapNotice({ message, action }: { message: string; action?: Action }) {
+  const styles = useStyles();
+  return (
+    <Row role="status" gap="lg" style={[styles.surface, styles.pill]}>
+      <Text {...labelProps}>{message}</Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()}>
+          <Text {...labelProps} color="accent" style={styles.action}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
   );
 }
 
@@ -36,5 +58,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
-  pill: { alignSelf: 'center', paddingHorizontal: spacing.lg },
+  pill: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+  },
+  action: { textDecorationLine: 'underline' },
 }));

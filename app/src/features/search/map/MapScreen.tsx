@@ -6,10 +6,12 @@ import { spacing } from '../../../ui/theme';
 import { SearchControls } from '../filters/SearchControls';
 import { useSearchMap } from '../queries';
 import { useSearchState } from '../search-state';
+import { useIsOutdated } from '../use-is-outdated';
 import { ResultsMap } from './ResultsMap';
 
 export function MapScreen() {
   const query = useSearchMap(useSearchState().filter);
+  const isOutdated = useIsOutdated(query);
   useRefetchOnFocus(query);
   return (
     <Screen isScrollable={false} safeEdges={['top']}>
@@ -24,7 +26,7 @@ export function MapScreen() {
           action={{ label: 'Retry', onPress: () => void query.refetch() }}
         />
       )}
-      <ResultsMap result={query.data} isLoading={query.isLoading || query.isPlaceholderData} />
+      <ResultsMap result={query.data} isLoading={query.isLoading || isOutdated} />
     </Screen>
   );
 }

@@ -5,18 +5,20 @@ import type { ListingFilter } from '@quadlet/core/search/filter';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Layout';
+import { NextPageButton } from '../../../ui/NextPageButton';
 import { QueryView } from '../../../ui/QueryView';
 import { Skeleton } from '../../../ui/Skeleton';
 import { Heading, Text } from '../../../ui/Text';
-import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
+import { createThemedStyles, floatingShadow, radii, spacing } from '../../../ui/theme';
 import { useToday } from '../../accounts/session';
 import { SaveButton } from '../../saved/SaveButton';
+import { StaySummary } from '../cards/StaySummary';
 import { LARGE_THUMBNAIL_SIZE, ThumbnailRow } from '../cards/ThumbnailRow';
 import { formatCardPrice, formatDistance, formatListingCount, formatRooms } from '../format';
 import { useSearchResults } from '../queries';
+import { MAX_OVERLAY_TEXT_SCALE } from './MapControls';
 
 const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
   const styles = useStyles();
@@ -24,7 +26,11 @@ const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
   return (
     <View role="article" aria-label={listing.title} style={styles.card}>
       <ThumbnailRow listing={listing} size="large">
-        <Text variant="title" style={styles.clearOfHeart}>
+        <Text
+          variant="title"
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+          style={styles.clearOfHeart}
+        >
           {formatCardPrice(listing)}
         </Text>
         <Text numberOfLines={1}>{listing.title}</Text>
@@ -35,6 +41,7 @@ const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
           {listingTypeLabels[listing.type]} · {dates}
         </Text>
       </ThumbnailRow>
+      {!listing.needsRoom && <StaySummary listing={listing} />}
       <View style={styles.heart}>
         <SaveButton listing={listing} variant="plain" />
       </View>
@@ -61,7 +68,12 @@ export function MiniCards({ filter, count, onClose }: MiniCardsProps) {
   return (
     <View style={styles.panel}>
       <Row isSpread style={styles.header}>
-        <Heading variant="small" color="textMuted" isStrong>
+        <Heading
+          variant="small"
+          color="textMuted"
+          isStrong
+          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+        >
           {onlyListing
             ? formatDistance(onlyListing.distanceMiles)
             : `${formatListingCount(count)} here`}
@@ -73,14 +85,7 @@ export function MiniCards({ filter, count, onClose }: MiniCardsProps) {
           {(listings) => listings.map((listing) => <MiniCard key={listing.id} listing={listing} />)}
         </QueryView>
         {query.data?.length === 0 && <Text style={styles.card}>No longer available</Text>}
-        {query.hasNextPage && (
-          <Button
-            label="Show more"
-            variant="plain"
-            isLoading={query.isFetchingNextPage}
-            onPress={() => void query.fetchNextPage()}
-          />
-        )}
+        <NextPageButton query={query} />
       </ScrollView>
     </View>
   );
@@ -97,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     ...floatingShadow,
   },
   header: { paddingLeft: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.border },
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  clearOfHeart: { paddingRight: sizes.touchTarget },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  clearOfHeart: { paddingRight: spacing.xl },
   heart: { position: 'absolute', top: spacing.none, right: spacing.none },
 }));

@@ -29,7 +29,7 @@ export const PinMarker = memo(function PinMarker({ count, minPrice, isSelected }
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
-          {isCluster ? count : formatDollars(minPrice)}
+          {isCluster ? count.toLocaleString('en-US') : formatDollars(minPrice)}
         </Text>
       </View>
     </View>

@@ -45,7 +45,7 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
   const colors = useColors();
   const { filter, setFilter } = useSearchState();
   const camera = useMapCamera(campus);
-  const pinIndex = usePinIndex(result, filter, camera.bounds);
+  const pinIndex = usePinIndex(filter, camera.bounds, result);
   const { ownLocation, isLocating, locateDevice } = useOwnLocation(camera.centerOn);
   const [latestSelection, setSelection] = useState<Selection | null>(null);
   const selection = latestSelection?.filter === filter ? latestSelection : null;
@@ -62,7 +62,7 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
   }
 
   const markers = [
-    ...buildCampusMarkers(campus),
+    ...buildCampusMarkers(campus, camera.zoom),
     ...(ownLocation ? [buildOwnLocationMarker(ownLocation)] : []),
     ...pinIndex
       .getPins(camera.bounds, camera.zoom)
@@ -110,7 +110,12 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
             onClose={() => setSelection(null)}
           />
         ) : (
-          <MapStatus result={result} isLoading={isLoading} onShowPoints={camera.showPoints} />
+          <MapStatus
+            result={result}
+            isLoading={isLoading}
+            viewport={camera.bounds}
+            onShowPoints={camera.showPoints}
+          />
         )}
       </View>
     </Column>

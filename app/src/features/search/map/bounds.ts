@@ -37,6 +37,33 @@ export function zoomBounds(
   return clampBounds([lon - halfWidth, lat - halfHeight, lon + halfWidth, lat + halfHeight]);
 }
 
+export function containsPoint(
+  [west, south, east, north]: BoundingBox,
+  { lat, lon }: Point,
+): boolean {
+  return west <= lon && lon <= east && south <= lat && lat <= north;
+}
+
+export function getCorners([west, south, east, north]: BoundingBox): Point[] {
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+}
+
+export function containsBounds(outer: BoundingBox, inner: BoundingBox): boolean {
+  return getCorners(inner).every((corner) => containsPoint(outer, corner));
+}
+
+/** Rounds outward to a grid that scales with `bounds`, so that a short pan needs no new request. */
+export function expandToGrid([west, south, east, north]: BoundingBox): BoundingBox {
+  const width = Math.max(east - west, MAP_PRECISION_DEGREES);
+  const cellSize = 2 ** Math.floor(Math.log2(width / 2));
+  const roundDown = (degrees: number) => Math.floor(degrees / cellSize) * cellSize;
+  const roundUp = (degrees: number) => Math.ceil(degrees / cellSize) * cellSize;
+  return clampBounds([roundDown(west), roundDown(south), roundUp(east), roundUp(north)]);
+}
+
 /** Returns null when the two do not overlap. */
 export function intersectBounds(first: BoundingBox, second: BoundingBox): BoundingBox | null {
   const west = Math.max(first[0], second[0]);

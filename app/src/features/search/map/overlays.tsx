@@ -9,6 +9,8 @@ import type { Pin } from './pin-index';
 import { OwnLocationMarker, PinMarker } from './PinMarker';
 
 const RING_MILES = [0.5, 1];
+/** Below this zoom level the labels overlap each other and the campus marker. */
+const MIN_RING_LABEL_ZOOM = 12.5;
 const zIndexes = { ringLabel: 0, landmark: 1, pin: 2, selectedPin: 3 };
 
 export function buildCampusRings(campus: Point, strokeColor: string): MapCircle[] {
@@ -20,7 +22,7 @@ export function buildCampusRings(campus: Point, strokeColor: string): MapCircle[
   }));
 }
 
-export function buildCampusMarkers(campus: University): MapMarker[] {
+export function buildCampusMarkers(campus: University, zoom: number): MapMarker[] {
   const ringLabels = RING_MILES.map((miles) => ({
     id: `ring-label-${miles}`,
     point: movePoint(campus, miles * METERS_PER_MILE, 0),
@@ -35,7 +37,7 @@ export function buildCampusMarkers(campus: University): MapMarker[] {
     content: <CampusMarker />,
     zIndex: zIndexes.landmark,
   };
-  return [...ringLabels, campusMarker];
+  return zoom < MIN_RING_LABEL_ZOOM ? [campusMarker] : [...ringLabels, campusMarker];
 }
 
 export function buildOwnLocationMarker(point: Point): MapMarker {

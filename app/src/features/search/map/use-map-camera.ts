@@ -2,7 +2,7 @@ import { getBoundingBox, METERS_PER_MILE, type BoundingBox, type Point } from '@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { MapHandle } from '../../../ports';
-import { clampBounds, getEnclosingBounds, getZoom, zoomBounds } from './bounds';
+import { clampBounds, getCorners, getEnclosingBounds, getZoom, zoomBounds } from './bounds';
 
 /** Shows the one-mile ring with a margin. */
 const INITIAL_RADIUS_METERS = 1.1 * METERS_PER_MILE;
@@ -18,12 +18,8 @@ export function useMapCamera(campus: Point) {
   const zoom = getZoom(bounds, useWindowDimensions().width);
 
   function showPoints(points: Point[]) {
-    const [west, south, east, north] = initialBounds;
-    const campusCorners = [
-      { lat: south, lon: west },
-      { lat: north, lon: east },
-    ];
-    map?.showBounds(zoomBounds(getEnclosingBounds([...points, ...campusCorners]), -ZOOM_MARGIN));
+    const enclosingBounds = getEnclosingBounds([...points, ...getCorners(initialBounds)]);
+    map?.showBounds(zoomBounds(enclosingBounds, -ZOOM_MARGIN));
   }
 
   function panAboveMiniCards(point: Point) {

@@ -2,20 +2,25 @@ import type { BoundingBox } from '@quadlet/core/geo';
 import type { ListingFilter } from '@quadlet/core/search/filter';
 import type { MapResult } from '@quadlet/core/search/results';
 import { useMemo } from 'react';
-import { useSearchMap } from '../queries';
-import { intersectBounds } from './bounds';
+import { useMapDetail } from '../queries';
+import { containsBounds, expandToGrid, intersectBounds } from './bounds';
+import { combineMapResults } from './map-detail';
 import { createPinIndex, type PinIndex } from './pin-index';
 
-const emptyResult = { points: [], isMerged: false };
+const emptyResult: MapResult = { points: [], isMerged: false, matchCount: 0 };
 
 /** Indexes `overview`. When that is merged into cells, finer points for the viewport replace it. */
 export function usePinIndex(
-  overview: MapResult | undefined,
   filter: ListingFilter,
   viewport: BoundingBox,
+  overview = emptyResult,
 ): PinIndex {
-  const bbox = overview?.isMerged ? intersectBounds(viewport, filter.bbox ?? viewport) : null;
-  const viewportResult = useSearchMap(bbox && { ...filter, bbox }).data;
-  const result = (bbox && viewportResult) ?? overview ?? emptyResult;
-  return useMemo(() => createPinIndex(result), [result]);
+  const gridBounds = expandToGrid(viewport);
+  const bbox = overview.isMerged ? intersectBounds(gridBounds, filter.bbox ?? gridBounds) : null;
+  const detail = useMapDetail(filter, bbox);
+  const isDetailComplete = Boolean(bbox && detail && containsBounds(detail.bbox, bbox));
+  return useMemo(() => {
+    if (!detail) return createPinIndex(overview);
+    return createPinIndex(isDetailComplete ? detail : combineMapResults(overview, detail));
+  }, [overview, detail, isDetailComplete]);
 }

@@ -1,14 +1,23 @@
+import { listingTypeLabels, listingTypes } from '@quadlet/core/listings/attributes';
 import { BATHROOM_STEP, MAX_ROOM_COUNT } from '@quadlet/core/listings/limits';
+import { MultipleChoice } from '../../../ui/form/ChipGroup';
 import { Stepper } from '../../../ui/form/Stepper';
-import { Column } from '../../../ui/Layout';
+import { Section } from '../../../ui/Section';
 import type { FilterSectionProps } from './use-filter-form';
 
 const formatMinimum = (count: number) => (count === 0 ? 'Any' : `${count}+`);
 const minimumProps = { min: 0, max: MAX_ROOM_COUNT, formatValue: formatMinimum };
 
-export function RoomFilters({ form: { values, setValue } }: FilterSectionProps) {
+export function HomeFilters({ form: { values, setValue } }: FilterSectionProps) {
   return (
-    <Column gap="sm">
+    <Section title="The place">
+      <MultipleChoice
+        label="Type"
+        options={listingTypes}
+        getLabel={(type) => listingTypeLabels[type]}
+        values={values.types ?? []}
+        onChange={(types) => setValue('types', types)}
+      />
       <Stepper
         label="Bedrooms"
         {...minimumProps}
@@ -22,6 +31,6 @@ export function RoomFilters({ form: { values, setValue } }: FilterSectionProps) 
         value={values.minBathrooms ?? 0}
         onChange={(count) => setValue('minBathrooms', count)}
       />
-    </Column>
+    </Section>
   );
 }
