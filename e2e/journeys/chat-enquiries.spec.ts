@@ -4,7 +4,7 @@ import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
 import { createEnquiry } from '@quadlet/dev/testing/fixtures/chat';
 import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
 import { getMessageInput, getMessageList, launchInConversation } from '../support/chat';
-import { getButton, getText, goBack, openTab, updateDeviceSettings } from '../support/device';
+import { getButton, getText, openTab, updateDeviceSettings } from '../support/device';
 import { expect, test } from '../support/test';
 
 test(
@@ -86,7 +86,6 @@ test('a poster narrows Chats to one listing and archives a chat', async ({
   await getButton(phone, /^Lena/).click();
   await getButton(phone, 'Chat options').click();
   await getButton(phone, 'Archive').click();
-  await goBack(phone);
   await expect(getText(phone, 'No chats about this listing')).toBeVisible();
   await getButton(phone, 'Show archived chats').click();
   await expect(getButton(phone, /^Lena/)).toBeVisible();

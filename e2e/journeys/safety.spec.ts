@@ -57,6 +57,16 @@ test.describe('safety', { tag: '@safety' }, () => {
     await expect(getMessageList(posterPhone)).not.toContainText('Possible scam');
   });
 
+  test('a scam warning opens the report of its message', async ({ server, openDevice }) => {
+    const { poster, seeker, conversationId } = await createConversation(server);
+    await sendMessage(server, seeker, conversationId, SCAM_TEXT);
+    const phone = await openDevice(poster, launchInConversation(conversationId));
+
+    await getButton(phone, 'Report').click();
+
+    await expect(getText(phone, "What's wrong with this message?")).toBeVisible();
+  });
+
   test('a reported message leads to a ban in the console', async ({ server, openDevice, page }) => {
     const operator = await createOperator(server);
     const { poster, seeker, conversationId } = await createConversation(server);

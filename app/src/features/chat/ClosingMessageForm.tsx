@@ -1,5 +1,6 @@
 import { chatEndpoints, closingMessageSchema, type Enquiry } from '@quadlet/core/chat/endpoints';
 import type { ListingType } from '@quadlet/core/listings/attributes';
+import { useNavigation } from '@react-navigation/native';
 import { useApi, useIsOnline } from '../../services';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -7,6 +8,7 @@ import { Card } from '../../ui/Card';
 import { Field } from '../../ui/form/Field';
 import { SwitchRow } from '../../ui/form/SwitchRow';
 import { TextField } from '../../ui/form/TextField';
+import { useDiscardGuard } from '../../ui/form/use-discard-guard';
 import { useForm } from '../../ui/form/use-form';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -16,7 +18,6 @@ interface ClosingMessageFormProps {
   listingId: string;
   listingType: ListingType;
   enquiries: Enquiry[];
-  onDone: () => void;
 }
 
 function suggestClosingText(listingType: ListingType): string {
@@ -26,28 +27,26 @@ function suggestClosingText(listingType: ListingType): string {
 
 const formatPeopleCount = (count: number) => (count === 1 ? '1 person' : `${count} people`);
 
-export function ClosingMessageForm({
-  listingId,
-  listingType,
-  enquiries,
-  onDone,
-}: ClosingMessageFormProps) {
+export function ClosingMessageForm({ listingId, listingType, enquiries }: ClosingMessageFormProps) {
+  const navigation = useNavigation();
   const api = useApi();
   const isOnline = useIsOnline();
   const showToast = useShowToast();
+  const suggestedText = suggestClosingText(listingType);
   const form = useForm({
     schema: closingMessageSchema,
     initialValues: {
-      text: suggestClosingText(listingType),
+      text: suggestedText,
       conversationIds: enquiries.map((enquiry) => enquiry.conversationId),
     },
     async onSubmit(body) {
       await api.request(chatEndpoints.sendClosingMessage, { params: { id: listingId }, body });
       showToast(`Sent to ${formatPeopleCount(body.conversationIds.length)}`);
-      onDone();
+      leaveScreen();
     },
   });
-  const { conversationIds } = form.values;
+  const { text, conversationIds } = form.values;
+  const leaveScreen = useDiscardGuard(text !== suggestedText);
 
   function setIsRecipient(conversationId: string, isRecipient: boolean) {
     const otherIds = conversationIds.filter((id) => id !== conversationId);
@@ -63,7 +62,7 @@ export function ClosingMessageForm({
         isLoading={form.isSubmitting}
         onPress={form.submit}
       />
-      <Button label="Not now" variant="plain" onPress={onDone} />
+      <Button label="Not now" variant="plain" onPress={() => navigation.goBack()} />
     </>
   );
 

@@ -15,14 +15,7 @@ export function ClosingMessageScreen({ route, navigation }: ScreenProps<'Closing
 
   if (query.data && query.data.items.length > 0) {
     const { listingType, items } = query.data;
-    return (
-      <ClosingMessageForm
-        listingId={listingId}
-        listingType={listingType}
-        enquiries={items}
-        onDone={goBack}
-      />
-    );
+    return <ClosingMessageForm listingId={listingId} listingType={listingType} enquiries={items} />;
   }
   return (
     <Screen>

@@ -1,17 +1,16 @@
 import type { Conversation, ConversationSettings } from '@quadlet/core/chat/conversation';
 import { chatEndpoints } from '@quadlet/core/chat/endpoints';
-import type { Page } from '@quadlet/core/contract/page';
 import {
   queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
+import { flattenPages } from '../../client/pages';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useApi } from '../../services';
 import { useShowError } from '../../ui/ToastProvider';
@@ -46,9 +45,6 @@ export async function refreshChatQueries(queryClient: QueryClient): Promise<void
   const queryKeys = [conversations, conversation, unreadCount, enquiredListings];
   await Promise.all(queryKeys.map((queryKey) => refreshQuery(queryClient, queryKey)));
 }
-
-const flattenPages = ({ pages }: InfiniteData<Page<Conversation>>) =>
-  pages.flatMap((page) => page.items);
 
 export function useConversations(filter: ChatsFilter) {
   const api = useApi();

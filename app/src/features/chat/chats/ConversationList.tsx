@@ -1,7 +1,11 @@
 import type { Conversation } from '@quadlet/core/chat/conversation';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
+import { loadNextPage } from '../../../client/pages';
+import { useManualRefresh } from '../../../client/use-manual-refresh';
+import { useRefetchOnFocus } from '../../../client/use-refetch-on-focus';
+import { NextPageButton } from '../../../ui/NextPageButton';
 import { QueryView } from '../../../ui/QueryView';
 import { useConversations, type ChatsFilter } from '../queries';
 import { ChatsEmptyState } from './ChatsEmptyState';
@@ -16,18 +20,9 @@ const renderRow: ListRenderItem<Conversation> = ({ item }) => (
 export function ConversationList({ filter }: { filter: ChatsFilter }) {
   const query = useConversations(filter);
   const listRef = useRef<FlashListRef<Conversation>>(null);
-  // Each incoming message refetches too, and that must not show the spinner.
-  const [isPulled, setIsPulled] = useState(false);
+  const { isRefreshing, startRefresh } = useManualRefresh(query.refetch);
+  useRefetchOnFocus(query);
   useScrollToTop(listRef);
-
-  function refreshList() {
-    setIsPulled(true);
-    void query.refetch().finally(() => setIsPulled(false));
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
 
   return (
     <QueryView query={query} skeleton={skeleton}>
@@ -41,10 +36,12 @@ export function ConversationList({ filter }: { filter: ChatsFilter }) {
             keyExtractor={getKey}
             renderItem={renderRow}
             maintainVisibleContentPosition={{ disabled: true }}
-            refreshing={isPulled && query.isFetching}
-            onRefresh={refreshList}
-            onEndReached={loadNextPage}
-            ListFooterComponent={query.isFetchingNextPage ? ConversationRowSkeleton : null}
+            refreshing={isRefreshing}
+            onRefresh={startRefresh}
+            onEndReached={() => void loadNextPage(query)}
+            ListFooterComponent={
+              query.isFetchingNextPage ? ConversationRowSkeleton : <NextPageButton query={query} />
+            }
           />
         )
       }

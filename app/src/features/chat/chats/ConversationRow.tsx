@@ -1,6 +1,7 @@
 import type { Conversation } from '@quadlet/core/chat/conversation';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { View } from 'react-native';
+import { Avatar } from '../../../ui/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Layout';
 import { Skeleton } from '../../../ui/Skeleton';
@@ -11,7 +12,10 @@ import { formatActivityTime } from '../format-time';
 import { ListingThumbnail } from '../ListingThumbnail';
 import { useShowConversation } from '../use-open-conversation';
 
-const THUMBNAIL_SIZE = sizes.control + spacing.lg;
+const THUMBNAIL_SIZE = sizes.control + spacing.sm;
+const AVATAR_SIZE = THUMBNAIL_SIZE / 2;
+/** The time shares a line with the name, which needs the width more. */
+const MAX_TIME_SCALE = 1.3;
 
 function getPreview({ lastMessage, otherUser }: Conversation): string {
   if (!lastMessage) return 'No messages yet';
@@ -40,13 +44,23 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
       onPress={() => showConversation(conversation)}
       style={styles.row}
     >
-      <ListingThumbnail listing={listing} size={THUMBNAIL_SIZE} />
+      <View>
+        <ListingThumbnail listing={listing} size={THUMBNAIL_SIZE} />
+        <View style={styles.avatar}>
+          <Avatar name={otherUser.displayName} size={AVATAR_SIZE} />
+        </View>
+      </View>
       <Column gap="none" isFlexible>
         <Row>
           <Text isStrong numberOfLines={1} style={styles.flexible}>
             {otherUser.displayName}
           </Text>
-          <Text variant="caption" color={isUnread ? 'accent' : 'textMuted'} isStrong={isUnread}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_TIME_SCALE}
+            color={isUnread ? 'accent' : 'textMuted'}
+            isStrong={isUnread}
+          >
             {time}
           </Text>
         </Row>
@@ -87,9 +101,17 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+  },
+  avatar: {
+    position: 'absolute',
+    right: -spacing.sm,
+    bottom: -spacing.sm,
+    borderWidth: 2,
+    borderColor: colors.background,
+    borderRadius: radii.round,
   },
   flexible: { flex: 1 },
   unreadCount: {

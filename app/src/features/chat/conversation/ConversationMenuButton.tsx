@@ -1,4 +1,4 @@
-import type { Conversation, ConversationSettings } from '@quadlet/core/chat/conversation';
+import type { Conversation } from '@quadlet/core/chat/conversation';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Ban from 'lucide-react-native/icons/ban';
@@ -22,25 +22,26 @@ interface ConversationMenuButtonProps {
 }
 
 function useSettingsItems({ id, isMuted, isArchived }: Conversation): ListRowProps[] {
+  const navigation = useNavigation();
   const showToast = useShowToast();
   const { mutate } = useUpdateConversation(id);
-  const updateSettings = (settings: ConversationSettings, confirmation: string) =>
-    mutate(settings, { onSuccess: () => showToast(confirmation) });
+
+  function toggleMuted() {
+    const onSuccess = () => showToast(isMuted ? 'Chat unmuted' : 'Chat muted');
+    mutate({ isMuted: !isMuted }, { onSuccess });
+  }
+
+  function toggleArchived() {
+    function onSuccess() {
+      showToast(isArchived ? 'Moved to Chats' : 'Chat archived');
+      if (!isArchived && navigation.isFocused()) navigation.goBack();
+    }
+    mutate({ isArchived: !isArchived }, { onSuccess });
+  }
+
   return [
-    {
-      label: isMuted ? 'Unmute' : 'Mute',
-      icon: isMuted ? Bell : BellOff,
-      onPress: () => updateSettings({ isMuted: !isMuted }, isMuted ? 'Chat unmuted' : 'Chat muted'),
-    },
-    {
-      label: isArchived ? 'Unarchive' : 'Archive',
-      icon: Archive,
-      onPress: () =>
-        updateSettings(
-          { isArchived: !isArchived },
-          isArchived ? 'Moved to Chats' : 'Chat archived',
-        ),
-    },
+    { label: isMuted ? 'Unmute' : 'Mute', icon: isMuted ? Bell : BellOff, onPress: toggleMuted },
+    { label: isArchived ? 'Unarchive' : 'Archive', icon: Archive, onPress: toggleArchived },
   ];
 }
 

@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { Banner } from '../../../ui/Banner';
 import { Screen } from '../../../ui/Screen';
+import { useIsKeyboardVisible } from '../../../ui/use-is-keyboard-visible';
 import { Composer } from './Composer';
 import { ConversationBanner } from './ConversationBanner';
 import { ConversationMenuButton } from './ConversationMenuButton';
@@ -12,6 +13,7 @@ import { ThreadView } from './ThreadView';
 
 export function ConversationView({ conversation }: { conversation: Conversation }) {
   const navigation = useNavigation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [isReporting, setIsReporting] = useState(false);
 
   useLayoutEffect(() => {
@@ -35,7 +37,8 @@ export function ConversationView({ conversation }: { conversation: Conversation 
   return (
     <Screen
       isScrollable={false}
-      header={<PinnedListing conversation={conversation} />}
+      // On a small phone, the keyboard leaves too little height for both this and the messages.
+      header={!isKeyboardVisible && <PinnedListing conversation={conversation} />}
       footer={<Composer conversation={conversation} />}
     >
       {isReporting ? (

@@ -1,4 +1,6 @@
 import type { Message } from '@quadlet/core/chat/message';
+import type { Viewing } from '@quadlet/core/chat/viewing';
+import { viewingTitles } from '@quadlet/core/chat/viewing-text';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,6 +23,9 @@ interface MessageRowProps extends MessageLayout {
   onReport: ((messageId: string) => void) | undefined;
 }
 
+/** For a message whose viewing has a newer card, which shows the times that still apply. */
+const summarizeViewing = ({ mode, status }: Viewing) => `${viewingTitles[mode]} ${status}`;
+
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const { message, isOwn, receipt, onReport } = props;
   const { id, conversationId, text, viewing, sentAt } = message;
@@ -36,7 +41,11 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
         {viewing && props.isViewingCard ? (
           <ViewingCard conversationId={conversationId} viewing={viewing} canSend={props.canSend} />
         ) : (
-          <Bubble text={text} isOwn={isOwn} isFirstInGroup={props.isFirstInGroup} />
+          <Bubble
+            text={viewing ? summarizeViewing(viewing) : text}
+            isOwn={isOwn}
+            isFirstInGroup={props.isFirstInGroup}
+          />
         )}
         {onReport && !isOwn && (
           <IconButton
@@ -47,7 +56,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
           />
         )}
       </Row>
-      {!isOwn && !viewing && <ScamWarning text={text} />}
+      {!isOwn && !viewing && <ScamWarning message={message} />}
       {props.isLastInGroup && (
         <Text variant="caption" color="textMuted" style={isOwn && styles.ownCaption}>
           {receipt ? `${time} · ${receipt}` : time}

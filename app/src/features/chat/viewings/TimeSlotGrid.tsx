@@ -1,11 +1,46 @@
 import { MAX_PROPOSED_TIMES } from '@quadlet/core/chat/viewing';
 import type { CalendarDate } from '@quadlet/core/dates';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../ui/Chip';
+import { View } from 'react-native';
 import { Field } from '../../../ui/form/Field';
-import { spacing } from '../../../ui/theme';
+import { Row } from '../../../ui/Layout';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 import { useCampus } from '../../accounts/session';
-import { getTimeSlots } from './viewing-times';
+import { getTimeSlots, type TimeSlot } from './viewing-times';
+
+interface TimeSlotButtonProps {
+  slot: TimeSlot;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TimeSlotButton({
+  slot: { label, deviceLabel },
+  isSelected,
+  onPress,
+}: TimeSlotButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      accessibilityHint={deviceLabel && `${deviceLabel} for you`}
+      onPress={onPress}
+      style={[styles.slot, isSelected && styles.selected]}
+    >
+      <Text variant="small" color={isSelected ? 'accent' : 'text'} isStrong>
+        {label}
+      </Text>
+      {deviceLabel !== undefined && (
+        <Text variant="caption" color={isSelected ? 'accent' : 'textMuted'}>
+          {deviceLabel}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
 
 interface TimeSlotGridProps {
   date: CalendarDate;
@@ -15,29 +50,42 @@ interface TimeSlotGridProps {
 }
 
 export function TimeSlotGrid({ date, times, onToggle }: TimeSlotGridProps) {
+  const styles = useStyles();
   const slots = getTimeSlots(date, useCampus().timeZone, new Date());
+  const hasDeviceLabels = slots.some(({ deviceLabel }) => deviceLabel !== undefined);
+  if (slots.length === 0) return <Text color="textMuted">No times are left on this day.</Text>;
   return (
-    <Field
-      label={`Offer up to ${MAX_PROPOSED_TIMES} times (campus time)`}
-      hint={slots.length === 0 ? 'No times are left on this day.' : undefined}
-    >
-      <View role="group" aria-label="Times" style={styles.grid}>
-        {slots.map(({ time, label }) => (
-          <View key={time} style={styles.cell}>
-            <Chip
-              role="checkbox"
-              label={label}
-              isSelected={times.includes(time)}
-              onPress={() => onToggle(time)}
+    <>
+      <Field
+        label={`Offer up to ${MAX_PROPOSED_TIMES} times, on any days`}
+        hint={hasDeviceLabels ? 'Campus time, with yours below it' : undefined}
+      />
+      <Row role="group" aria-label="Times" gap="none" isWrapping style={styles.grid}>
+        {slots.map((slot) => (
+          <View key={slot.time} style={styles.cell}>
+            <TimeSlotButton
+              slot={slot}
+              isSelected={times.includes(slot.time)}
+              onPress={() => onToggle(slot.time)}
             />
           </View>
         ))}
-      </View>
-    </Field>
+      </Row>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  cell: { width: '33.33%', paddingHorizontal: spacing.xs },
-});
+const useStyles = createThemedStyles((colors) => ({
+  grid: { margin: -spacing.xs },
+  // Three columns, or fewer when large text needs the width.
+  cell: { flexGrow: 1, minWidth: '33.3%', padding: spacing.xs },
+  slot: {
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

@@ -8,7 +8,7 @@ import { formatViewingTime, viewingTitles } from '@quadlet/core/chat/viewing-tex
 import dayjs from 'dayjs';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Video from 'lucide-react-native/icons/video';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -16,15 +16,16 @@ import { useDialogs } from '../../../ui/DialogProvider';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
-import type { Tone } from '../../../ui/theme';
+import { createThemedStyles, radii, spacing, type Tone } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useCampus, useProfile } from '../../accounts/session';
 import { useChatClient, useChatState } from '../chat-context';
 import { ViewingTime } from './ViewingTime';
 
-const statusBadges: Record<Viewing['status'], { label: string; tone: Tone }> = {
+const statusBadges: Record<Viewing['status'] | 'expired', { label: string; tone: Tone }> = {
   proposed: { label: 'Proposed', tone: 'warning' },
   accepted: { label: 'Confirmed', tone: 'accent' },
+  expired: { label: 'Expired', tone: 'neutral' },
   declined: { label: 'Declined', tone: 'neutral' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
 };
@@ -39,6 +40,7 @@ const isUpcoming = (time: string) => dayjs().isBefore(time);
 
 export function ViewingCard({ conversationId, viewing, canSend }: ViewingCardProps) {
   const { id: viewingId, mode, status, proposerId } = viewing;
+  const styles = useStyles();
   const client = useChatClient();
   const { timeZone } = useCampus();
   const { askToConfirm } = useDialogs();
@@ -49,6 +51,7 @@ export function ViewingCard({ conversationId, viewing, canSend }: ViewingCardPro
   const times = getViewingTimes(viewing);
   const isActionable = isViewingOpen(viewing) && times.some(isUpcoming);
   const needsMyAnswer = isActionable && isInvitee && status === 'proposed';
+  const isExpired = status === 'proposed' && !isActionable;
   const isDisabled = !canSend || isAnswering;
 
   const sendAnswer = (answer: ViewingAnswer) => client.sendMessage(conversationId, answer);
@@ -71,18 +74,19 @@ export function ViewingCard({ conversationId, viewing, canSend }: ViewingCardPro
             <Icon icon={mode === 'video' ? Video : DoorOpen} color="accent" />
             <Text isStrong>{viewingTitles[mode]}</Text>
           </Row>
-          <Badge {...statusBadges[status]} />
+          <Badge {...statusBadges[isExpired ? 'expired' : status]} />
         </Row>
         {times.map((time) => (
-          <Row key={time} isSpread>
+          <Row key={time} isSpread isWrapping>
             <ViewingTime time={time} isVoid={!isViewingOpen(viewing)} />
             {needsMyAnswer && (
               <Touchable
                 aria-label={`Accept ${formatViewingTime(time, timeZone)}`}
                 disabled={isDisabled || !isUpcoming(time)}
                 onPress={() => sendAnswer({ kind: 'accept_viewing', viewingId, time })}
+                style={styles.acceptButton}
               >
-                <Text color="accent" isStrong>
+                <Text variant="small" color="accent" isStrong>
                   Accept
                 </Text>
               </Touchable>
@@ -110,7 +114,12 @@ export function ViewingCard({ conversationId, viewing, canSend }: ViewingCardPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   container: { width: '90%', flexShrink: 1 },
   title: { flexShrink: 1 },
-});
+  acceptButton: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.accentTint,
+  },
+}));

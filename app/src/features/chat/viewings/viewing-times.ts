@@ -1,6 +1,9 @@
 import { formatViewingTime } from '@quadlet/core/chat/viewing-text';
 import { getDateInTimeZone, MINUTE_MS, type CalendarDate } from '@quadlet/core/dates';
 import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
 
 const FIRST_SLOT_TIME = '08:00';
 const SLOT_MINUTES = 30;
@@ -28,15 +31,30 @@ function convertWallClock(wallClock: string, timeZone: string): number {
   return subtractOffsetAt(subtractOffsetAt(wallClockMs));
 }
 
+function isDeviceOnCampusTime(instant: Date, campusTimeZone: string): boolean {
+  return getUtcOffsetMinutes(instant, campusTimeZone) === -instant.getTimezoneOffset();
+}
+
+export interface TimeSlot {
+  time: string;
+  label: string;
+  /** Undefined when the clock of the device shows the same as that of the campus. */
+  deviceLabel: string | undefined;
+}
+
 /** Returns the half hours of `date` at the campus that are after `now`. */
-export function getTimeSlots(date: CalendarDate, timeZone: string, now: Date) {
+export function getTimeSlots(date: CalendarDate, timeZone: string, now: Date): TimeSlot[] {
   const firstWallClock = `${date}T${FIRST_SLOT_TIME}`;
   const firstSlotMs = convertWallClock(firstWallClock, timeZone);
+  const hasDeviceLabels = !isDeviceOnCampusTime(new Date(firstSlotMs), timeZone);
   const slots = Array.from({ length: SLOT_COUNT }, (_, index) => {
     const offsetMinutes = index * SLOT_MINUTES;
+    const instant = dayjs(firstSlotMs).add(offsetMinutes, 'minute');
     return {
-      time: new Date(firstSlotMs + offsetMinutes * MINUTE_MS).toISOString(),
-      label: dayjs(firstWallClock).add(offsetMinutes, 'minute').format('h:mm A'),
+      time: instant.toISOString(),
+      // UTC arithmetic is not shifted by a daylight saving change in the zone of the device.
+      label: dayjs.utc(firstWallClock).add(offsetMinutes, 'minute').format('h:mm A'),
+      deviceLabel: hasDeviceLabels ? instant.format('ddd h:mm A') : undefined,
     };
   });
   return slots.filter(({ time }) => new Date(time) > now);
@@ -44,8 +62,6 @@ export function getTimeSlots(date: CalendarDate, timeZone: string, now: Date) {
 
 /** Returns null when the clock of the device shows the same as that of the campus. */
 export function formatDeviceTime(time: string, campusTimeZone: string): string | null {
-  const instant = new Date(time);
-  const isSameOffset =
-    getUtcOffsetMinutes(instant, campusTimeZone) === -instant.getTimezoneOffset();
-  return isSameOffset ? null : `${formatViewingTime(time)} for you`;
+  if (isDeviceOnCampusTime(new Date(time), campusTimeZone)) return null;
+  return `${formatViewingTime(time)} for you`;
 }

@@ -2,17 +2,16 @@ import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import { useMutation } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useApi } from '../../../services';
-import { IconButton } from '../../../ui/IconButton';
+import { Chip } from '../../../ui/Chip';
 import { useShowError, useShowToast } from '../../../ui/ToastProvider';
 
-interface InsertAddressButtonProps {
+interface InsertAddressChipProps {
   listingId: string;
-  isDisabled: boolean;
   onInsert: (address: string) => void;
 }
 
 /** The address only reaches the input. The owner decides whether to send it. */
-export function InsertAddressButton({ listingId, isDisabled, onInsert }: InsertAddressButtonProps) {
+export function InsertAddressChip({ listingId, onInsert }: InsertAddressChipProps) {
   const api = useApi();
   const showToast = useShowToast();
   const { mutate, isPending } = useMutation({
@@ -21,13 +20,10 @@ export function InsertAddressButton({ listingId, isDisabled, onInsert }: InsertA
       addressText ? onInsert(addressText) : showToast('This listing has a pin but no address'),
     onError: useShowError(),
   });
-  return (
-    <IconButton
-      icon={MapPin}
-      color="accent"
-      label="Insert address"
-      isDisabled={isDisabled || isPending}
-      onPress={mutate}
-    />
-  );
+
+  function insertAddress() {
+    if (!isPending) mutate();
+  }
+
+  return <Chip icon={MapPin} label="Insert address" onPress={insertAddress} />;
 }
