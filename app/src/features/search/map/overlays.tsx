@@ -22,7 +22,7 @@ export function buildCampusRings(campus: Point, strokeColor: string): MapCircle[
   }));
 }
 
-export function buildCampusMarkers(campus: University, zoom: number): MapMarker[] {
+export function buildCampusMarkers(campus: University, zoom = MIN_RING_LABEL_ZOOM): MapMarker[] {
   const ringLabels = RING_MILES.map((miles) => ({
     id: `ring-label-${miles}`,
     point: movePoint(campus, miles * METERS_PER_MILE, 0),
