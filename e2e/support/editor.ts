@@ -54,8 +54,8 @@ export async function addPhotos(page: Page, photoCount: number) {
 /** Chooses `dayOfMonth` in the month after the one that the calendar opens on. */
 export async function chooseDateInNextMonth(page: Page, label: string, dayOfMonth: number) {
   await getButton(page, new RegExp(`^${label}:`)).click();
-  await getButton(page, /^Next/).click();
-  await getButton(page, String(dayOfMonth)).click();
+  await getButton(page, 'Next month').click();
+  await getButton(page, new RegExp(`^\\w+day, \\w+ ${dayOfMonth},`)).click();
 }
 
 /** Fills every required field but the photos. The sublet runs from next month to the one after. */

@@ -14,22 +14,21 @@ export function getPins(page: Page) {
   return page.getByRole('group', { name: 'Map of listings' }).getByRole('button');
 }
 
-/** Picks `date` on the calendar of the filter sheet's field `label`. */
+/** Picks `date` in the filter sheet's field `label`, paging forward from the calendar's month. */
 export async function chooseFilterDate(
   page: Page,
   label: 'Available from' | 'To',
   date: CalendarDate,
 ) {
-  const day = new Date(date);
-  const monthName = day.toLocaleString('en-US', { month: 'long', timeZone: 'UTC' });
+  const dayName = new Date(date).toLocaleDateString('en-US', {
+    dateStyle: 'full',
+    timeZone: 'UTC',
+  });
   await getButton(page, new RegExp(`^${label}: `)).click();
   const calendar = page.getByRole('dialog', { name: label, exact: true });
-  const yearOption = calendar.getByTestId('year-selector').getByText(date.slice(0, 4));
-  await calendar.getByTestId('btn-year').click();
-  await calendar.getByTestId('year-selector').waitFor();
-  if (!(await yearOption.isVisible())) await calendar.getByRole('button', { name: 'Next' }).click();
-  await yearOption.click();
-  await calendar.getByTestId('btn-month').click();
-  await calendar.getByTestId('month-selector').getByText(monthName).click();
-  await calendar.getByRole('button', { name: String(day.getUTCDate()), exact: true }).click();
+  const nextMonthButton = calendar.getByRole('button', { name: 'Next month' });
+  const dayButton = calendar.getByRole('button', { name: dayName });
+  await nextMonthButton.waitFor();
+  while (!(await dayButton.isVisible())) await nextMonthButton.click();
+  await dayButton.click();
 }

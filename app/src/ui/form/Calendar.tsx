@@ -1,13 +1,19 @@
+import { useCalendar } from '@marceloterreiro/flash-calendar';
 import type { CalendarDate } from '@quadlet/core/dates';
-import type { ColorName } from '@quadlet/core/palette';
 import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import DateTimePicker, { type CalendarComponents } from 'react-native-ui-datepicker';
-import { Icon } from '../Icon';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Layout';
 import { FontScaleLimit, Text } from '../Text';
-import { createThemedStyles, maxFontScales, radii, sizes } from '../theme';
-import { Touchable } from '../Touchable';
+import { maxFontScales, sizes, spacing } from '../theme';
+import { CalendarDay } from './CalendarDay';
+
+const MAX_WEEK_COUNT = 6;
 
 export interface CalendarProps {
   value: CalendarDate | null | undefined;
@@ -16,83 +22,60 @@ export interface CalendarProps {
   minDate?: CalendarDate;
 }
 
-interface CellState {
-  isSelected: boolean;
-  isDisabled?: boolean;
-  isToday?: boolean;
-}
-
-function getCellColor({ isSelected, isDisabled, isToday }: CellState): ColorName {
-  if (isSelected) return 'onAccent';
-  if (isDisabled) return 'borderStrong';
-  return isToday ? 'accent' : 'text';
-}
-
-function renderCell(text: string, state: CellState) {
-  return (
-    <Text color={getCellColor(state)} isStrong={state.isSelected || state.isToday}>
-      {text}
-    </Text>
-  );
-}
-
-function renderSelector({ text, onPress }: { text: string; onPress: () => void }) {
-  return (
-    <Touchable onPress={onPress}>
-      <Text isStrong isCentered>
-        {text}
-      </Text>
-    </Touchable>
-  );
-}
-
-const components: CalendarComponents = {
-  IconPrev: <Icon icon={ChevronLeft} />,
-  IconNext: <Icon icon={ChevronRight} />,
-  MonthSelector: renderSelector,
-  YearSelector: ({ year, yearRange, isOpen, onPress }) =>
-    renderSelector({ text: isOpen ? yearRange : year, onPress }),
-  Day: (day) => renderCell(day.text, day),
-  Month: (month) => renderCell(month.name.short, month),
-  Year: (year) => renderCell(year.text, year),
-  Weekday: ({ name }) => (
-    <Text variant="caption" color="textMuted">
-      {name.min}
-    </Text>
-  ),
-};
-
 export function Calendar({ value, onChange, minDate }: CalendarProps) {
-  const styles = useStyles();
-  const initialMonth = dayjs(value ?? minDate);
+  const [month, setMonth] = useState(() => dayjs(value ?? minDate).startOf('month'));
+  const { weeksList, weekDaysList, calendarRowMonth } = useCalendar({
+    calendarMonthId: month.format('YYYY-MM-DD'),
+    calendarMinDateId: minDate,
+    // The default formats construct an `Intl.DateTimeFormat` for each cell.
+    getCalendarMonthFormat: (date) => dayjs(date).format('MMM YYYY'),
+    getCalendarWeekDayFormat: (date) => dayjs(date).format('dd'),
+    getCalendarDayFormat: (date) => dayjs(date).format('D'),
+  });
+  const addMonths = (monthCount: number) => setMonth(month.add(monthCount, 'month'));
+
   return (
     <FontScaleLimit max={maxFontScales.grid}>
-      <DateTimePicker
-        mode="single"
-        date={value ?? undefined}
-        minDate={minDate}
-        month={initialMonth.month()}
-        year={initialMonth.year()}
-        onChange={({ date }) => onChange(dayjs(date).format('YYYY-MM-DD'))}
-        components={components}
-        styles={{
-          button_prev: styles.arrow,
-          button_next: styles.arrow,
-          selected: styles.selected,
-          selected_month: styles.selected,
-          selected_year: styles.selected,
-        }}
-      />
+      <Column gap="sm" style={styles.calendar}>
+        <Row gap="none">
+          <IconButton icon={ChevronsLeft} label="Previous year" onPress={() => addMonths(-12)} />
+          <IconButton icon={ChevronLeft} label="Previous month" onPress={() => addMonths(-1)} />
+          <Text aria-live="polite" isStrong isCentered style={styles.flexible}>
+            {calendarRowMonth}
+          </Text>
+          <IconButton icon={ChevronRight} label="Next month" onPress={() => addMonths(1)} />
+          <IconButton icon={ChevronsRight} label="Next year" onPress={() => addMonths(12)} />
+        </Row>
+        <Row gap="none" aria-hidden>
+          {weekDaysList.map((name) => (
+            <Text key={name} variant="caption" color="textMuted" isCentered style={styles.flexible}>
+              {name}
+            </Text>
+          ))}
+        </Row>
+        <Column gap="none" style={styles.weeks}>
+          {weeksList.map((week, weekIndex) => (
+            <Row key={weekIndex} gap="none">
+              {week.map((day) => (
+                <CalendarDay
+                  key={day.id}
+                  day={day}
+                  isSelected={day.id === value}
+                  onPress={() => onChange(day.id)}
+                />
+              ))}
+            </Row>
+          ))}
+        </Column>
+      </Column>
     </FontScaleLimit>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  arrow: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  selected: { borderRadius: radii.md, backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({
+  // Seven 44-point days need part of the sheet's padding on a 320-point screen.
+  calendar: { marginHorizontal: -spacing.md },
+  flexible: { flex: 1 },
+  // A constant height keeps the arrows still from one month to the next.
+  weeks: { minHeight: MAX_WEEK_COUNT * sizes.touchTarget },
+});
