@@ -2,8 +2,13 @@ import type { Point } from '@quadlet/core/geo';
 import { MINUTE_MS, SECOND_MS } from '@quadlet/core/dates';
 import Geolocation from '@react-native-community/geolocation';
 
-// The permissions port does the asking. Without Play services, Android's own provider is used.
-Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'playServices' });
+Geolocation.setRNConfiguration({
+  // The permissions port requests the permission.
+  skipPermissionRequests: true,
+  // 'playServices' ignores `timeout`, and crashes when a request starts while another is pending:
+  // https://github.com/michalchudziak/react-native-geolocation/issues/357
+  locationProvider: 'android',
+});
 
 export function getCurrentLocation(): Promise<Point> {
   return new Promise((resolve, reject) => {
