@@ -66,3 +66,19 @@ test('only the first three pages of a list are stored', async () => {
     pageParams: [0, 1, 2],
   });
 });
+
+test('an older query that would exceed the size limit is left out', async () => {
+  const queryClient = createQueryClient();
+  for (const [kind, length] of [
+    ['cards', 100],
+    ['older-thread', 400_000],
+    ['newer-thread', 400_000],
+  ] as const) {
+    await cacheData(queryClient, [kind], 'x'.repeat(length));
+    jest.advanceTimersByTime(1);
+  }
+
+  const restoredQueries = (await saveAndRestore(queryClient)).getQueryCache().getAll();
+
+  expect(restoredQueries.map(({ queryKey }) => queryKey)).toEqual([['newer-thread'], ['cards']]);
+});

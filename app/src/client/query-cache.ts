@@ -14,6 +14,8 @@ const CACHE_VERSION = '1';
 // The cache is serialized on the JavaScript thread after each change, so its size is bounded.
 const MAX_PERSISTED_QUERIES_PER_KIND = 12;
 const MAX_PERSISTED_PAGES = 3;
+/** Android cannot read a stored value over 2 MB, and a character takes up to three bytes. */
+const MAX_PERSISTED_CHARACTERS = 600_000;
 
 /** Spread into a query's options to keep its data for offline use and cold starts. */
 export const persistedQueryOptions = { gcTime: CACHE_LIFETIME_MS, meta: { isPersisted: true } };
@@ -43,20 +45,26 @@ function dropLaterPages(data: unknown): unknown {
   };
 }
 
-/** A query's kind is the first element of its key. */
+/** Keeps the most recent queries that fit the limits. A query's kind is its key's first element. */
 function serializeRecentQueries(client: PersistedClient): string {
-  const countByKind = new Map<unknown, number>();
-  const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter(({ queryKey: [kind] }) => {
-      const count = (countByKind.get(kind) ?? 0) + 1;
-      countByKind.set(kind, count);
-      return count <= MAX_PERSISTED_QUERIES_PER_KIND;
-    })
-    .map((query) => ({
+  const recentQueries = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries: typeof recentQueries = [];
+  let characterCount = 0;
+  for (const query of recentQueries) {
+    const sameKindCount = queries.filter(
+      ({ queryKey }) => queryKey[0] === query.queryKey[0],
+    ).length;
+    if (sameKindCount >= MAX_PERSISTED_QUERIES_PER_KIND) continue;
+    const queryLength = JSON.stringify(query).length;
+    if (characterCount + queryLength > MAX_PERSISTED_CHARACTERS) continue;
+    characterCount += queryLength;
+    queries.push({
       ...query,
       state: { ...query.state, status: 'success', error: null, isInvalidated: true },
-    }));
+    });
+  }
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 

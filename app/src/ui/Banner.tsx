@@ -4,8 +4,9 @@ import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { getToneColors, radii, spacing, useColors, type Tone } from './theme';
+import { getToneColors, maxFontScales, radii, spacing, useColors, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   /** Nothing renders without one, so a form can pass its optional error directly. */
@@ -20,6 +21,7 @@ interface BannerProps {
 export function Banner({ message, tone = 'neutral', icon, action, isBar }: BannerProps) {
   const colors = useColors();
   const { foreground, background } = getToneColors(tone);
+  useAnnouncement(tone === 'danger' ? message : undefined);
   if (!message) return null;
   return (
     <Row
@@ -32,8 +34,14 @@ export function Banner({ message, tone = 'neutral', icon, action, isBar }: Banne
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()}>
-          <Text variant="small" color={foreground} isStrong style={styles.action}>
+        <Touchable onPress={() => action.onPress()} style={styles.actionTarget}>
+          <Text
+            variant="small"
+            color={foreground}
+            isStrong
+            maxFontSizeMultiplier={maxFontScales.bar}
+            style={styles.action}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -46,5 +54,6 @@ const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg },
   rounded: { borderRadius: radii.md },
   message: { flex: 1, paddingVertical: spacing.md },
+  actionTarget: { maxWidth: '40%' },
   action: { textAlign: 'right', textDecorationLine: 'underline' },
 });

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Action } from './Button';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { Row } from './Layout';
+import { RowText } from './RowText';
 import { spacing } from './theme';
 import { Touchable } from './Touchable';
 
@@ -34,14 +34,9 @@ export function ListRow({
     <Touchable onPress={() => onPress()} disabled={isDisabled} style={styles.row}>
       <Row gap="md">
         {icon && <Icon icon={icon} color={color} />}
-        <Column gap="none" isFlexible>
-          <Text color={color}>{label}</Text>
-          {detail !== undefined && (
-            <Text variant="small" color="textMuted">
-              {detail}
-            </Text>
-          )}
-        </Column>
+        <RowText color={color} detail={detail}>
+          {label}
+        </RowText>
         {accessory}
       </Row>
     </Touchable>

@@ -3,7 +3,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren } from 'react';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
-import { Heading, Text } from './Text';
+import { RowText } from './RowText';
+import { Heading } from './Text';
 import { Touchable } from './Touchable';
 
 export function Section({ title, children }: PropsWithChildren<{ title: string }>) {
@@ -34,14 +35,9 @@ export function CollapsibleSection({
     <Column>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)}>
         <Row>
-          <Column gap="none" isFlexible>
-            <Text variant="title">{title}</Text>
-            {hint !== undefined && (
-              <Text variant="small" color="textMuted">
-                {hint}
-              </Text>
-            )}
-          </Column>
+          <RowText variant="title" detail={hint}>
+            {title}
+          </RowText>
           <Icon icon={isOpen ? ChevronUp : ChevronDown} />
         </Row>
       </Touchable>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './Button';
 import { Icon } from './Icon';
@@ -9,6 +9,8 @@ import { createThemedStyles, maxFontScales, radii, sizes, spacing } from './them
 import { Touchable } from './Touchable';
 
 const MAX_SHOWN_COUNT = 99;
+/** iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ children }: PropsWithChildren) {
   const styles = useStyles();
@@ -31,7 +33,7 @@ export function TabBarItem({ label, icon, isSelected, unreadCount, onPress }: Ta
   const color = isSelected ? 'accent' : 'textMuted';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       onPress={onPress}

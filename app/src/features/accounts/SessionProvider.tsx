@@ -25,16 +25,18 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const [state, setState] = useState<SessionState>();
 
   useEffect(() => {
-    void readStoredSession(secureStorage)
-      .catch(() => null)
-      .then((session) => setState({ session }));
+    readStoredSession(secureStorage).then(
+      (session) => setState({ session }),
+      () => setState({ session: null, hasReadFailed: true }),
+    );
   }, [secureStorage]);
 
   const session = state?.session;
+  const isSignedOut = session === null && !state?.hasReadFailed;
   useEffect(() => {
     if (session) void secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
-    if (session === null) void secureStorage.removeItem(SESSION_KEY);
-  }, [secureStorage, session]);
+    if (isSignedOut) void secureStorage.removeItem(SESSION_KEY);
+  }, [secureStorage, session, isSignedOut]);
 
   const serverUrl = useServerUrl();
   const isOnline = useIsOnline();

@@ -17,6 +17,8 @@ export interface SessionState {
   session: Session | null;
   /** The server ended the last session, so the student did not choose to sign out. */
   hasExpired?: boolean;
+  /** Secure storage could not be read. Its session is kept, because the next start may succeed. */
+  hasReadFailed?: boolean;
 }
 
 export const [SessionContext, useSessionState] =

@@ -20,11 +20,6 @@ const pushKinds = [
   },
   { name: 'searchAlertsEnabled', label: 'Saved searches', hint: 'When a new listing matches' },
   { name: 'priceDropsEnabled', label: 'Price drops', hint: 'When a saved listing gets cheaper' },
-  {
-    name: 'listingRemindersEnabled',
-    label: 'Listing reminders',
-    hint: 'To check that yours is still available',
-  },
 ] as const;
 
 function SettingSwitches({ settings }: { settings: NotificationSettings }) {
@@ -49,6 +44,15 @@ function SettingSwitches({ settings }: { settings: NotificationSettings }) {
               ))}
             </>
           )}
+        </Card>
+      </Section>
+      <Section title="By push and email">
+        <Card>
+          <SwitchRow
+            label="Listing reminders"
+            hint="To check that yours is still available"
+            {...getSwitchProps('listingRemindersEnabled')}
+          />
         </Card>
       </Section>
       <Section title="By email">

@@ -2,6 +2,7 @@ import { use, useEffect, useRef, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { spacing } from '../theme';
+import { useAnnouncement } from '../use-announcement';
 import { FieldScrollerContext } from './field-scroller';
 
 export interface FieldProps {
@@ -14,6 +15,7 @@ export interface FieldProps {
 export function Field({ label, hint, error, children }: PropsWithChildren<Partial<FieldProps>>) {
   const invalidFields = use(FieldScrollerContext)?.invalidFields;
   const viewRef = useRef<View>(null);
+  useAnnouncement(error);
 
   useEffect(() => {
     const view = viewRef.current;

@@ -3,8 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { CardList } from '../Card';
 import { Icon } from '../Icon';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Row } from '../Layout';
+import { RowText } from '../RowText';
 import { createThemedStyles, sizes, spacing } from '../theme';
 import { Touchable } from '../Touchable';
 
@@ -38,12 +38,9 @@ export function RadioList<Value extends string>({
               style={[styles.option, isSelected && styles.selected]}
             >
               <Row gap="md">
-                <Column gap="none" isFlexible>
-                  <Text isStrong>{option.label}</Text>
-                  <Text variant="small" color="textMuted">
-                    {option.detail}
-                  </Text>
-                </Column>
+                <RowText isStrong detail={option.detail}>
+                  {option.label}
+                </RowText>
                 <Icon
                   icon={isSelected ? CircleCheck : Circle}
                   color={isSelected ? 'accent' : 'borderStrong'}

@@ -1,6 +1,6 @@
 import { StyleSheet, Switch } from 'react-native';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { Row } from '../Layout';
+import { RowText } from '../RowText';
 import { sizes, spacing, useColors } from '../theme';
 
 interface SwitchRowProps {
@@ -15,14 +15,7 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled }: SwitchRo
   const colors = useColors();
   return (
     <Row gap="lg" style={styles.row}>
-      <Column gap="none" isFlexible>
-        <Text>{label}</Text>
-        {hint !== undefined && (
-          <Text variant="small" color="textMuted">
-            {hint}
-          </Text>
-        )}
-      </Column>
+      <RowText detail={hint}>{label}</RowText>
       <Switch
         aria-label={label}
         value={value}

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
-import { Column, Row } from '../../../ui/Layout';
-import { Text } from '../../../ui/Text';
+import { Row } from '../../../ui/Layout';
+import { RowText } from '../../../ui/RowText';
 
 interface FactRowProps {
   icon: LucideIcon;
@@ -14,14 +14,7 @@ export function FactRow({ icon, text, detail }: FactRowProps) {
   return (
     <Row gap="md" style={styles.row}>
       <Icon icon={icon} color="textMuted" />
-      <Column gap="none" isFlexible>
-        <Text>{text}</Text>
-        {detail !== undefined && (
-          <Text variant="small" color="textMuted">
-            {detail}
-          </Text>
-        )}
-      </Column>
+      <RowText detail={detail}>{text}</RowText>
     </Row>
   );
 }

@@ -6,7 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Handshake from 'lucide-react-native/icons/handshake';
 import { Avatar } from '../../../ui/Avatar';
 import { Column, Row } from '../../../ui/Layout';
-import { Text } from '../../../ui/Text';
+import { RowText } from '../../../ui/RowText';
 import { useCampus, useToday } from '../../accounts/session';
 import { RoommateFitCard } from '../../roommates/RoommateFitCard';
 import { FactRow } from './FactRow';
@@ -26,15 +26,10 @@ export function PosterSection({ listing }: { listing: ListingDetail }) {
     <Column gap="lg">
       <Row gap="md">
         <Avatar name={poster.displayName} />
-        <Column gap="none" isFlexible>
-          <Text isStrong>
-            Posted by {poster.displayName}
-            {onBehalfName !== null && ` on behalf of ${onBehalfName}`}
-          </Text>
-          <Text variant="small" color="textMuted">
-            Joined {dayjs(poster.joinedAt).format('MMMM YYYY')}
-          </Text>
-        </Column>
+        <RowText isStrong detail={`Joined ${dayjs(poster.joinedAt).format('MMMM YYYY')}`}>
+          Posted by {poster.displayName}
+          {onBehalfName !== null && ` on behalf of ${onBehalfName}`}
+        </RowText>
       </Row>
       <FactRow
         icon={BadgeCheck}
