@@ -2,9 +2,10 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import {
+  commonErrors,
   createFieldError,
-  createNotFoundError,
   getFieldErrors,
+  ProblemError,
 } from '@quadlet/core/contract/errors';
 import { APP_NAME } from '@quadlet/core/links';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
@@ -12,6 +13,8 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import type { Context } from '../context';
+import { API_DESCRIPTION } from './api-description';
+import { allowEmptyJsonBody, parseQueryString } from './empty-input';
 import { registerHealthChecks } from './health';
 import { sendProblem } from './problem';
 import { registerRequestLog } from './request-log';
@@ -30,8 +33,10 @@ export async function createHttpServer({ config, db, log }: Context): Promise<Fa
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXY ?? false,
     frameworkErrors: sendProblem,
+    routerOptions: { querystringParser: parseQueryString },
   });
 
+  allowEmptyJsonBody(http);
   http.decorateRequest('viewer', null);
   http.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const result = schema.safeParse(input);
@@ -45,7 +50,10 @@ export async function createHttpServer({ config, db, log }: Context): Promise<Fa
         JSON.stringify(schema.parse(output)),
   );
   http.setErrorHandler(sendProblem);
-  http.setNotFoundHandler((request, reply) => sendProblem(createNotFoundError(), request, reply));
+  http.setNotFoundHandler((request, reply) => {
+    const detail = 'No endpoint has this method and path. See /openapi.json';
+    sendProblem(new ProblemError(commonErrors.notFound, { detail }), request, reply);
+  });
 
   // A connection that was busy at `close` would otherwise stay open for its next request.
   http.addHook('preClose', (done) => {
@@ -65,7 +73,8 @@ export async function createHttpServer({ config, db, log }: Context): Promise<Fa
     transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
-      info: { title: `${APP_NAME} API`, version: '1' },
+      info: { title: `${APP_NAME} API`, version: '1', description: API_DESCRIPTION },
+      servers: [{ url: config.PUBLIC_URL }],
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });

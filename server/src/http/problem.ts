@@ -23,5 +23,6 @@ export function sendProblem(error: unknown, request: FastifyRequest, reply: Fast
   const problem = convertToProblem(error);
   if (problem.status >= 500) request.log.error({ err: error }, 'Request failed');
   if (problem.retryAfterSeconds) reply.header('retry-after', problem.retryAfterSeconds);
+  if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
   reply.code(problem.status).type('application/problem+json').send(problem);
 }

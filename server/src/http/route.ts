@@ -36,6 +36,11 @@ export function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
+const problemResponse = {
+  description: 'An error',
+  content: { 'application/problem+json': { schema: problemSchema } },
+};
+
 function buildSchema(endpoint: Endpoint): FastifySchema {
   const { summary, params, query, body, output, errors = [] } = endpoint;
   return {
@@ -47,7 +52,7 @@ function buildSchema(endpoint: Endpoint): FastifySchema {
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { ...(output ? { 200: output } : { 204: z.undefined() }), default: problemSchema },
+    response: { ...(output ? { 200: output } : { 204: z.undefined() }), default: problemResponse },
   };
 }
 
