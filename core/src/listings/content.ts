@@ -32,16 +32,18 @@ export const listingContentSchema = z.object({
   landlordAgreed: z.boolean().nullable(),
   availableFrom: calendarDateSchema.nullable(),
   availableTo: calendarDateSchema.nullable(),
-  addressText: createTextSchema({ label: 'Address', max: MAX_ADDRESS_LENGTH }),
+  addressText: createTextSchema({ label: 'Address', max: MAX_ADDRESS_LENGTH }).describe(
+    'Does not set the pin. GET /geocode gives its `lat` and `lon`',
+  ),
   lat: latitudeSchema.nullable(),
   lon: longitudeSchema.nullable(),
   onBehalfOf: z.boolean(),
   onBehalfName: createTextSchema({ label: 'First name', max: MAX_FIRST_NAME_LENGTH }).nullable(),
-  /** In display order. The first is the cover. */
   photoIds: z
     .array(idSchema)
     .max(MAX_PHOTOS, PHOTO_LIMIT_MESSAGE)
-    .refine((ids) => new Set(ids).size === ids.length, 'Each photo can appear only once'),
+    .refine((ids) => new Set(ids).size === ids.length, 'Each photo can appear only once')
+    .describe('The ids of uploaded photos, in display order. The first is the cover'),
 });
 export type ListingContent = z.infer<typeof listingContentSchema>;
 

@@ -6,6 +6,7 @@ import { listingStatuses } from './status';
 
 /** A published listing as any student of its campus sees it: no address and no true point. */
 export const listingDetailSchema = listingCardSchema.extend({
+  universityId: z.string(),
   /** Always `active`, except for the owner. */
   status: z.enum(listingStatuses),
   /** Always null, except for the owner. */
@@ -21,6 +22,8 @@ export const listingDetailSchema = listingCardSchema.extend({
   photoCount: z.number(),
   photos: z.array(photoSchema),
   poster: z.object({ id: z.string(), displayName: z.string(), joinedAt: z.string() }),
+  createdAt: z.string(),
+  updatedAt: z.string(),
   confirmedAt: z.string(),
 });
 export type ListingDetail = z.infer<typeof listingDetailSchema>;

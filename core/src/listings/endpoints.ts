@@ -10,9 +10,14 @@ import { listingStatuses } from './status';
 
 const listingEditSchema = listingContentSchema
   .extend({
-    status: z.enum(listingStatuses).exclude(['removed']),
-    /** The version that the edit is based on. Without it, the edit overwrites any other. */
-    version: z.int().min(0),
+    status: z
+      .enum(listingStatuses)
+      .exclude(['removed'])
+      .describe('`active` publishes or resumes, and needs a complete listing with a photo'),
+    version: z
+      .int()
+      .min(0)
+      .describe('The version that the edit is based on. Without it, the edit overwrites any other'),
   })
   .partial();
 export type ListingEdit = z.infer<typeof listingEditSchema>;
@@ -21,18 +26,18 @@ export const listingEndpoints = {
   getListing: {
     method: 'GET',
     path: '/listings/:id',
-    summary: 'Get a published listing, without its address',
+    summary: 'Get a published listing, without its address. A draft is at /me/listings/{id}',
     params: idParamsSchema,
     output: listingDetailSchema,
   },
   createListing: {
     method: 'POST',
     path: '/listings/:id',
-    summary: 'Create a draft with an id that the client makes. A repeat changes nothing',
+    summary: 'Create a draft with a UUID that the client makes. A repeat changes nothing',
     params: idParamsSchema,
-    body: listingContentSchema.omit({ photoIds: true }).partial(),
+    body: listingEditSchema.omit({ version: true }),
     output: ownListingSchema,
-    errors: [listingErrors.draftLimit],
+    errors: [listingErrors.draftLimit, listingErrors.invalidTransition, listingErrors.activeLimit],
   },
   updateListing: {
     method: 'PATCH',

@@ -9,6 +9,8 @@ export const BLANK_DRAFT_VERSION = 0;
 /** A listing as only its owner sees it, with the address and the true point. */
 export const ownListingSchema = listingContentSchema.omit({ photoIds: true }).extend({
   id: z.string(),
+  ownerId: z.string(),
+  universityId: z.string(),
   /** The effective status, so an expired listing is `paused`. */
   status: z.enum(listingStatuses),
   version: z.number(),

@@ -21,6 +21,7 @@ const selectDetail = prepareQuery((db, bind: BindParameter<Viewer & { listingId:
   return selectListingCards(db, viewer.userId)
     .innerJoin('users as poster', 'poster.id', 'listings.ownerId')
     .select([
+      'listings.universityId',
       'listings.status',
       'listings.hiddenReason',
       'listings.description',
@@ -32,6 +33,8 @@ const selectDetail = prepareQuery((db, bind: BindParameter<Viewer & { listingId:
       'listings.onBehalfOf',
       'listings.onBehalfName',
       'listings.photoCount',
+      'listings.createdAt',
+      'listings.updatedAt',
       'listings.confirmedAt',
       'poster.displayName as posterName',
       'poster.createdAt as posterJoinedAt',

@@ -1,9 +1,8 @@
 import { addDays, DAY_MS } from '@quadlet/core/dates';
-import { listingEndpoints } from '@quadlet/core/listings/endpoints';
+import { listingEndpoints, type ListingEdit } from '@quadlet/core/listings/endpoints';
 import { listingErrors } from '@quadlet/core/listings/errors';
 import { MAX_DRAFTS } from '@quadlet/core/listings/limits';
 import { savedEndpoints } from '@quadlet/core/saved/endpoints';
-import type { ListingFields } from '@quadlet/dev/publish-listing';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import {
   getOwnListing,
@@ -21,13 +20,19 @@ beforeEach(async () => {
   owner = await createStudent(server);
 });
 
-function createDraft(body: ListingFields, id: string = randomUUID()) {
+function createDraft(body: ListingEdit, id: string = randomUUID()) {
   return owner.api.request(listingEndpoints.createListing, { params: { id }, body });
 }
 
 describe('drafts', () => {
   test('a draft may be incomplete', async () => {
     expect(await createDraft({ title: 'Hi' })).toMatchObject({ status: 'draft', title: 'Hi' });
+  });
+
+  test('a POST that asks for `active` is refused without a photo', async () => {
+    await expect(createDraft({ status: 'active' })).rejects.toHaveProperty(
+      'problem.fields.photoIds',
+    );
   });
 
   test('a repeated POST does not undo a later edit', async () => {

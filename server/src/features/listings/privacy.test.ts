@@ -74,10 +74,11 @@ describe('the public point', () => {
 
   test('gives others the same detail for different true points', async () => {
     const listing = await publishListing(server, owner);
-    const { confirmedAt, ...detail } = await getListing(seeker, listing.id);
+    const detail = await getListing(seeker, listing.id);
     await updateListing(owner, listing.id, movePoint(getPublicPoint(listing), 290, 45));
     expect(await getListing(seeker, listing.id)).toEqual({
       ...detail,
+      updatedAt: expect.any(String),
       confirmedAt: expect.any(String),
     });
   });
