@@ -1,4 +1,5 @@
 import { defineError } from '../contract/errors';
+import { APP_NAME } from '../links';
 
 export const campusErrors = {
   alreadyConfirmed: defineError(
@@ -9,7 +10,7 @@ export const campusErrors = {
   domainKnown: defineError(
     'campus_domain_known',
     409,
-    'Your school is already on Quadlet. Choose it from the list',
+    `Your school is already on ${APP_NAME}. Choose it from the list`,
   ),
   inUse: defineError(
     'campus_in_use',

@@ -54,6 +54,7 @@ test.each([
 test.each([
   ['Line 2 has an invalid LATITUDE "133.4"', CSV.replace('33.4', '133.4')],
   ['Line 2 has an invalid LONGITUD ""', CSV.replace('-111.8', '')],
+  ['Line 2 has an invalid INSTNM', CSV.replace('College', 'Col\0lege')],
   ['hd.csv lacks the CSV columns WEBADDR', CSV.replace('WEBADDR', 'URL')],
   ['contains no .csv file', zipSync({ 'a.xml': Buffer.from('a'), 'b.xml': Buffer.from('b') })],
   ['has no open campus', HEADER],

@@ -1,4 +1,5 @@
 import { getFieldErrors } from '@quadlet/core/contract/errors';
+import { createTextSchema } from '@quadlet/core/contract/fields';
 import { latitudeSchema, longitudeSchema } from '@quadlet/core/geo';
 import { z } from 'zod';
 import { readCsvRows, type CsvRow } from '../../../import-files/csv';
@@ -24,8 +25,8 @@ const integerSchema = z.string().transform((text) => {
 
 const ipedsRowSchema = z.object({
   UNITID: integerSchema.pipe(z.int()),
-  INSTNM: z.string().min(1).max(200),
-  CITY: z.string().max(100).optional(),
+  INSTNM: createTextSchema({ label: 'INSTNM', min: 1, max: 200 }),
+  CITY: createTextSchema({ label: 'CITY', max: 100 }).optional(),
   STABBR: z
     .string()
     .toUpperCase()
