@@ -9,6 +9,13 @@ async function hasBlockedQuery(db: Database): Promise<boolean> {
   return rows.length > 0;
 }
 
+/** Resolves once a query is waiting for a lock, or `operation` has settled. */
+export async function waitUntilBlockedOrSettled(db: Database, operation: Promise<unknown>) {
+  let isSettled = false;
+  void Promise.allSettled([operation]).then(() => (isSettled = true));
+  await waitFor(() => isSettled || hasBlockedQuery(db), { timeout: 30_000 });
+}
+
 /**
  * Starts `action` while the writes of `change` are uncommitted, and commits them once `action`
  * is waiting for a lock or has settled. Returns the result of `action`.
@@ -21,9 +28,7 @@ export async function runDuringTransaction<Result>(
   const { pendingResult } = await db.transaction().execute(async (transaction) => {
     await change(transaction);
     const result = action();
-    let isSettled = false;
-    void Promise.allSettled([result]).then(() => (isSettled = true));
-    await waitFor(() => isSettled || hasBlockedQuery(db), { timeout: 30_000 });
+    await waitUntilBlockedOrSettled(db, result);
     return { pendingResult: result };
   });
   return pendingResult;

@@ -1,5 +1,5 @@
 import { commonErrors, ProblemError } from '@quadlet/core/contract/errors';
-import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import type { SessionViewer } from '../../http/viewer';
 
@@ -38,6 +38,6 @@ export function findVerifiedAccount(db: Database, emailKey: string): Promise<Acc
 }
 
 /** Serializes the transactions that issue or consume the mailed tokens of `emailKey`. */
-export async function lockAddress(transaction: Database, emailKey: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext(${emailKey}))`.execute(transaction);
+export function lockAddress(transaction: Database, emailKey: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, emailKey);
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 
 /** Runs `action` in a transaction, serialized with all others that add, join or delete a campus. */
@@ -13,6 +13,6 @@ export function withCatalogLock<Result>(
 }
 
 /** The lock of `withCatalogLock`, for a transaction that is already open. */
-export async function lockCatalog(transaction: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('campus_catalog'))`.execute(transaction);
+export function lockCatalog(transaction: Database): Promise<void> {
+  return acquireAdvisoryLock(transaction, 'campus_catalog');
 }

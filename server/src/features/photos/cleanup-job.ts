@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { createJobHandler, enqueueJob, type Job, type JobHandler } from '../../jobs/job';
+import { withPhotoLock } from './photo-lock';
 import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
 
 /** An upload that no edit attaches within this time is abandoned. */
@@ -26,19 +27,23 @@ export function enqueueUploadSweep(db: Database, photo: PhotoReference): Promise
   return enqueueJob(db, photoCleanupJob, photo, { delayMs });
 }
 
-/** Deletes the row of a photo if it is abandoned, and then its files if it has no row. */
-export function createPhotoCleanupHandler({ db, files, clock }: Context): JobHandler {
-  return createJobHandler(photoCleanupJob, async (photo) => {
-    const primaryKey = { listingId: photo.listingId, id: photo.photoId };
-    const cutoff = new Date(clock.now().getTime() - UPLOAD_RETENTION_MS);
-    await db
-      .deleteFrom('photos')
-      .where((eb) => eb.and(primaryKey))
-      .where('order', 'is', null)
-      .where('createdAt', '<=', cutoff.toISOString())
-      .execute();
+/** Deletes the row of `photo` if it is abandoned, and then its files if it has no row. */
+export async function cleanUpPhoto(
+  { db, files, clock }: Pick<Context, 'db' | 'files' | 'clock'>,
+  photo: PhotoReference,
+): Promise<void> {
+  const primaryKey = { listingId: photo.listingId, id: photo.photoId };
+  const cutoff = new Date(clock.now().getTime() - UPLOAD_RETENTION_MS);
+  // Committed first, so that a failed file deletion cannot restore a row that lacks its files.
+  await db
+    .deleteFrom('photos')
+    .where((eb) => eb.and(primaryKey))
+    .where('order', 'is', null)
+    .where('createdAt', '<=', cutoff.toISOString())
+    .execute();
 
-    const remainingRow = await db
+  await withPhotoLock(db, photo, async (transaction) => {
+    const remainingRow = await transaction
       .selectFrom('photos')
       .select('id')
       .where((eb) => eb.and(primaryKey))
@@ -46,4 +51,8 @@ export function createPhotoCleanupHandler({ db, files, clock }: Context): JobHan
     if (remainingRow) return;
     for (const size of photoSizes) await files.deleteFile(getStorageKey(photo, size));
   });
+}
+
+export function createPhotoCleanupHandler(context: Context): JobHandler {
+  return createJobHandler(photoCleanupJob, (photo) => cleanUpPhoto(context, photo));
 }

@@ -3,6 +3,7 @@ import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import { photoEndpoints } from '@quadlet/core/photos/endpoints';
 import { PHOTO_LIMIT_MESSAGE } from '@quadlet/core/photos/limits';
 import { putPhoto, uploadListingPhoto } from '@quadlet/dev/publish-listing';
+import { waitUntilBlockedOrSettled } from '@quadlet/dev/testing/concurrent-transaction';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import {
   getOwnListing,
@@ -14,7 +15,10 @@ import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rmdir } from 'node:fs/promises';
 import path from 'node:path';
+import { cleanUpPhoto } from './cleanup-job';
 import { getStorageKey } from './photo-url';
+import { processPhoto } from './process-photo';
+import { storePhoto } from './store-photo';
 
 const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 
@@ -179,6 +183,23 @@ describe('cleanup', () => {
     await owner.api.request(listingEndpoints.deleteListing, { params: { id: listing.id } });
     await server.waitForJobs();
     expect(await listFiles()).toEqual([]);
+  });
+
+  test('a cleanup that runs during an upload of the same photo keeps its files', async () => {
+    const { listing, listFiles } = await createListingWithPhotos();
+    const photo = { listingId: listing.id, photoId: randomUUID() };
+    let cleanup: Promise<void> | undefined;
+    async function writeFileAndStartCleanup(key: string, content: Buffer) {
+      await server.files.writeFile(key, content);
+      cleanup ??= cleanUpPhoto(server, photo);
+      await waitUntilBlockedOrSettled(server.db, cleanup);
+    }
+    const files = { ...server.files, writeFile: writeFileAndStartCleanup };
+
+    await storePhoto({ ...server, files }, photo, await processPhoto(await createTestPhoto()));
+    await cleanup;
+
+    expect(await listFiles()).toEqual(expect.arrayContaining(getFileNames(photo.photoId)));
   });
 
   test('an abandoned upload is swept, and an attached one is kept', async () => {

@@ -1,6 +1,7 @@
 import { createNotFoundError } from '@quadlet/core/contract/errors';
 import type { Context } from '../../context';
 import { enqueueUploadSweep } from './cleanup-job';
+import { withPhotoLock } from './photo-lock';
 import type { PhotoRow } from './photo-set';
 import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
 import type { ProcessedPhoto } from './process-photo';
@@ -10,7 +11,7 @@ import type { ProcessedPhoto } from './process-photo';
  * A repeat only extends the retention, so an upload URL cannot replace a published photo.
  */
 export async function storePhoto(
-  { db, files, clock }: Context,
+  { db, files, clock }: Pick<Context, 'db' | 'files' | 'clock'>,
   photo: PhotoReference,
   { contentBySize, width, height, blurhash, perceptualHash }: ProcessedPhoto,
 ): Promise<void> {
@@ -18,7 +19,7 @@ export async function storePhoto(
   const createdAt = clock.now();
   await enqueueUploadSweep(db, photo);
 
-  await db.transaction().execute(async (transaction) => {
+  await withPhotoLock(db, photo, async (transaction) => {
     const insertedRow = await transaction
       .insertInto('photos')
       .values({ ...primaryKey, width, height, blurhash, perceptualHash, createdAt })
