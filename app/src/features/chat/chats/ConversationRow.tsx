@@ -6,7 +6,7 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Layout';
 import { Skeleton } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, radii, sizes, spacing } from '../../../ui/theme';
+import { createThemedStyles, maxFontScales, radii, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { formatActivityTime } from '../format-time';
 import { ListingThumbnail } from '../ListingThumbnail';
@@ -14,8 +14,6 @@ import { useShowConversation } from '../use-open-conversation';
 
 const THUMBNAIL_SIZE = sizes.control + spacing.sm;
 const AVATAR_SIZE = THUMBNAIL_SIZE / 2;
-/** The time shares a line with the name, which needs the width more. */
-const MAX_TIME_SCALE = 1.3;
 
 function getPreview({ lastMessage, otherUser }: Conversation): string {
   if (!lastMessage) return 'No messages yet';
@@ -57,7 +55,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           </Text>
           <Text
             variant="caption"
-            maxFontSizeMultiplier={MAX_TIME_SCALE}
+            maxFontSizeMultiplier={maxFontScales.grid}
             color={isUnread ? 'accent' : 'textMuted'}
             isStrong={isUnread}
           >

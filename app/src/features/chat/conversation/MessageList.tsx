@@ -4,7 +4,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
 import { spacing } from '../../../ui/theme';
@@ -16,6 +16,7 @@ import { getLastSequence, getReadSequence } from '../client/thread';
 import { getCurrentViewingMessageIds, getMessageLayout } from './message-layout';
 import { MessageRow } from './MessageRow';
 import { OutboxRow } from './OutboxRow';
+import { useAnnounceMessage } from './use-announce-message';
 import { useCanSend } from './use-can-send';
 import { useMarkRead } from './use-mark-read';
 import { useThreadScroll } from './use-thread-scroll';
@@ -48,21 +49,22 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
   });
   useMarkRead(conversation.id, getLastSequence(thread), isAtEnd);
 
-  const lastOwnMessage = messages.findLast((message) => message.senderId === userId);
   const lastIncomingMessage = messages.findLast((message) => message.senderId !== userId);
   const hasUnread = (lastIncomingMessage?.sequence ?? 0) > getReadSequence(thread, userId);
+  useAnnounceMessage(conversation.otherUser.displayName, lastIncomingMessage);
 
   function renderItem({ item, index }: ListRenderItemInfo<ThreadItem>) {
     if ('status' in item) return <OutboxRow entry={item} canSend={canSend} />;
+    const isOwn = item.senderId === userId;
     const isRead = item.sequence <= getReadSequence(thread, conversation.otherUser.id);
     const receipt = isRead ? 'Read' : 'Sent';
     return (
       <MessageRow
         {...getMessageLayout(messages[index - 1], item, messages[index + 1])}
         message={item}
-        isOwn={item.senderId === userId}
+        isOwn={isOwn}
         isViewingCard={cardIds.has(item.id)}
-        receipt={item === lastOwnMessage ? receipt : undefined}
+        receipt={isOwn && item === messages.at(-1) ? receipt : undefined}
         canSend={canSend}
         onReport={onReport}
       />
@@ -83,7 +85,7 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
         onStartReached={loadEarlierMessages}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
       />
       {!isAtEnd && (
         <View style={styles.jumpButton}>

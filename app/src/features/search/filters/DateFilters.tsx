@@ -1,23 +1,20 @@
 import { formatFlexibility } from '@quadlet/core/search/active-filters';
 import type { Stay } from '@quadlet/core/search/stay';
-import { listTermPresets } from '@quadlet/core/search/terms';
 import { SingleChoice } from '../../../ui/form/ChipGroup';
 import { DateField } from '../../../ui/form/DateField';
+import { FieldPair } from '../../../ui/form/FieldPair';
 import { SwitchRow } from '../../../ui/form/SwitchRow';
+import { TermChoice } from '../../../ui/form/TermChoice';
 import { Section } from '../../../ui/Section';
 import { useToday } from '../../accounts/session';
-import { FieldPair } from './FieldPair';
 import type { FilterSectionProps } from './use-filter-form';
 
 const FLEX_DAY_OPTIONS = [0, 7, 14];
 
 export function DateFilters({ form: { values, setValue, getError } }: FilterSectionProps) {
   const today = useToday();
-  const terms = listTermPresets(today);
-  const selectedTerm = terms.find(({ from, to }) => from === values.from && to === values.to);
 
-  function toggleTerm(term: Stay) {
-    const stay = term === selectedTerm ? undefined : term;
+  function setStay(stay: Stay | undefined) {
     setValue('from', stay?.from);
     setValue('to', stay?.to);
   }
@@ -30,14 +27,8 @@ export function DateFilters({ form: { values, setValue, getError } }: FilterSect
   });
 
   return (
-    <Section title="Dates">
-      <SingleChoice
-        label="Term"
-        options={terms}
-        getLabel={(term) => term.label}
-        value={selectedTerm}
-        onChange={toggleTerm}
-      />
+    <Section title="Your stay">
+      <TermChoice today={today} from={values.from} to={values.to} onChange={setStay} />
       <FieldPair
         start={<DateField label="Available from" minDate={today} {...getDateProps('from')} />}
         end={<DateField label="To" minDate={values.from ?? today} {...getDateProps('to')} />}

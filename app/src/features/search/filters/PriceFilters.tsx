@@ -1,15 +1,13 @@
 import type { PriceHistogram } from '@quadlet/core/search/results';
-import { TextField } from '../../../ui/form/TextField';
+import { DollarField } from '../../../ui/form/DollarField';
+import { FieldPair } from '../../../ui/form/FieldPair';
 import { Section } from '../../../ui/Section';
-import { FieldPair } from './FieldPair';
 import { PriceSlider } from './PriceSlider';
 import { parseTypedPrice, type FilterSectionProps } from './use-filter-form';
 
 interface PriceFiltersProps extends FilterSectionProps {
   histogram: PriceHistogram | undefined;
 }
-
-const priceInputProps = { inputMode: 'numeric', enterKeyHint: 'done', placeholder: 'Any' } as const;
 
 export function PriceFilters({ form, histogram }: PriceFiltersProps) {
   return (
@@ -22,11 +20,9 @@ export function PriceFilters({ form, histogram }: PriceFiltersProps) {
       />
       <FieldPair
         start={
-          <TextField label="Min price" {...priceInputProps} {...form.getTextProps('minPrice')} />
+          <DollarField label="Min price" placeholder="Any" {...form.getTextProps('minPrice')} />
         }
-        end={
-          <TextField label="Max price" {...priceInputProps} {...form.getTextProps('maxPrice')} />
-        }
+        end={<DollarField label="Max price" placeholder="Any" {...form.getTextProps('maxPrice')} />}
       />
     </Section>
   );

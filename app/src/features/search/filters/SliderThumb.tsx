@@ -21,7 +21,8 @@ interface SliderThumbProps {
 export function SliderThumb(props: SliderThumbProps) {
   const { value, min, max, stepWidth, onChange } = props;
   const styles = useStyles();
-  const dragStartRef = useRef({ pageX: 0, value });
+  const offset = value * stepWidth;
+  const trackPageXRef = useRef(0);
 
   function moveTo(targetValue: number) {
     const newValue = Math.max(min, Math.min(max, Math.round(targetValue)));
@@ -29,14 +30,13 @@ export function SliderThumb(props: SliderThumbProps) {
   }
 
   function startDrag({ nativeEvent: { pageX } }: GestureResponderEvent) {
-    dragStartRef.current = { pageX, value };
+    trackPageXRef.current = pageX - offset;
     // On Android, true stops the enclosing scroll view from intercepting the drag.
     return true;
   }
 
   function continueDrag({ nativeEvent: { pageX } }: GestureResponderEvent) {
-    const dragStart = dragStartRef.current;
-    moveTo(dragStart.value + (pageX - dragStart.pageX) / stepWidth);
+    moveTo((pageX - trackPageXRef.current) / stepWidth);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
@@ -58,7 +58,7 @@ export function SliderThumb(props: SliderThumbProps) {
       onResponderTerminationRequest={() => false}
       onResponderGrant={startDrag}
       onResponderMove={continueDrag}
-      style={[styles.target, { left: value * stepWidth }]}
+      style={[styles.target, { left: offset }]}
     >
       <View style={styles.thumb} />
     </View>

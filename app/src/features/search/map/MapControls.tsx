@@ -8,14 +8,6 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
-/** Larger text would cover most of the map. */
-export const MAX_OVERLAY_TEXT_SCALE = 1.4;
-const labelProps = {
-  variant: 'small',
-  isStrong: true,
-  maxFontSizeMultiplier: MAX_OVERLAY_TEXT_SCALE,
-} as const;
-
 /** Stacks icon buttons on one surface over the map. */
 export function MapButtonGroup({ children }: PropsWithChildren) {
   const styles = useStyles();
@@ -28,7 +20,9 @@ export function MapPillButton({ icon, label, onPress }: Action & { icon: LucideI
     <Touchable onPress={onPress} style={[styles.surface, styles.pill]}>
       <Row>
         <Icon icon={icon} size={sizes.iconSmall} />
-        <Text {...labelProps}>{label}</Text>
+        <Text variant="small" isStrong>
+          {label}
+        </Text>
       </Row>
     </Touchable>
   );
@@ -38,10 +32,12 @@ export function MapNotice({ message, action }: { message: string; action?: Actio
   const styles = useStyles();
   return (
     <Row role="status" gap="lg" style={[styles.surface, styles.pill]}>
-      <Text {...labelProps}>{message}</Text>
+      <Text variant="small" isStrong>
+        {message}
+      </Text>
       {action && (
         <Touchable onPress={() => action.onPress()}>
-          <Text {...labelProps} color="accent" style={styles.action}>
+          <Text variant="small" isStrong color="accent" style={styles.action}>
             {action.label}
           </Text>
         </Touchable>

@@ -18,7 +18,6 @@ import { StaySummary } from '../cards/StaySummary';
 import { LARGE_THUMBNAIL_SIZE, ThumbnailRow } from '../cards/ThumbnailRow';
 import { formatCardPrice, formatDistance, formatListingCount, formatRooms } from '../format';
 import { useSearchResults } from '../queries';
-import { MAX_OVERLAY_TEXT_SCALE } from './MapControls';
 
 const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
   const styles = useStyles();
@@ -28,7 +27,7 @@ const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
       <ThumbnailRow listing={listing} size="large">
         <Text
           variant="title"
-          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
+
           style={styles.clearOfHeart}
         >
           {formatCardPrice(listing)}
@@ -68,19 +67,14 @@ export function MiniCards({ filter, count, onClose }: MiniCardsProps) {
   return (
     <View style={styles.panel}>
       <Row isSpread style={styles.header}>
-        <Heading
-          variant="small"
-          color="textMuted"
-          isStrong
-          maxFontSizeMultiplier={MAX_OVERLAY_TEXT_SCALE}
-        >
+        <Heading variant="small" color="textMuted" isStrong>
           {onlyListing
             ? formatDistance(onlyListing.distanceMiles)
             : `${formatListingCount(count)} here`}
         </Heading>
         <IconButton icon={X} label="Close" onPress={onClose} />
       </Row>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <QueryView query={query} skeleton={skeleton}>
           {(listings) => listings.map((listing) => <MiniCard key={listing.id} listing={listing} />)}
         </QueryView>

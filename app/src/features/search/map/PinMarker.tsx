@@ -2,11 +2,16 @@ import { formatDollars } from '@quadlet/core/listings/format';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../../ui/theme';
+import {
+  createThemedStyles,
+  floatingShadow,
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+} from '../../../ui/theme';
 
-/** Pins are clustered at a fixed radius, so larger text would make them overlap. */
-const MAX_TEXT_SCALE = 1.3;
-const CLUSTER_SIZE = sizes.touchTarget - spacing.xs;
+const CLUSTER_SIZE = sizes.touchTarget - spacing.sm;
 
 interface PinMarkerProps {
   count: number;
@@ -27,7 +32,7 @@ export const PinMarker = memo(function PinMarker({ count, minPrice, isSelected }
           color={isSelected ? 'onAccent' : unselectedColor}
           isStrong
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.grid}
         >
           {isCluster ? count.toLocaleString('en-US') : formatDollars(minPrice)}
         </Text>

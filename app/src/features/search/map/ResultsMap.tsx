@@ -1,19 +1,17 @@
 import type { BoundingBox } from '@quadlet/core/geo';
 import type { ListingFilter } from '@quadlet/core/search/filter';
 import type { MapResult } from '@quadlet/core/search/results';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { usePorts } from '../../../services';
-import { IconButton } from '../../../ui/IconButton';
 import { Column } from '../../../ui/Layout';
-import { spacing, useColors } from '../../../ui/theme';
+import { FontScaleLimit } from '../../../ui/Text';
+import { maxFontScales, sizes, spacing, useColors } from '../../../ui/theme';
 import { useCampus } from '../../accounts/session';
 import { useSearchState } from '../search-state';
-import { MapButtonGroup, MapPillButton } from './MapControls';
+import { CameraButtons } from './CameraButtons';
+import { MapPillButton } from './MapControls';
 import { MapStatus } from './MapStatus';
 import { MiniCards } from './MiniCards';
 import {
@@ -51,14 +49,24 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
   const selection = latestSelection?.filter === filter ? latestSelection : null;
 
   function openPin(pin: Pin) {
+    Keyboard.dismiss();
     const target = pinIndex.getTarget(pin, camera.zoom);
     if (target.kind === 'zoom') {
       setSelection(null);
       camera.zoomTo(target.zoom, pin);
     } else {
       setSelection({ pin, bbox: target.bbox, filter });
-      camera.panAboveMiniCards(pin);
     }
+  }
+
+  function handleMapPress() {
+    Keyboard.dismiss();
+    setSelection(null);
+  }
+
+  function uncoverSelectedPin({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (selection && layout.height > 0)
+      camera.keepPointAbove(selection.pin, layout.y - sizes.control);
   }
 
   const markers = [
@@ -70,54 +78,44 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
   ];
 
   return (
-    <Column isFlexible>
+    <Column isFlexible onLayout={camera.handleLayout}>
       <Map
         {...camera.mapProps}
         label="Map of listings"
         markers={markers}
         circles={buildCampusRings(campus, colors.borderStrong)}
-        onPress={() => setSelection(null)}
+        onPress={handleMapPress}
       />
-      <View style={styles.top}>
-        {filter.bbox !== camera.bounds && (
-          <MapPillButton
-            icon={Search}
-            label="Search this area"
-            onPress={() => setFilter({ ...filter, bbox: camera.bounds })}
-          />
-        )}
-      </View>
-      <View style={styles.controls}>
-        <MapButtonGroup>
-          <IconButton icon={Plus} label="Zoom in" onPress={() => camera.zoomBy(1)} />
-          <IconButton icon={Minus} label="Zoom out" onPress={() => camera.zoomBy(-1)} />
-        </MapButtonGroup>
-        <MapButtonGroup>
-          <IconButton
-            icon={LocateFixed}
-            label="Show my location"
-            isDisabled={isLocating}
-            onPress={locateDevice}
-          />
-        </MapButtonGroup>
-      </View>
-      <View style={styles.bottom}>
-        {selection ? (
-          <MiniCards
-            key={selection.pin.id}
-            filter={{ ...filter, bbox: selection.bbox }}
-            count={selection.pin.count}
-            onClose={() => setSelection(null)}
-          />
-        ) : (
-          <MapStatus
-            result={result}
-            isLoading={isLoading}
-            viewport={camera.bounds}
-            onShowPoints={camera.showPoints}
-          />
-        )}
-      </View>
+      <FontScaleLimit max={maxFontScales.bar}>
+        <View style={styles.top}>
+          {filter.bbox !== camera.bounds && (
+            <MapPillButton
+              icon={Search}
+              label="Search this area"
+              onPress={() => setFilter({ ...filter, bbox: camera.bounds })}
+            />
+          )}
+        </View>
+        <View style={styles.controls}>
+          <CameraButtons isLocating={isLocating} onZoom={camera.zoomBy} onLocate={locateDevice} />
+        </View>
+        <View key={selection?.pin.id} onLayout={uncoverSelectedPin} style={styles.bottom}>
+          {selection ? (
+            <MiniCards
+              filter={{ ...filter, bbox: selection.bbox }}
+              count={selection.pin.count}
+              onClose={() => setSelection(null)}
+            />
+          ) : (
+            <MapStatus
+              result={result}
+              isLoading={isLoading}
+              viewport={camera.bounds}
+              onShowPoints={camera.showPoints}
+            />
+          )}
+        </View>
+      </FontScaleLimit>
     </Column>
   );
 }

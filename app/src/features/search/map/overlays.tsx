@@ -3,6 +3,8 @@ import { METERS_PER_MILE, movePoint, type Point } from '@quadlet/core/geo';
 import { formatMonthlyPrice } from '@quadlet/core/listings/format';
 import type { MapCircle, MapMarker } from '../../../ports';
 import { Badge } from '../../../ui/Badge';
+import { FontScaleLimit } from '../../../ui/Text';
+import { maxFontScales } from '../../../ui/theme';
 import { formatListingCount } from '../format';
 import { CampusMarker } from './CampusMarker';
 import type { Pin } from './pin-index';
@@ -27,7 +29,11 @@ export function buildCampusMarkers(campus: University, zoom = MIN_RING_LABEL_ZOO
     id: `ring-label-${miles}`,
     point: movePoint(campus, miles * METERS_PER_MILE, 0),
     label: `${miles} mile ring around campus`,
-    content: <Badge label={`${miles}\u00a0mi`} />,
+    content: (
+      <FontScaleLimit max={maxFontScales.grid}>
+        <Badge label={`${miles}\u00a0mi`} />
+      </FontScaleLimit>
+    ),
     zIndex: zIndexes.ringLabel,
   }));
   const campusMarker = {

@@ -4,7 +4,7 @@ import Supercluster from 'supercluster';
 import { getEnclosingBounds, TILE_SIZE } from './bounds';
 
 /** About the width of a price pill, in points. */
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 60;
 /** Listings that still overlap here, within about 50 m, are listed together instead. */
 const MAX_CLUSTER_ZOOM = 17;
 const MERGED_CELL_ZOOM_DELTA = 2;
@@ -49,7 +49,8 @@ export function createPinIndex({ points, isMerged }: Omit<MapResult, 'matchCount
   const clusters = createClusters(points);
 
   function getPins(bounds: BoundingBox, zoom: number): Pin[] {
-    const features = clusters.getClusters(bounds, Math.min(Math.round(zoom), MAX_CLUSTER_ZOOM));
+    const level = Math.min(Math.round(zoom), MAX_CLUSTER_ZOOM);
+    const features = clusters.getClusters(bounds, level);
     return features.map(({ geometry, properties }) => {
       if (!('cluster' in properties)) return { ...properties, id: getPinId(properties) };
       const [lon = 0, lat = 0] = geometry.coordinates;
