@@ -17,6 +17,7 @@ export async function removeListing(
       lon: null,
       approxLat: null,
       approxLon: null,
+      distanceMeters: null,
       onBehalfName: null,
       photoCount: 0,
       coverPhotoId: null,

@@ -34,8 +34,8 @@ const storedData = html`<h2>What we store</h2>
   </ul>
   <p>
     Your phone's location is used only on your phone, to show you on the map. Your phone also keeps
-    recent results, drafts and unsent messages until you sign out. We show no ads, use no analytics
-    and sell nothing about you.
+    recent results, drafts and unsent messages until you sign out, and a token that shows that it
+    has signed in before. We show no ads, use no analytics and sell nothing about you.
   </p>`;
 
 const recipients = html`<h2>Who sees it</h2>
