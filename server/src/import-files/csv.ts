@@ -75,7 +75,7 @@ export async function* readCsvRows(
     relax_quotes: true,
     skip_records_with_empty_values: true,
   });
-  const decoder = Duplex.fromWeb(iconv.decodeWebStream(encoding));
+  const decoder = Duplex.from(iconv.decodeWebStream(encoding));
   // `pipeline` destroys `parser` with any error, which the loop below then throws.
   pipeline(await file.openStream(), decoder, parser, () => undefined);
 

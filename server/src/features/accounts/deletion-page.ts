@@ -5,9 +5,9 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { UserDataStep } from '../../feature';
 import { sendPage } from '../../http/page';
+import { describeFormError, parseForm, passwordInput } from '../../http/page-forms';
 import { requireCredentials } from './credentials';
 import { deleteAccount } from './deletion';
-import { describeFormError, parseForm, passwordInput } from './page-forms';
 
 const DELETION_PATH = '/delete-account';
 

@@ -3,7 +3,8 @@ import type { Context } from '../../context';
 import type { UserDataStep } from '../../feature';
 import { enqueueMail } from '../../mail/send-mail-job';
 import { deleteTokens } from './account-tokens';
-import { selectAccounts } from './accounts';
+import { findAccount } from './accounts';
+import { lockUser } from './lock-user';
 import { composeAccountDeletedMail } from './mails';
 import { revokeSessions } from './sessions';
 
@@ -22,10 +23,8 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await db.transaction().execute(async (transaction) => {
-    const account = await selectAccounts(transaction)
-      .where('id', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    await lockUser(transaction, userId);
+    const account = await findAccount(transaction, userId);
     if (!account) return;
 
     for (const step of userDataSteps) await step.eraseUserData(transaction, userId);

@@ -3,6 +3,7 @@ import { getDateInTimeZone } from '@quadlet/core/dates';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { SessionViewer, Viewer } from '../../http/viewer';
+import { lockUser } from './lock-user';
 
 /**
  * Runs `write` in a transaction, serialized with the student's other writes and with a ban,
@@ -17,14 +18,11 @@ export function withStudentLock<Result>(
   write: (transaction: Database, student: Viewer) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const { universityId } = await transaction
-      .selectFrom('users')
-      .select('universityId')
-      .where('id', '=', userId)
-      .where('bannedAt', 'is', null)
-      .where('deletedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => new ProblemError(commonErrors.unauthenticated));
+    const user = await lockUser(transaction, userId);
+    if (!user || user.bannedAt || user.deletedAt) {
+      throw new ProblemError(commonErrors.unauthenticated);
+    }
+    const { universityId } = user;
     if (universityId === null) throw new ProblemError(commonErrors.campusUnconfirmed);
 
     const campus = await transaction

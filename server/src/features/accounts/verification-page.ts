@@ -4,9 +4,9 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
 import { sendPage } from '../../http/page';
+import { describeFormError, parseForm, passwordInput } from '../../http/page-forms';
 import { findAccountByToken } from './account-tokens';
 import { requirePassword } from './credentials';
-import { describeFormError, parseForm, passwordInput } from './page-forms';
 import { verifySignUp } from './verification';
 
 const VERIFICATION_PATH = `${APP_LINK_PATH}verify/:token`;

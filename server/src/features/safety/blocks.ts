@@ -1,7 +1,7 @@
 import { ProblemError } from '@quadlet/core/contract/errors';
 import { MAX_BLOCKED_USERS, safetyErrors } from '@quadlet/core/safety/errors';
 import type { Database } from '../../db/database';
-import { lockUser } from './lock-user';
+import { lockUser } from '../accounts/lock-user';
 
 interface Block {
   blockerId: string;

@@ -2,7 +2,7 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
-import { parseForm } from '../../accounts/page-forms';
+import { parseForm } from '../../../http/page-forms';
 import { auditActionLabels } from '../labels';
 import { listAuditEntries } from './audit-log';
 import { renderList, renderNextPageLink, renderTime } from './components';

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Context } from '../../../context';
 import { buildPage, decodeCursor } from '../../../db/cursor';
 import type { Database } from '../../../db/database';
-import { parseForm } from '../../accounts/page-forms';
+import { parseForm } from '../../../http/page-forms';
 import {
   CONSOLE_PAGE_SIZE,
   renderList,

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/database';
 import type { AuditAction } from '../../../db/tables/safety';
-import { describeFormError } from '../../accounts/page-forms';
+import { describeFormError } from '../../../http/page-forms';
 import { auditActionLabels } from '../labels';
 import { insertAuditEntry } from './audit-log';
 import { renderForm } from './components';

@@ -7,7 +7,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { sendPage } from '../../../http/page';
-import { describeFormError, parseForm, passwordInput } from '../../accounts/page-forms';
+import { describeFormError, parseForm, passwordInput } from '../../../http/page-forms';
 import { verifyPassword } from '../../accounts/password';
 import {
   accountThrottles,

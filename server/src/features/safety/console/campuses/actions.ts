@@ -3,7 +3,7 @@ import { createNotFoundError } from '@quadlet/core/contract/errors';
 import { idSchema } from '@quadlet/core/contract/fields';
 import { z } from 'zod';
 import type { Database } from '../../../../db/database';
-import { parseForm } from '../../../accounts/page-forms';
+import { parseForm } from '../../../../http/page-forms';
 import { eduDomainSchema } from '../../../campuses/domains';
 import {
   addCampusDomain,

@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../../../../db/database';
-import { parseForm } from '../../../accounts/page-forms';
+import { parseForm } from '../../../../http/page-forms';
 import { listCampusSummaries, type CampusSummary } from '../../../campuses/summaries';
 import { renderList, renderSearchForm } from '../components';
 import { listQuerySchema, type ConsolePage } from '../layout';

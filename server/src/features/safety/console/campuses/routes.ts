@@ -1,7 +1,7 @@
 import { html } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../../../context';
-import { parseForm } from '../../../accounts/page-forms';
+import { parseForm } from '../../../../http/page-forms';
 import { listCampusSummaries } from '../../../campuses/summaries';
 import { renderList, renderSearchForm } from '../components';
 import { listQuerySchema, sendConsolePage } from '../layout';

@@ -4,7 +4,7 @@ import { html } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../../context';
-import { parseForm } from '../../../accounts/page-forms';
+import { parseForm } from '../../../../http/page-forms';
 import { findEvidencePhoto } from '../../evidence';
 import { renderList, renderNextPageLink } from '../components';
 import { listQuerySchema, sendConsolePage } from '../layout';

@@ -1,11 +1,11 @@
 import type { Database } from '../../db/database';
 
 /** Serializes the transactions that concern `userId`. Foreign key checks are not blocked. */
-export async function lockUser(transaction: Database, userId: string): Promise<void> {
-  await transaction
+export function lockUser(transaction: Database, userId: string) {
+  return transaction
     .selectFrom('users')
-    .select('id')
+    .select(['universityId', 'bannedAt', 'deletedAt'])
     .where('id', '=', userId)
     .forNoKeyUpdate()
-    .execute();
+    .executeTakeFirst();
 }
