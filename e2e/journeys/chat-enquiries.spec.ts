@@ -1,8 +1,10 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
+import { DAY_MS } from '@quadlet/core/dates';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
-import { createEnquiry } from '@quadlet/dev/testing/fixtures/chat';
-import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
+import { createConversation, createEnquiry, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
+import { insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
+import type { TestServer } from '@quadlet/dev/testing/test-server';
 import { getMessageInput, getMessageList, launchInConversation } from '../support/chat';
 import { getButton, getText, openTab, updateDeviceSettings } from '../support/device';
 import { expect, test } from '../support/test';
@@ -65,6 +67,49 @@ test(
     await expect(getButton(phone, /^Yuki/)).toContainText('Hello from Yuki');
   },
 );
+
+test.describe('a seeker who has proposed a viewing', () => {
+  async function createProposal(server: TestServer) {
+    const { seeker, conversationId } = await createConversation(server);
+    const times = [new Date(Date.now() + DAY_MS).toISOString()];
+    await sendMessage(server, seeker, conversationId, {
+      kind: 'propose_viewing',
+      mode: 'video',
+      times,
+    });
+    return { seeker, launchOptions: launchInConversation(conversationId) };
+  }
+
+  test("has none of the poster's actions", async ({ server, openDevice }) => {
+    const { seeker, launchOptions } = await createProposal(server);
+
+    const phone = await openDevice(seeker, launchOptions);
+
+    await expect(getMessageList(phone).getByRole('button')).toHaveText(['Cancel viewing']);
+    await expect(getButton(phone, 'Insert address')).toBeHidden();
+  });
+
+  test('sees it as expired once its times have passed', async ({ server, openDevice }) => {
+    const { seeker, launchOptions } = await createProposal(server);
+    const phone = await openDevice(seeker, launchOptions);
+
+    await phone.clock.setSystemTime(Date.now() + 2 * DAY_MS);
+    await phone.reload();
+
+    await expect(getMessageList(phone)).toContainText('Expired');
+  });
+});
+
+test("a rented listing's chat offers the closing message again", async ({ server, openDevice }) => {
+  const { poster, seeker, listing, conversationId } = await createConversation(server);
+  await sendMessage(server, seeker, conversationId, 'Is it free?');
+  await updateListing(poster, listing.id, { status: 'rented' });
+  const phone = await openDevice(poster, launchInConversation(conversationId));
+
+  await getButton(phone, 'Tell everyone').click();
+
+  await expect(getButton(phone, 'Send to 1 person')).toBeVisible();
+});
 
 test('a poster narrows Chats to one listing and archives a chat', async ({
   server,

@@ -33,6 +33,19 @@ test('a message to a locked phone stays unread until it is shown', async ({
   await expect(posterTablet.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });
 
+test('a message is pushed while another screen covers its chat', async ({ server, openDevice }) => {
+  const { seeker, poster, conversationId } = await createConversation(server);
+  await sendMessage(server, seeker, conversationId, 'Is it free?');
+  const phone = await openDevice(seeker, launchInConversation(conversationId));
+  await waitForDeviceToken(server, seeker);
+  await getButton(phone, /^View listing/).click();
+  await expect(getButton(phone, 'Save')).toBeVisible();
+
+  await sendMessage(server, poster, conversationId, 'It is');
+
+  await expect(getNotification(phone)).toContainText('It is');
+});
+
 test('a tapped push opens its own chat while another is open', async ({ server, openDevice }) => {
   const { seeker, poster, listing, conversationId } = await createConversation(server);
   const otherEnquiry = await createEnquiry(server, poster, listing.id, 'Lena');

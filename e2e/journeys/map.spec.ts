@@ -1,5 +1,6 @@
 import { movePoint } from '@quadlet/core/geo';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
+import { insertListingGrid } from '@quadlet/dev/testing/fixtures/listing-grid';
 import { insertListings } from '@quadlet/dev/testing/fixtures/search';
 import { getButton, getText, openTab, updateDeviceSettings } from '../support/device';
 import { getCards, getPins } from '../support/search';
@@ -62,6 +63,28 @@ test.describe('Map', { tag: '@search' }, () => {
 
     await getButton(page, 'Remove Map area').click();
     await expect(getCards(page)).toHaveCount(2);
+  });
+
+  test('keeps 1,600 matches on the map while a zoom-out is loading', async ({
+    server,
+    openDevice,
+  }) => {
+    const student = await createStudent(server);
+    await insertListingGrid(server, student, { origin: student.campus, sideLength: 40 });
+    const page = await openDevice(student);
+    await openTab(page, 'Map');
+    await expect(getPins(page).first()).toBeVisible();
+    await getButton(page, 'Zoom in').click({ clickCount: 3 });
+    await expect(getButton(page, /^Listing at/).first()).toBeVisible();
+    // Requests for finer points get no response.
+    await page.route(/bbox=/, () => undefined);
+
+    await getButton(page, 'Show all').click();
+
+    await expect(getButton(page, 'Show all')).toBeHidden();
+    const pinTexts = await getPins(page).allTextContents();
+    const pinCounts = pinTexts.map((text) => (text.startsWith('$') ? 1 : Number(text)));
+    expect(pinCounts.reduce((sum, count) => sum + count, 0)).toBeGreaterThan(1500);
   });
 
   test('stays on the tab after a sideways drag', async ({ server, openDevice }) => {

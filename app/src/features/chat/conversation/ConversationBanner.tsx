@@ -3,8 +3,10 @@ import type {
   ConversationListing,
   Restriction,
 } from '@quadlet/core/chat/conversation';
+import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { Banner } from '../../../ui/Banner';
+import type { Action } from '../../../ui/Button';
 import { useUnblockUser } from '../../safety/use-unblock-user';
 
 const restrictionMessages: Record<Restriction, string> = {
@@ -21,18 +23,27 @@ const availabilityMessages: Record<ConversationListing['availability'], string |
   unavailable: 'This listing is no longer available.',
 };
 
-export function ConversationBanner({ conversation }: { conversation: Conversation }) {
+function useBannerAction({
+  restriction,
+  role,
+  listing,
+  otherUser,
+}: Conversation): Action | undefined {
+  const navigation = useNavigation();
   const unblockUser = useUnblockUser();
-  const { restriction, listing, otherUser } = conversation;
-  const unblockAction = { label: 'Unblock', onPress: () => unblockUser(otherUser) };
-  return (
-    <Banner
-      isBar
-      icon={Info}
-      message={
-        restriction ? restrictionMessages[restriction] : availabilityMessages[listing.availability]
-      }
-      action={restriction === 'blocked' ? unblockAction : undefined}
-    />
-  );
+  if (restriction === 'blocked') return { label: 'Unblock', onPress: () => unblockUser(otherUser) };
+  if (restriction === null && role === 'poster' && listing.availability === 'rented') {
+    const onPress = () => navigation.navigate('ClosingMessage', { listingId: listing.id });
+    return { label: 'Tell everyone', onPress };
+  }
+  return undefined;
+}
+
+export function ConversationBanner({ conversation }: { conversation: Conversation }) {
+  const action = useBannerAction(conversation);
+  const { restriction, listing } = conversation;
+  const message = restriction
+    ? restrictionMessages[restriction]
+    : availabilityMessages[listing.availability];
+  return <Banner isBar icon={Info} message={message} action={action} />;
 }
