@@ -67,24 +67,38 @@ export function selectConversations(db: Database, viewer: ViewerOperands) {
 
 type ConversationRow = InferResult<ReturnType<typeof selectConversations>>[number];
 
+/** Behind a block a listing is still public, so its summary and status would follow each edit. */
+const redactedListingFields = {
+  availability: 'unavailable',
+  title: 'Unavailable listing',
+  priceMonthly: null,
+  blurhash: null,
+} satisfies Partial<ConversationListing>;
+
+function buildConversationListing(context: Context, row: ConversationRow): ConversationListing {
+  const { listingId, coverPhotoId, availability, publicSummary, isSeeker, restriction } = row;
+  const isViewable = availability === 'active' || (!isSeeker && availability !== 'removed');
+  const isRedacted = isSeeker && (restriction === 'blocked' || restriction === 'unavailable');
+  const listing = {
+    ...publicSummary,
+    id: listingId,
+    availability,
+    isViewable,
+    needsRoom: row.needsRoom,
+    blurhash: publicSummary.coverBlurhash,
+    photoUrl:
+      isViewable && coverPhotoId
+        ? buildPhotoUrl(context, { listingId, photoId: coverPhotoId }, 'card')
+        : null,
+  };
+  return isRedacted ? { ...listing, ...redactedListingFields } : listing;
+}
+
 export function buildConversation(context: Context, row: ConversationRow): Conversation {
-  const { listingId, coverPhotoId, availability, publicSummary } = row;
-  const isViewable = availability === 'active' || (!row.isSeeker && availability !== 'removed');
   return {
     ...row,
     role: row.isSeeker ? 'seeker' : 'poster',
     otherUser: { id: row.otherUserId, displayName: row.otherUserName },
-    listing: {
-      ...publicSummary,
-      id: listingId,
-      availability,
-      isViewable,
-      needsRoom: row.needsRoom,
-      blurhash: publicSummary.coverBlurhash,
-      photoUrl:
-        isViewable && coverPhotoId
-          ? buildPhotoUrl(context, { listingId, photoId: coverPhotoId }, 'card')
-          : null,
-    },
+    listing: buildConversationListing(context, row),
   };
 }

@@ -92,6 +92,18 @@ describe('when a member changes', () => {
     expect((await getConversation(seeker, conversationId)).restriction).toBe('unavailable');
   });
 
+  it('shows a blocked seeker no later edit of the listing', async () => {
+    const { seeker, poster, listing, conversationId } = await startConversation();
+
+    await blockUser(poster, seeker);
+    await updateListing(poster, listing.id, { title: 'A new title', priceMonthly: 700 });
+
+    expect((await getConversation(seeker, conversationId)).listing).toMatchObject({
+      title: 'Unavailable listing',
+      priceMonthly: null,
+    });
+  });
+
   it('refuses messages to a banned student', async () => {
     const { seeker, poster, conversationId } = await startConversation();
 

@@ -42,7 +42,10 @@ async function insertConversation(
   return id;
 }
 
-/** Returns the id of the viewer's conversation about the listing, creating it if there is none. */
+/**
+ * Returns the id of the viewer's conversation about the listing, creating it if there is none.
+ * Call under `withStudentLock`, so that the daily limit holds under concurrency.
+ */
 export async function openConversation(
   transaction: Database,
   viewer: Viewer,
@@ -50,9 +53,6 @@ export async function openConversation(
   now: Date,
 ): Promise<string> {
   const seekerId = viewer.userId;
-  // The lock serializes the seeker's requests, so that the daily limit holds under concurrency.
-  await transaction.selectFrom('users').where('id', '=', seekerId).forNoKeyUpdate().execute();
-
   const existing = await transaction
     .selectFrom('conversations')
     .select('id')

@@ -1,6 +1,7 @@
 import { chatEndpoints } from '@quadlet/core/chat/endpoints';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
+import { withStudentLock } from '../accounts/student-lock';
 import { getConversation, listConversations } from './conversations';
 import {
   listEnquiredListings,
@@ -17,11 +18,9 @@ export function createChatRoutes(context: Context, writer: ChatWriter): Route[] 
   const { db, clock } = context;
   return [
     createRoute(chatEndpoints.openConversation, async ({ viewer, body }) => {
-      const conversationId = await db
-        .transaction()
-        .execute((transaction) =>
-          openConversation(transaction, viewer, body.listingId, clock.now()),
-        );
+      const conversationId = await withStudentLock(context, viewer, (transaction, student) =>
+        openConversation(transaction, student, body.listingId, clock.now()),
+      );
       return getConversation(context, viewer, conversationId);
     }),
 

@@ -43,12 +43,14 @@ function listReminderRecipients(db: Database, conversationId: string) {
     .execute();
 }
 
-export function createViewingReminderHandler({ db }: Context): JobHandler {
+export function createViewingReminderHandler({ db, clock }: Context): JobHandler {
   return createJobHandler(viewingReminderJob, async ({ viewingId }) => {
     const [current] = await getViewings(db, [viewingId]);
     if (!current) return;
     const { status, acceptedTime, mode } = current.viewing;
     if (status !== 'accepted' || acceptedTime === null) return;
+    // After an outage, the job can run later than the viewing.
+    if (Date.parse(acceptedTime) < clock.now().getTime()) return;
 
     const recipients = await listReminderRecipients(db, current.conversationId);
     await enqueueNotifications(

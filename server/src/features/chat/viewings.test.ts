@@ -77,6 +77,14 @@ describe('the reminder', () => {
     expect(await getReminderTitles()).toEqual([]);
   });
 
+  it('is not sent once the time has passed', async () => {
+    const { getReminderTitles } = await createAcceptedViewing();
+
+    await server.advanceTime(25 * HOUR_MS);
+
+    expect(await getReminderTitles()).toEqual([]);
+  });
+
   it('is not sent after a block', async () => {
     const { seeker, poster, getReminderTitles } = await createAcceptedViewing();
 

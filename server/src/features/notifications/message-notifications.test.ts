@@ -82,6 +82,28 @@ describe('message push', () => {
     expect(await device.getPushes()).toEqual([]);
   });
 
+  test('is not retried once the message has been read', async () => {
+    server.push.resultByToken.set(device.token, { status: 'retry', reason: '', retryAfterMs: 0 });
+    const { sequence } = await sendToPoster();
+    await advanceToPushTime();
+
+    await markReadByPoster(sequence);
+    await server.advanceTime(MINUTE_MS);
+
+    expect(await device.getPushes()).toHaveLength(1);
+  });
+
+  test('is retried while the message is unread', async () => {
+    server.push.resultByToken.set(device.token, { status: 'retry', reason: '', retryAfterMs: 0 });
+    await sendToPoster();
+    await advanceToPushTime();
+
+    server.push.resultByToken.delete(device.token);
+    await server.advanceTime(MINUTE_MS);
+
+    expect(await device.getPushes()).toHaveLength(2);
+  });
+
   test('is skipped for a muted conversation', async () => {
     await markReadByPoster((await sendToPoster()).sequence);
     await poster.api.request(chatEndpoints.updateConversation, {

@@ -5,7 +5,7 @@ import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
 import { deleteDeviceTokens, getTokensBySessionId } from './device-tokens';
 import type { MessageReference } from './message-notifications';
 import { sendPushesJob, type QueuedPush } from './notification-job';
-import { recordPushedMessages } from './unread-messages';
+import { findUnreadMessages, recordPushedMessages } from './unread-messages';
 
 const FIRST_BACKOFF_MS = 10 * SECOND_MS;
 const MAX_BACKOFF_MS = HOUR_MS;
@@ -73,10 +73,22 @@ async function enqueueRetry(
   );
 }
 
+const getMessageKey = ({ conversationId, sequence }: MessageReference) =>
+  `${conversationId}/${sequence}`;
+
+/** Removes each push whose message has since been read, muted, blocked or superseded. */
+async function removeStalePushes(db: Database, pushes: QueuedPush[]): Promise<QueuedPush[]> {
+  const messages = pushes.flatMap(({ message }) => message ?? []);
+  const unreadMessages = await findUnreadMessages(db, messages);
+  const unreadKeys = new Set(unreadMessages.map(getMessageKey));
+  return pushes.filter(({ message }) => !message || unreadKeys.has(getMessageKey(message)));
+}
+
 export function createSendPushesHandler(context: Context): JobHandler {
   const { db } = context;
   return createJobHandler(sendPushesJob, async ({ pushes, retryCount }) => {
-    const outcome = await sendPushes(context, pushes);
+    const currentPushes = retryCount > 0 ? await removeStalePushes(db, pushes) : pushes;
+    const outcome = await sendPushes(context, currentPushes);
     await recordPushedMessages(db, outcome.pushedMessages);
     await deleteDeviceTokens(db, outcome.deadTokens);
     await enqueueRetry(db, outcome, retryCount);

@@ -17,8 +17,8 @@ function buildBatchTable(messages: MessageReference[]) {
   )`.as('batch');
 }
 
-/** Selects those of `messages` that their recipient has not read, muted, blocked or had pushed. */
-function selectUnannouncedMessages(db: Database, messages: MessageReference[]) {
+/** Selects those of `messages` that their recipient has not read, muted or blocked. */
+function selectUnreadMessages(db: Database, messages: MessageReference[]) {
   return db
     .selectFrom(buildBatchTable(messages))
     .innerJoin('conversation_members as member', (join) =>
@@ -32,18 +32,27 @@ function selectUnannouncedMessages(db: Database, messages: MessageReference[]) {
         .onRef('messages.sequence', '=', 'batch.sequence'),
     )
     .innerJoin('users as sender', 'sender.id', 'messages.senderId')
+    .select(['batch.conversationId', 'batch.recipientId', 'batch.sequence'])
+    .select('sender.displayName as senderName')
+    .whereRef('batch.sequence', '>', 'member.lastReadSequence')
+    .where('member.isMuted', '=', false)
+    .where('sender.bannedAt', 'is', null)
+    .where((eb) => eb.not(isBlockedBetween(eb.ref('batch.recipientId'), eb.ref('sender.id'))));
+}
+
+/** Also omits those that were pushed to any device. */
+function selectUnannouncedMessages(db: Database, messages: MessageReference[]) {
+  return selectUnreadMessages(db, messages)
     .leftJoin('message_notifications as announced', (join) =>
       join
         .onRef('announced.conversationId', '=', 'batch.conversationId')
         .onRef('announced.recipientId', '=', 'batch.recipientId'),
     )
-    .select(['batch.conversationId', 'batch.recipientId', 'batch.sequence'])
-    .select('sender.displayName as senderName')
-    .whereRef('batch.sequence', '>', 'member.lastReadSequence')
-    .where('batch.sequence', '>', sql<number>`coalesce(announced."lastPushedSequence", 0)`)
-    .where('member.isMuted', '=', false)
-    .where('sender.bannedAt', 'is', null)
-    .where((eb) => eb.not(isBlockedBetween(eb.ref('batch.recipientId'), eb.ref('sender.id'))));
+    .where('batch.sequence', '>', sql<number>`coalesce(announced."lastPushedSequence", 0)`);
+}
+
+export function findUnreadMessages(db: Database, messages: MessageReference[]) {
+  return selectUnreadMessages(db, messages).execute();
 }
 
 export function findMessagesToPush(db: Database, messages: MessageReference[]) {
