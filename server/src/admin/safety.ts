@@ -32,11 +32,11 @@ function screenLine(line: string, lineNumber: number): TextFlag[] {
 }
 
 export function registerSafetyCommands(program: Command): void {
-  const operators = program.command('operators').description('manage access to /console');
+  const operators = program.command('operators').description('Manage access to /console');
 
   operators
     .command('add')
-    .description("grant access, or reset an operator's password, and print the new password")
+    .description("Grant access, or reset an operator's password, and print the new password")
     .argument('<email>', 'the sign-in, which also receives new reports', parseEmailArgument)
     .action(async (email: string) => {
       const password = randomBytes(18).toString('base64url');
@@ -46,7 +46,7 @@ export function registerSafetyCommands(program: Command): void {
 
   operators
     .command('remove')
-    .description("revoke access and end the operator's sessions")
+    .description("Revoke access and end the operator's sessions")
     .argument('<email>', "the operator's sign-in", parseEmailArgument)
     .action(async (email: string) => {
       await withPreparedDatabase((db) => removeOperator(db, email));
@@ -55,6 +55,10 @@ export function registerSafetyCommands(program: Command): void {
 
   program
     .command('screen')
-    .description(`read JSON lines of ${SCREEN_INPUT_FORMAT} and print the flags of each`)
+    .description('Read one JSON text a line, and print a JSON array of its flags a line')
+    .addHelpText(
+      'after',
+      `\nInput: ${SCREEN_INPUT_FORMAT}\nFlags: scam, discrimination, contact, offensive`,
+    )
     .action(() => mapInputLines(screenLine));
 }

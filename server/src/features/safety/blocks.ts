@@ -1,7 +1,6 @@
 import { ProblemError } from '@quadlet/core/contract/errors';
 import { MAX_BLOCKED_USERS, safetyErrors } from '@quadlet/core/safety/errors';
 import type { Database } from '../../db/database';
-import { lockUser } from '../accounts/lock-user';
 
 interface Block {
   blockerId: string;
@@ -29,8 +28,8 @@ export function findBlockableUser(db: Database, { blockerId, blockedId }: Block)
     .executeTakeFirst();
 }
 
+/** Call under `withStudentLock`, so that the limit holds under concurrency. */
 export async function insertBlock(transaction: Database, block: Block, now: Date): Promise<void> {
-  await lockUser(transaction, block.blockerId);
   await transaction
     .insertInto('blocks')
     .values({ ...block, createdAt: now })

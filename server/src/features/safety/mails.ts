@@ -31,36 +31,51 @@ export async function enqueueReportMails(
   }
 }
 
-const sanctionTexts = {
+const decisionTexts = {
   hidden: {
     subject: `Your ${APP_NAME} listing was hidden`,
     summary: 'We hid one of your listings from other students. You can find it in My Listings.',
+  },
+  unhidden: {
+    subject: `Your ${APP_NAME} listing is no longer hidden`,
+    summary: 'We have stopped hiding your listing. You can find it in My Listings.',
   },
   banned: {
     subject: `Your ${APP_NAME} account was banned`,
     summary: 'We banned your account for breaking the terms of use, and hid your listings.',
   },
+  unbanned: {
+    subject: `Your ${APP_NAME} ban was lifted`,
+    summary: 'We have lifted the ban on your account. You can sign in again.',
+  },
 };
 
+interface Decision {
+  userId: string;
+  kind: keyof typeof decisionTexts;
+  /** Omitted for a reversal. */
+  reason?: string;
+}
+
 /** Tells the student the reason, and where to appeal. A deleted account has no address to mail. */
-export async function enqueueSanctionMail(
+export async function enqueueDecisionMail(
   transaction: Database,
   config: Config,
-  sanction: { userId: string; kind: keyof typeof sanctionTexts; reason: string },
+  { userId, kind, reason }: Decision,
 ): Promise<void> {
   const user = await transaction
     .selectFrom('users')
     .select('email')
-    .where('id', '=', sanction.userId)
+    .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
   if (!user) return;
-  const { subject, summary } = sanctionTexts[sanction.kind];
+  const { subject, summary } = decisionTexts[kind];
   const mail = composeMail({
     to: user.email,
     subject,
-    paragraphs: [summary, `Reason: ${sanction.reason}`],
-    footer: `If you think this is a mistake, write to ${getOperatorIdentity(config).email}`,
+    paragraphs: reason ? [summary, `Reason: ${reason}`] : [summary],
+    footer: `For questions or appeals, write to ${getOperatorIdentity(config).email}`,
   });
   await enqueueMail(transaction, mail);
 }

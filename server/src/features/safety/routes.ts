@@ -5,6 +5,7 @@ import { safetyErrors } from '@quadlet/core/safety/errors';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
 import { consumeThrottle, type Throttle } from '../../throttle';
+import { withStudentLock } from '../accounts/student-lock';
 import { deleteBlock, findBlockableUser, insertBlock, listBlockedUsers } from './blocks';
 import { requireCampusMember } from './campus-member';
 import { collectEvidence } from './evidence';
@@ -29,7 +30,9 @@ export function createSafetyRoutes(context: Context): Route[] {
       await requireCampusMember(db, viewer, params.id);
       if (params.id === viewer.userId) throw new ProblemError(safetyErrors.ownTarget);
       const block = { blockerId: viewer.userId, blockedId: params.id };
-      await db.transaction().execute((transaction) => insertBlock(transaction, block, clock.now()));
+      await withStudentLock(context, viewer, (transaction) =>
+        insertBlock(transaction, block, clock.now()),
+      );
     }),
 
     createRoute(safetyEndpoints.unblockUser, ({ viewer, params }) =>

@@ -9,7 +9,13 @@ import {
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { connectChat } from '@quadlet/dev/testing/fixtures/chat-socket';
 import { updateListing } from '@quadlet/dev/testing/fixtures/listings';
-import { createReportedListing, signInOperator } from '@quadlet/dev/testing/fixtures/safety';
+import {
+  createPosterAndSeeker,
+  createReportedListing,
+  getCasePath,
+  sendReport,
+  signInOperator,
+} from '@quadlet/dev/testing/fixtures/safety';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { CLOSED_CASE_RETENTION_DAYS } from './sweep-job';
 
@@ -134,6 +140,16 @@ describe('a ban', () => {
     ]);
   });
 
+  it('is followed by a mail when it is lifted', async () => {
+    const { poster, casePath } = await createReportedListing(server);
+    await runAction(casePath, 'ban_user');
+
+    await runAction(casePath, 'unban_user');
+
+    const subjects = (await server.getMails(poster.email)).map(({ subject }) => subject);
+    expect(subjects).toContain('Your Quadlet ban was lifted');
+  });
+
   it('is reversed by an unban', async () => {
     const { poster, seeker, listing, casePath } = await createReportedListing(server);
     await runAction(casePath, 'ban_user');
@@ -184,6 +200,18 @@ describe('after account deletion', () => {
     await runAction(casePath, 'ban_user');
 
     await expect(signIn(poster)).rejects.toMatchObject(banned);
+  });
+
+  it('a ban is refused when the first report came later', async () => {
+    const { poster, seeker, listing } = await createPosterAndSeeker(server);
+    await deleteAccount(poster);
+    await sendReport(seeker, 'listing', listing.id);
+    const casePath = await getCasePath(server, listing.id);
+    const operator = await signInOperator(server);
+
+    const response = await operator.submitForm(`${casePath}/ban_user`, { reason: 'Fake listing' });
+
+    expect(response.status).toBe(409);
   });
 
   it('no hash is stored without a ban or an open case', async () => {

@@ -1,3 +1,4 @@
+import { createNotFoundError } from '@quadlet/core/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { html } from '@remix-run/html-template';
 import type { Context } from '../../../context';
@@ -38,6 +39,9 @@ export async function registerConsole(scope: FastifyInstance, context: Context):
     registerCampusRoutes(signedInScope, context);
     registerBannedPage(signedInScope, context);
     registerAuditPage(signedInScope, context);
+    signedInScope.get('/console/*', () => {
+      throw createNotFoundError();
+    });
     done();
   });
 }

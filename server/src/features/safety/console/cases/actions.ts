@@ -5,7 +5,7 @@ import type { Context } from '../../../../context';
 import type { Database } from '../../../../db/database';
 import { parseForm } from '../../../../http/page-forms';
 import { lockUser } from '../../../accounts/lock-user';
-import { enqueueSanctionMail } from '../../mails';
+import { enqueueDecisionMail } from '../../mails';
 import { banUser, setHiddenReason, unbanUser } from '../../sanctions';
 import type { ConsoleAction } from '../resource';
 import { closeCases, findCaseListing, requireCase } from './queries';
@@ -46,10 +46,11 @@ export function createCaseActions({ config, clock }: Context): ConsoleAction[] {
       async run(transaction, id, body) {
         const { reason } = parseForm(reasonFormSchema, body);
         const { listing, targetId, subjectId } = await lockCase(transaction, id);
-        if (!listing || listing.hiddenReason) throw new ProblemError(staleActionError);
+        const canHide = listing && listing.status !== 'removed' && !listing.hiddenReason;
+        if (!canHide) throw new ProblemError(staleActionError);
         await setHiddenReason(transaction, listing.id, reason);
         await closeCases(transaction, { targetKind: 'listing', targetId }, 'hidden', clock.now());
-        await enqueueSanctionMail(transaction, config, {
+        await enqueueDecisionMail(transaction, config, {
           userId: subjectId,
           kind: 'hidden',
           reason,
@@ -63,6 +64,7 @@ export function createCaseActions({ config, clock }: Context): ConsoleAction[] {
         const { listing, subjectId } = await lockCase(transaction, id);
         if (!listing?.hiddenReason) throw new ProblemError(staleActionError);
         await setHiddenReason(transaction, listing.id, null);
+        await enqueueDecisionMail(transaction, config, { userId: subjectId, kind: 'unhidden' });
         return { subjectId, detail: '' };
       },
     },
@@ -70,11 +72,11 @@ export function createCaseActions({ config, clock }: Context): ConsoleAction[] {
       name: 'ban_user',
       async run(transaction, id, body) {
         const { reason } = parseForm(reasonFormSchema, body);
-        const { subjectId, subjectBannedAt } = await lockCase(transaction, id);
-        if (subjectBannedAt) throw new ProblemError(staleActionError);
+        const { subjectId, subjectBannedAt, isSubjectBannable } = await lockCase(transaction, id);
+        if (subjectBannedAt || !isSubjectBannable) throw new ProblemError(staleActionError);
         await banUser(transaction, subjectId, clock.now());
         await closeCases(transaction, { subjectId }, 'banned', clock.now());
-        await enqueueSanctionMail(transaction, config, {
+        await enqueueDecisionMail(transaction, config, {
           userId: subjectId,
           kind: 'banned',
           reason,
@@ -88,6 +90,7 @@ export function createCaseActions({ config, clock }: Context): ConsoleAction[] {
         const { subjectId, subjectBannedAt } = await lockCase(transaction, id);
         if (!subjectBannedAt) throw new ProblemError(staleActionError);
         await unbanUser(transaction, subjectId);
+        await enqueueDecisionMail(transaction, config, { userId: subjectId, kind: 'unbanned' });
         return { subjectId, detail: '' };
       },
     },

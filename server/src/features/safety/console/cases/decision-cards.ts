@@ -13,6 +13,8 @@ function renderReasonField(label: string): SafeHtml {
   </label>`;
 }
 
+const queueLink = html`<p><a href="/console">Back to the review queue</a></p>`;
+
 function renderCaseCard(renderActionForm: RenderActionForm, moderationCase: ModerationCase) {
   const dismissForm = renderActionForm(
     'dismiss_case',
@@ -21,7 +23,7 @@ function renderCaseCard(renderActionForm: RenderActionForm, moderationCase: Mode
   return html`<section class="card">
     <h2 class="row">Case ${renderCaseStatus(moderationCase)}</h2>
     <p class="muted">Opened ${renderTime(moderationCase.openedAt)}</p>
-    ${moderationCase.closedAt ? null : dismissForm}
+    ${moderationCase.closedAt ? queueLink : dismissForm}
   </section>`;
 }
 
@@ -50,19 +52,28 @@ function renderListingCard(
   </section>`;
 }
 
+function renderBanForm(renderActionForm: RenderActionForm, moderationCase: ModerationCase) {
+  if (moderationCase.subjectBannedAt) {
+    return renderActionForm('unban_user', html`<button class="secondary">Unban student</button>`);
+  }
+  if (!moderationCase.isSubjectBannable) {
+    return html`<p>This account and its email address are erased, so it can't be banned.</p>`;
+  }
+  const fields = html`${renderReasonField('Reason for the ban')}
+    <button class="danger">Ban student</button>
+    <p class="muted">
+      Signs them out, hides all their listings, closes their other cases and mails them the reason.
+    </p>`;
+  return renderActionForm('ban_user', fields);
+}
+
 function renderSubjectCard(renderActionForm: RenderActionForm, moderationCase: ModerationCase) {
   const { subjectName, subjectJoinedAt, subjectBannedAt, campusName } = moderationCase;
-  const banFields = html`${renderReasonField('Reason for the ban')}
-    <button class="danger">Ban student</button>
-    <p class="muted">Signs them out, hides all their listings and mails them the reason.</p>`;
-  const form = subjectBannedAt
-    ? renderActionForm('unban_user', html`<button class="secondary">Unban student</button>`)
-    : renderActionForm('ban_user', banFields);
   return html`<section class="card">
     <h2 class="row">${subjectName} ${subjectBannedAt && renderBadge('Banned', 'danger')}</h2>
     <p class="muted">${campusName}</p>
     <p class="muted">Joined ${renderTime(subjectJoinedAt)}</p>
-    ${form}
+    ${renderBanForm(renderActionForm, moderationCase)}
   </section>`;
 }
 

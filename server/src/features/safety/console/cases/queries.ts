@@ -25,6 +25,9 @@ function selectCases(db: Database) {
       'users.createdAt as subjectJoinedAt',
       'users.bannedAt as subjectBannedAt',
       'universities.name as campusName',
+      // A ban reaches a deleted account only through the hash of its address.
+      sql<boolean>`users."deletedAt" is null
+        or users.id in (select "deletedUserId" from carried_sanctions)`.as('isSubjectBannable'),
       sql<CaseReason[]>`array(select distinct reason from reports where "caseId" = cases.id)`.as(
         'reasons',
       ),
