@@ -4,7 +4,7 @@ import { createAuthenticator } from './features/accounts/authenticate';
 import { createFeatures } from './features/features';
 import { createHttpServer } from './http/http-server';
 import { mountRoute } from './http/route';
-import { createUnlockJobsHandler } from './jobs/queue';
+import { createSweepFailedJobsHandler, createUnlockJobsHandler } from './jobs/queue';
 import { startJobRunner, type JobRunner } from './jobs/runner';
 import { createLogger } from './log';
 import { createSendMailHandler } from './mail/send-mail-job';
@@ -36,6 +36,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const jobHandlers = [
     createSendMailHandler(context),
     createSweepThrottlesHandler(context),
+    createSweepFailedJobsHandler(context),
     createUnlockJobsHandler(context),
     ...features.flatMap((feature) => feature.jobs ?? []),
   ];

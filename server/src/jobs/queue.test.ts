@@ -22,3 +22,19 @@ it('runs a job that a killed node left locked', async () => {
 
   expect(await server.getMails('ana@example.edu')).toHaveLength(1);
 });
+
+it('deletes only the jobs that have used all their attempts', async () => {
+  await sql`
+    select graphile_worker.add_job(name, run_at => now() + interval '1 day')
+    from unnest(array['test_failed', 'test_pending']) as name`.execute(server.db);
+  await sql`
+    select graphile_worker.permanently_fail_jobs(array[id])
+    from graphile_worker.jobs where task_identifier = 'test_failed'`.execute(server.db);
+
+  await server.runScheduledJob('sweep_failed_jobs');
+
+  const { rows } = await sql`
+    select task_identifier as name from graphile_worker.jobs
+    where task_identifier like 'test%'`.execute(server.db);
+  expect(rows).toEqual([{ name: 'test_pending' }]);
+});

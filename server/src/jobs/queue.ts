@@ -21,3 +21,13 @@ export function createUnlockJobsHandler({ db }: Context): JobHandler {
       ))`.execute(db);
   });
 }
+
+/** A job that has used all its attempts is never run again, and its payload can hold personal data. */
+export function createSweepFailedJobsHandler({ db }: Context): JobHandler {
+  return createScheduledHandler('sweep_failed_jobs', '53 * * * *', async () => {
+    await sql`
+      select from graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null
+      ))`.execute(db);
+  });
+}

@@ -6,12 +6,13 @@ export const chatUserData: UserDataStep = {
     const conversations = await db
       .selectFrom('conversation_members as member')
       .innerJoin('conversations', 'conversations.id', 'member.conversationId')
-      .select(['conversations.id', 'listingId', 'createdAt', 'isMuted', 'isArchived'])
+      .select(['conversations.id', 'listingId', 'createdAt'])
+      .select(['isMuted', 'isArchived', 'lastReadSequence', 'unreadCount'])
       .select((eb) =>
         jsonArrayFrom(
           eb
             .selectFrom('messages')
-            .select(['kind', 'text', 'sentAt'])
+            .select(['sequence', 'kind', 'text', 'viewing', 'sentAt'])
             .whereRef('messages.conversationId', '=', 'conversations.id')
             .where('senderId', '=', userId)
             .orderBy('sequence'),
@@ -30,6 +31,12 @@ export const chatUserData: UserDataStep = {
       .deleteFrom('conversations')
       .where('seekerId', '=', userId)
       .where('lastSequence', '=', 0)
+      .execute();
+    await transaction
+      .updateTable('conversation_members')
+      .set({ isMuted: false, isArchived: false })
+      .where('userId', '=', userId)
+      .where((eb) => eb('isMuted', '=', true).or('isArchived', '=', true))
       .execute();
   },
 };

@@ -6,6 +6,7 @@ import type { Config } from '../../config';
 import type { Context } from '../../context';
 import { sendPage } from '../../http/page';
 import { isSameSignature, signValue } from '../../signature';
+import { selectAccounts } from '../accounts/accounts';
 import { updateSettings } from './settings';
 
 const ROUTE_PATH = '/unsubscribe/:userId/:signature';
@@ -78,7 +79,9 @@ export async function registerUnsubscribePage(
         return sendPage(reply.code(404), invalidLinkPage);
       }
       if (!(await isConfirmed(request))) return sendPage(reply.code(400), formPage);
-      await updateSettings(db, params.userId, { unreadMailEnabled: false });
+      // A deleted account must not get a settings row again.
+      const account = await selectAccounts(db).where('id', '=', params.userId).executeTakeFirst();
+      if (account) await updateSettings(db, account.id, { unreadMailEnabled: false });
       return sendPage(reply, unsubscribedPage);
     },
   );

@@ -5,7 +5,7 @@ import { recordCarriedSanctions } from './carried-sanctions';
 
 export function createSafetyUserData(context: Context): UserDataStep {
   return {
-    // Reports about the student are left out, because they could identify who sent them.
+    // Reports about the student, and their dismissals, are omitted: they could identify a reporter.
     exportUserData: async (db, userId) => ({
       blockedUsers: await listBlockedUsers(db, userId),
       reports: await db
@@ -14,6 +14,13 @@ export function createSafetyUserData(context: Context): UserDataStep {
         .select(['targetKind', 'targetId', 'reason', 'note', 'createdAt'])
         .where('reporterId', '=', userId)
         .orderBy('createdAt')
+        .execute(),
+      moderationDecisions: await db
+        .selectFrom('audit_log')
+        .select(['action', 'detail as reason', 'createdAt'])
+        .where('subjectId', '=', userId)
+        .where('action', '<>', 'dismiss_case')
+        .orderBy('id')
         .execute(),
     }),
 

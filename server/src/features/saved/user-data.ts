@@ -4,7 +4,7 @@ export const savedUserData: UserDataStep = {
   async exportUserData(db, userId) {
     const favorites = await db
       .selectFrom('favorites')
-      .select(['listingId', 'createdAt'])
+      .select(['listingId', 'alertedPrice', 'createdAt'])
       .where('userId', '=', userId)
       .orderBy('createdAt')
       .execute();

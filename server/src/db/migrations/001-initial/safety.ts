@@ -71,6 +71,7 @@ create table audit_log (
   "createdAt" timestamptz(3) not null
 );
 create index on audit_log ("targetPath", id);
+create index on audit_log ("subjectId");
 
 create index users_banned on users ("bannedAt", id) where "bannedAt" is not null;
 

@@ -20,8 +20,8 @@ const storedData = html`<h2>What we store</h2>
       have muted or archived. They are not end-to-end encrypted.
     </li>
     <li>
-      <strong>Your choices:</strong> saved listings and searches, which alerts you were sent, your
-      roommate profile if you make one, notification settings and your phone's push token.
+      <strong>Your choices:</strong> saved listings and searches, which notifications you were sent,
+      your roommate profile if you make one, notification settings and your phone's push token.
     </li>
     <li>
       <strong>Safety:</strong> whom you block, the reports and campus corrections that you send, a
@@ -47,9 +47,10 @@ const recipients = html`<h2>Who sees it</h2>
     </li>
     <li>
       <strong>Our moderators</strong> see what was reported or flagged, whose it is and who reported
-      it. Their tools show a message only when it has been reported. Listings are checked
-      automatically for scam or discriminatory wording, copied photos and very low prices, and a
-      person decides what happens. Scam warnings in chats are worked out on your phone.
+      it. Their tools show a message only when it has been reported, and can look up a ban by email
+      address. Listings are checked automatically for scam or discriminatory wording, copied photos
+      and very low prices, and a person decides what happens. Scam warnings in chats are worked out
+      on your phone.
     </li>
     <li>
       <strong>Service providers</strong> host our servers and deliver our mail. Notifications,
@@ -74,15 +75,18 @@ const deletion = html`<h2>Download or delete it</h2>
     </li>
     <li>
       Reports by or about you, with their copies, until ${CLOSED_CASE_RETENTION_DAYS} days after we
-      close them, or for as long as the reported person is banned. Our log of moderators' decisions
-      stays.
+      close them, or for as long as a ban or a hidden listing rests on them. So does a photo of
+      yours that we kept as evidence that someone copied it. Our log of moderators' decisions stays.
     </li>
     <li>
       If you are banned or have open reports against you, a keyed hash of your email. It carries
       only those over to a new account with the same address, and is deleted once neither applies.
     </li>
   </ul>
-  <p>Deleted data can also remain in backups until they are replaced.</p>`;
+  <p>
+    A mail that we can't deliver is retried for about four days, and then deleted. Deleted data can
+    also remain in backups until they are replaced.
+  </p>`;
 
 export function renderPrivacyNotice({ name, email }: OperatorIdentity): SafeHtml {
   return html`<p>

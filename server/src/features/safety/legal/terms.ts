@@ -54,6 +54,14 @@ export function renderTerms({ name, email }: OperatorIdentity): SafeHtml {
       campus and review it for safety.
     </p>
 
+    <h2>Address data</h2>
+    <p>
+      Towns and ZIP codes come from <a href="https://www.geonames.org">GeoNames</a>, under
+      <a href="https://creativecommons.org/licenses/by/4.0/">CC BY 4.0</a>, with some positions
+      adjusted. Streets and house numbers can come from the US Census Bureau, OpenAddresses and
+      <a href="https://www.openstreetmap.org/copyright">© OpenStreetMap contributors</a>.
+    </p>
+
     <h2>Liability</h2>
     <p>
       ${APP_NAME} is provided as it is, without warranties. As far as the law allows, we are not
