@@ -30,6 +30,14 @@ describe('scam', () => {
     ['Run your credit at this link first.', 'steal your card'],
     ['Keys will be sent by DHL.', 'Keys promised by mail'],
     ['I paid too much, could you refund the difference?', 'overpayment'],
+    ['I sent 900 instead of 90, pls send 810 back', 'overpayment'],
+    ['Please approve the Duo prompt.', 'gives away your account'],
+    ["What's your routing number?", 'bank details'],
+    ['Mail the cash to me.', 'mailed cash'],
+    ['Send $200 to upgrade to a business account.', 'No payment app'],
+    ['Airbnb will hold your payment.', 'escrow'],
+    ['Pay today, and come by on Sunday.', 'before you have seen it'],
+    ['Send half now and the rest after the tour.', 'before you have seen it'],
   ])('warns about "%s"', (text, expectedReason) => {
     expect(screenText(text, 'message')[0]).toMatchObject({
       flag: 'scam',
@@ -62,6 +70,8 @@ describe('scam', () => {
     'Can you send me the gate code when you get it?',
     'Someone asked me to wire a deposit last week.',
     "I'll throw in a $50 gift card if you take over the lease.",
+    'Thanks for the tour! Sending the deposit now.',
+    'The map pin is off, so let me know when you get here.',
     'The room has wired internet and wire shelving.',
     'You can mail the keys back when you move out.',
     "You overpaid the electric, I'll send the difference back.",
@@ -75,6 +85,8 @@ describe('discrimination', () => {
     ['Great room. Whites only.', 'Whites only', 'by race'],
     ['The tenant must be Catholic.', 'must be Catholic', 'by religion'],
     ["We don't rent to foreigners.", "don't rent to foreigners", 'by national origin'],
+    ['Ideal roommate is Hindu.', 'Ideal roommate is Hindu', 'by religion'],
+    ['A kid-free building.', 'kid-free building', 'with children'],
     ['Sorry, no service animals.', 'no service animals', 'by disability'],
     ['No pets or children.', 'No pets or children', 'with children'],
     ['Children are not allowed.', 'Children are not allowed', 'with children'],
@@ -136,17 +148,31 @@ describe('contact details', () => {
   });
 });
 
-describe('slurs', () => {
-  it.each(['The landlord is a retard', 'The landlord is a r3t@rd'])('finds "%s"', (text) => {
+describe('offensive text', () => {
+  it.each([
+    'The landlord is a retard',
+    'The landlord is a r3t@rd',
+    'The landlord is a retaaard',
+    'The landlord is a r e t a r d',
+    'Free room for sexual favors',
+  ])('finds "%s"', (text) => {
     expect(getFlags(text)).toEqual(['offensive']);
   });
 
-  it.each(['Flame retardant sofa', 'Spic and span', 'Van Dyke Ave, Coon Rapids', 'Kike Hernández'])(
-    'accepts "%s"',
-    (text) => {
-      expect(getFlags(text)).toEqual([]);
-    },
-  );
+  it('finds a threat in a message', () => {
+    expect(getFlags("I'll hurt you", 'message')).toEqual(['offensive']);
+  });
+
+  it.each([
+    'Flame retardant sofa',
+    "Here's pic two",
+    'Same sex roommates, free parking',
+    'Spic and span',
+    'Van Dyke Ave, Coon Rapids',
+    'Kike Hernández',
+  ])('accepts "%s"', (text) => {
+    expect(getFlags(text)).toEqual([]);
+  });
 });
 
 it('has no unbounded repetition in any pattern, so matching is linear in the text', () => {

@@ -8,13 +8,30 @@ import { scamRules } from './rules/scam';
 
 const refusalRuleSets = [contactRules, offensiveRules];
 
-/** A message is private and is delivered as typed, so it is screened only to warn its recipient. */
+/** A message is private and is delivered as typed, so contact details and preferences are allowed. */
 const ruleSetsByKind: Record<TextKind, RuleSet[]> = {
   listing: [scamRules, discriminationRules, ...refusalRuleSets],
-  message: [scamRules],
+  message: [scamRules, offensiveRules],
 };
 
 const MASK = '[...]';
+
+const expansionByShorthand: Record<string, string> = {
+  b4: 'before',
+  lmk: 'let me know',
+  pls: 'please',
+  plz: 'please',
+  ppl: 'people',
+  rn: 'now',
+  tmrw: 'tomorrow',
+  u: 'you',
+  ur: 'your',
+};
+/** A following dot or @ marks an abbreviation or an email address, as in "u.s." and "rn@". */
+const shorthandPattern = new RegExp(
+  `\\b(?:${Object.keys(expansionByShorthand).join('|')})\\b(?![.@]\\w)`,
+  'g',
+);
 
 /** Also folds full-width letters, invisible characters, curly apostrophes and texting shorthand. */
 function splitSentences(text: string): string[] {
@@ -22,8 +39,7 @@ function splitSentences(text: string): string[] {
     .normalize('NFKC')
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[‘’]/g, "'")
-    .replace(/\bb4\b/g, 'before')
-    .replace(/\bu\b(?!\.)/g, 'you')
+    .replace(shorthandPattern, (shorthand) => expansionByShorthand[shorthand] ?? shorthand)
     .replace(/[^\S\n]+/g, ' ')
     .split(/(?<=\S[.!?]) |\n/);
 }

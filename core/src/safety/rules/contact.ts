@@ -28,7 +28,7 @@ const phoneNumber = compileSignal(
 );
 
 const PLATFORM =
-  '(instagram|insta|ig|snapchat|snap|telegram|whatsapp|wechat|kakao(talk)?|discord|kik|tiktok|twitter|facebook|fb|groupme|gmail)';
+  '(instagram|insta|ig|snapchat|snap|telegram|whatsapp|wechat|kakao(talk)?|discord|kik|tiktok|twitter|facebook|fb|groupme|gmail|linkedin|viber|(line|signal)(?= (id|username)))';
 const HANDLE = '[a-z][\\w.]{1,30}\\w';
 /** Has a digit, dot or underscore, which an ordinary word lacks. */
 const DISTINCT_HANDLE = '[a-z]{1,30}([._#][a-z\\d]|\\d)[\\w.]{0,30}';

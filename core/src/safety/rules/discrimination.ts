@@ -14,7 +14,7 @@ const EARLIER_LIST_ITEMS = '(([\\w-]{1,15}( \\w{1,15})?(, |/)){0,3}[\\w-]{1,15}(
 const RESPOND = '(apply|bother|messag|contact|inquir|ask|reply|respond|reach)(e|ing)?';
 
 const REFUSAL_BEFORE = joinAlternatives(
-  "no|nobody|not for|isn't for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to",
+  "no|nobody|not for|isn't for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to|avoid(ing)?|(tired|sick) of|bad experiences? with",
   `(${NOT}|unable|refuse) ~3 (rent|leas|subleas|sublet|accept|allow|tak|consider|want|liv|shar|room|accommodat|permit|host|deal)(e|t?ing)?`,
   `${NOT} ${RESPOND}( ${RESPOND})?`,
   `${NOT} ~3 (open|available|suitable|suited|appropriate|ideal|fit|place|interested|looking|comfortable)`,
@@ -30,17 +30,26 @@ const PREFERENCE_BEFORE = joinAlternatives(
   '(prefer(s|red|ably|ence)?|ideally|looking for|seek(s|ing)?|wants?|wanted|priority|hoping|rather) ~5 ',
   '(only|exclusively|strictly|(must|needs? to|ha(s|ve) to|should)( be)?|(reserved|restricted|limited) (for|to)) ~3 ',
   "((would|i'd|we'd) (like|love)|need|(room|available|space) for) (an?|another|fellow) ~2 ",
+  `(ideal|perfect|right) (${PERSON}|candidate|match|fit)(:| is| are| (would|will|should) be) ~3 `,
+  `(only|more) ~2 comfortable ~2 with ~2 `,
   '(ideal|perfect|best|suited) for (?!brown students)(an? ~2 )?',
 );
-const PREFERENCE_AFTER = `( ${PERSON})?[ -]((is|are) )?(strongly |highly )?(only(?! \\d| an? )|exclusively|preferred|wanted|required|(get|given) (priority|preference))`;
+const PREFERENCE_AFTER = `( ${PERSON})?[ -]((is|are) )?(strongly |highly )?(only(?! \\d| an? )|exclusively|preferred|wanted|needed|required|(get|given) (priority|preference))`;
+
+const SAME_GROUP_REQUEST = joinAlternatives(
+  'keep it that way|(for|want|seeking|expect|prefer) (the )?same',
+  'shares? (those|these|that|our) (values|beliefs|background|culture)',
+);
 
 function compileExclusion(excluded: string, preferred: string): RegExp {
   return compileSignal(
     `${REFUSAL_BEFORE} (${LINKING_WORD} ){0,6}${EARLIER_LIST_ITEMS}?(${LINKING_WORD} ){0,3}${excluded}`,
     `${excluded} ~3 ${REFUSAL_AFTER}`,
+    `${excluded}[ -]free (building|home|house(hold)?|community|complex|property)`,
     `${PREFERENCE_BEFORE}${preferred}`,
     `${preferred}${PREFERENCE_AFTER}`,
-    `${preferred} ~8 (keep it that way|(for|want|seeking|expect) the same)`,
+    `${preferred} ~8 ${SAME_GROUP_REQUEST}`,
+    `(extra|surcharge|additional|higher (rent|deposit)) ~5 (per|for each) ${excluded}`,
   );
 }
 
@@ -49,7 +58,7 @@ export const discriminationRules: RuleSet = {
   isNegatable: true,
   lookAlikes: compileSignal(
     // The writers describe themselves, or say that anyone is welcome.
-    `(i'm|i am|we're|we are) ((an?|two|three|four|both|all|\\d) ~2 )?${IDENTITY}`,
+    `(i'm|i am|we're|we are) ((an?|two|three|four|both|all|\\d) ~2 )?${IDENTITY}(?! ~9 ${SAME_GROUP_REQUEST})`,
     "((i|we) (have|don't have)|there are|(i'm|i am|we're|we are) (an?|two|\\d{1,2}) ~3 with) (no )?(pets or )?(kids|children)",
     `${NOT} (mind|care|discriminate|have (a|any) (problem|issue)s?)`,
     // The words describe a place or a thing.

@@ -8,6 +8,7 @@ const negationPattern = compileSignal(NOT, 'no|nobody|nothing|without|avoid|refu
 const idiomPattern = compileSignal(
   `(${NOT}|no) (worry|worries|problem|forget|hesitate|wait|miss|mind|delay)`,
   `(if|why) ~1 ${NOT}`,
+  `${NOT} (an? )?((ro)?bot|scam(mer)?|fake|spam(mer)?)`,
 );
 const clauseBoundaryPattern =
   /[,;:(–—]| - |\b(?:and|but|so|then|just|please|kindly|unless|until|except|because)\b/i;

@@ -19,6 +19,7 @@ const NATIONALITY = joinAlternatives(
   'pakistani|bangladeshi|nepali|taiwanese|mexican|brazilian|colombian|venezuelan|cuban|haitian',
   'puerto rican|nigerian|somali|ethiopian|iranian|iraqi|saudi|syrian|afghan|turkish|israeli',
   'palestinian|russian|ukrainian|polish|german|french|italian|irish|british|canadian',
+  'telugu|tamil|gujarati|punjabi|bengali|marathi|malayali|thai|indonesian|malaysian|persian|egyptian|kenyan|ghanaian|jamaican|dominican',
 );
 const REGION = joinAlternatives(
   'china|india|korea|japan|vietnam|pakistan|mexico|nigeria|iran|russia|israel|africa|asia|europe',
@@ -78,7 +79,7 @@ export const protectedGroups: ProtectedGroup[] = [
     label: 'by disability',
     excluded: joinAlternatives(
       buildPeoplePattern('(disabled|handicapped|deaf|blind(?!s)|autistic|bipolar|mentally ill)'),
-      'disabilit(y|ies)|handicaps|wheelchairs?( users?)?|autism|depression|anxiety|ptsd|adhd|schizophrenia|hiv|(psych\\w{0,6} )(meds|medications?)|special needs',
+      'disabilit(y|ies)|handicaps|wheelchairs?( users?)?|autism|depression|anxiety|ptsd|adhd|schizophrenia|hiv|(psych\\w{0,6} )(meds|medications?)|antidepressants|special needs',
       '(mental|psychiatric|medical|mobility|chronic|health)( health)? (illness(es)?|(issue|problem|condition|disorder|aid|impairment)s?)',
       '(service|guide|assistance|(emotional )?support) (animal|dog)s?|esas?',
     ),

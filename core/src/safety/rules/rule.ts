@@ -35,7 +35,8 @@ export function joinNearby(first: string, second: string, maxWordCount: number):
  */
 export function compileSignal(...patterns: string[]): RegExp {
   const source = joinAlternatives(...patterns)
-    .replace(/ ~(\d+) /g, '[,:]? (?:\\S{1,24} ){0,$1}?')
+    // In a case-insensitive pattern, V8 compiles `[^ ]` several times faster than `\S`.
+    .replace(/ ~(\d+) /g, '[,:]? (?:[^ ]{1,24} ){0,$1}?')
     .replace(/(?<=[a-z)(|])'/g, "'?")
     .replace(/(?<!\\)\((?!\?)/g, '(?:');
   return new RegExp(`(?<!\\w)${source}(?!\\w)`, 'gi');

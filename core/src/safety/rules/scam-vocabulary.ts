@@ -2,7 +2,7 @@ import { joinAlternatives } from './rule';
 
 export const AMOUNT = '(\\$ ?\\d[\\d,]{0,6}|\\d[\\d,]{1,6} ?(\\$|dollars|bucks|usd))';
 /** Money that changes hands before a tenancy starts. */
-export const ADVANCE = `(deposits?|fees?|money|funds|payments?|(first|1st)( month('s)?|( and|,| &) last)|${AMOUNT})`;
+export const ADVANCE = `(deposits?|fees?|money|funds|payments?|(first|1st)( month('s)?|( and|,| &) last)|months?(?= up[ -]?front| in advance)|${AMOUNT})`;
 export const MONEY = `(${ADVANCE}|rent|amount|cash|balance|half)`;
 export const REMAINDER = joinAlternatives(
   'rest|difference|extra|excess|remainder|remaining|balance|overage|overpayment|surplus|change',
@@ -13,7 +13,7 @@ export const PAYMENT_APP = '(zelle|venmo|cash ?app|paypal|apple (pay|cash)|chime
 export const SEND = `(send(s|ing)?|sent|transfer(s|red|ring)?|wire|forward|remit|${PAYMENT_APP}(s|'?e?d)?)`;
 export const TRANSFER = joinAlternatives(
   `(${SEND}|put(s|ting)?|make|submit|drop) ~3 ${MONEY}`,
-  `${PAYMENT_APP} (me|us|it|\\d{2,4})`,
+  `${PAYMENT_APP} (me|us|it|\\d{2,4})|send (me |us )?\\d{3,4}|(shoot|toss|throw|slide) (me|over) ~2 ${MONEY}`,
   `${ADVANCE} ~3 (by|via|through|on|over|to my) ${PAYMENT_APP}`,
 );
 export const PAY = `((pre)?(pay(?! (stubs|(for |your own )?(electric|utilities|gas|water|internet|parking)))|pays|paying|paid)|${TRANSFER})`;
@@ -28,14 +28,14 @@ const PROPERTY =
   '(it|inside|(the|my|this) ~1 (place|room|apartment|apt|flat|condo|unit|house|home|property|studio|inside))';
 export const SHOW = `(show(ing)?( you| anyone)? (${PROPERTY}|around)|show you(?! (how|where|what|the))|let (you|anyone) in|unlock the door)`;
 export const VIEWING = joinAlternatives(
-  '(viewing|showing|tour|walk[ -]?through|visit|appointment)s?|touring|visiting|(?<=(you|to|can|and) )view',
+  '(viewing|showing|tour|open house|walk[ -]?through|visit|appointment)s?|touring|visiting|(?<=(you|to|can|and) )view',
   `(see|seeing|view|look(ing)? at|inspect|check(ing)? out) ${PROPERTY}`,
-  `${SHOW}|come (by|over|see|look)|(stop|drop|swing) by|check it out|take a look|meet(ing)? (you|up)|we (can )?meet`,
+  `${SHOW}|come (by|over|see|look)|(stop|drop|swing) by|check it out|take a look|meet(ing)? (you|up)|we (can )?meet|(go|get|come|step|look) inside`,
 );
 
 export const GIFT_CARD = joinAlternatives(
   '(e-?)?(gift|prepaid( visa| debit)?|itunes|steam|google play|amazon|ebay|vanilla|razer gold)[ -]?(card|voucher|certificate)s?',
-  '(apple|target|walmart|best buy|sephora|xbox|store) cards|e-?gifts?|green ?dot|moneypak',
+  '(apple|target|walmart|best buy|sephora|xbox|store) cards|e-?gifts?|green ?dot|moneypak|vanilla visas?|(reload|recharge|scratch) (card|pack)s?',
 );
 export const CRYPTO =
   '(bitcoins?|btc|crypto(currency)?|ethereum|eth|usdt|usdc|tether|litecoin|dogecoin|monero|coinbase|binance)';

@@ -18,10 +18,10 @@ const lookAlikes = compileSignal(
   // The writer asks about a payment, or is the one who makes it.
   `(do|should|can|could|would|before|will) (i|we) ((have|need) to )?(${PAY}|mail)|(when is|how much is|is there) (an?|any|the) ~1 ${ADVANCE}`,
   `(i|we)('ll|'d| will| can| could| already)? ((refund|return|${SEND}|give) ~3 ${REMAINDER}|(pay|paid|${SEND}) ~2 (deposit|rent|fee))`,
-  `before (move-?in|moving in|you move in|the (1st|first))|${ADVANCE} back after`,
+  `before (move-?in|moving in|you move in|the (1st|first))|${ADVANCE} (back after|info|receipt|policy|terms)`,
   // Incentives, and everyday uses of the same words.
-  `(receive|win|earn|free|throw(ing)? in|(give|send|buy|get|owe) you|offering|(sign|lease|tour|apply) ~4 get|i (got|have)) ~4 ${GIFT_CARD}`,
-  `(thesis|research\\w{0,3}|stud(y|ying|ies)|class|paper|into|interested|work(s|ing)? (at|in|for)) ~2 ${CRYPTO}|${CRYPTO}( (club|mining|startup|class|research)|\\.com arena)`,
+  `(receive|win|earn|free|throw(ing)? in|(give|send|buy|get|owe) you|offering|offers|gives|(sign|lease|tour|apply) ~4 get|i (got|have)) ~4 ${GIFT_CARD}`,
+  `(thesis|research\\w{0,3}|stud(y|ying|ies)|class|paper|into|interested|invest(ed|ing)?|work(s|ing)? (at|in|for)) ~2 ${CRYPTO}|${CRYPTO}( (club|mining|startup|class|research)|\\.com arena)`,
   `(near|next to|close to|across from|above|behind|there('s| is)) ~4 ${MONEY_TRANSMITTER}|${MONEY_TRANSMITTER} ~8 (nearby|corner|next door|downstairs|street|block)`,
   '(parents?|mom|dad|family) ~2 wir(es?|ed|ing) (me|my)',
   '(door|gate|entry|building|garage|lock ?box|keypad|buzzer|zip|area|promo|wi-?fi|qr|locker|course|dress) (access |security )?(pass)?code',
@@ -53,8 +53,12 @@ export const scamRules: RuleSet = {
       reason: 'A code sent to you can unlock your accounts. Never share it.',
     },
     {
+      signals: [signals.signInApproval],
+      reason: "Approving a sign-in that you didn't start gives away your account.",
+    },
+    {
       signals: [signals.credentialRequest],
-      reason: 'Never share a password, Social Security number or card number in a chat.',
+      reason: 'Never share a password, Social Security number or bank details in a chat.',
     },
     {
       signals: [signals.screeningRequest, signals.link],
@@ -76,6 +80,20 @@ export const scamRules: RuleSet = {
       signals: [signals.unprotectedPayment],
       reason: 'A “friends and family” payment has no buyer protection.',
     },
+    {
+      signals: [signals.mailedCash],
+      exception: signals.safeguard,
+      reason: "You can't get mailed cash or a money order back.",
+    },
+    {
+      signals: [signals.accountUpgrade, signals.money],
+      reason: 'No payment app makes you send money in order to receive it.',
+    },
+    {
+      signals: [signals.intermediary, signals.money],
+      exception: signals.safeguard,
+      reason: 'Scammers invent escrow services and agents to collect your payment.',
+    },
     { signals: [signals.mailedKeys], reason: MAILED_KEYS_REASON },
     {
       signals: [signals.sentKeys, signals.advance],
@@ -89,6 +107,7 @@ export const scamRules: RuleSet = {
     },
     { signals: [signals.paymentNearViewing, signals.precondition], ...advancePayment },
     { signals: [signals.urgentTransfer], ...advancePayment },
+    { signals: [signals.immediateDemand], ...advancePayment, topic: signals.access },
     { signals: [signals.demand, signals.deferredViewing], ...advancePayment },
     { signals: [signals.refusedViewing, signals.advance], ...advancePayment },
     {
