@@ -14,7 +14,8 @@ function selectCampuses(db: Database) {
       // Above every id in `places`.
       sql<number>`hashtext(id::text) + (1::bigint << 32)`.as('id'),
       sql.lit('area' as const).as('kind'),
-      sql.lit(0).as('zipCount'),
+      // For ranking by size, 1,000 students count as one ZIP code.
+      sql<number>`enrollment / 1000`.as('zipCount'),
     ])
     .where('isProvisional', '=', false)
     .limit(sql.lit(MAX_CAMPUS_COUNT));
@@ -33,4 +34,14 @@ export const findCampusesByShortName = prepareQuery<{ text: string }, Place>((db
   selectCampuses(db)
     .innerJoin('university_domains', 'universityId', 'id')
     .where('domain', '=', sql<string>`${bind('text')} || '.edu'`),
+);
+
+/** Matches the form "uc berkeley": the leading initials of the name, then its last words. */
+export const findCampusesByInitials = prepareQuery<{ initials: string; suffix: string }, Place>(
+  (db, bind) =>
+    selectCampuses(db)
+      .where(sql<boolean>`name ilike '%' || ${bind('suffix')}`)
+      .where(
+        sql<boolean>`regexp_replace(name, '[^A-Z]', '', 'g') ilike ${bind('initials')} || '_%'`,
+      ),
 );

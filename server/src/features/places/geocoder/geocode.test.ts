@@ -29,6 +29,8 @@ beforeAll(async () => {
     '-111.057,45.681,15,Valley Parkway,Bozeman,MT,59715',
     '-111.058,45.680,14,Elm Street,Bozeman,MT,59715',
     '-111.059,45.680,16,Elk Street,Bozeman,MT,59715',
+    '-111.060,45.690,20,Co Rd 84,Bozeman,MT,59715',
+    '-111.070,45.690,22,US Hwy 191,Bozeman,MT,59715',
     '-111.030,45.679,50,Main Street,Bozeman,MT,59715',
     '-111.180,45.776,50,Main Street,Belgrade,MT,59714',
     '-108.500,45.783,60,Rimrock Road,Billings,MT,59102',
@@ -57,6 +59,11 @@ describe('addresses as people type them', () => {
     '100 N Willson Ave 4B Bozeman',
     '100 N Willson Ave (blue door)',
     'The Lofts, 100 N Willson Ave',
+    'The Lofts 100 N Willson Ave',
+    '100 N Willson Ave, near the library',
+    '100 N Willson Ave, Bozeman, Gallatin County, Montana',
+    '100Willson Ave',
+    '100 No. Willson Ave',
     '100 N Wilson Ave',
     '100 N Wlilson Ave',
     '100 Nrth Willson Ave',
@@ -80,6 +87,10 @@ describe('addresses as people type them', () => {
     ['12 pena oneil ct', "12 Peña O'Neil Court"],
     ['13 Bluebird Ln', '13 Blue Bird Lane'],
     ['15 Vly Pkwy', '15 Valley Parkway'],
+    ['20 County Road 84', '20 Co Rd 84'],
+    ['20 CR 84', '20 Co Rd 84'],
+    ['22 US-191', '22 US Hwy 191'],
+    ['22 Route 191', '22 US Hwy 191'],
     ['50b Mian St', '50B Main Street'],
   ])('reads "%s" as "%s"', async (text, expectedName) => {
     expect(await getFirstName(text)).toBe(`${expectedName}, Bozeman, MT 59715`);
@@ -100,11 +111,20 @@ describe('house numbers', () => {
     ['number is on the unknown side', '111 N Willson Ave'],
     ['street type differs', '100 N Willson St'],
     ['town is only a neighbouring one', '100 N Willson Ave, Belgrade'],
+    ["ZIP code is another town's", '100 N Willson Ave 59714'],
   ])('gives street precision when the %s', async (_reason, text) => {
     expect(await getFirstResult(text)).toMatchObject({
       precision: 'street',
       display_name: 'North Willson Avenue, Bozeman, MT, United States',
     });
+  });
+});
+
+it('finds an intersection, as a street', async () => {
+  expect(await getFirstResult('Elm St & Blue Bird, Bozeman')).toMatchObject({
+    display_name: 'Elm Street & Blue Bird Lane, Bozeman, MT, United States',
+    lon: '-111.057500',
+    precision: 'street',
   });
 });
 
@@ -118,6 +138,7 @@ describe('ranking', () => {
       '60 Rimrock Rd Billings',
       '60 Rimrock Road, Billings, MT 59102',
     ],
+    ['a numbered street to a building name', 'E 5 St Bozeman', 'East 5th Street, Bozeman, MT'],
     ['the street as spelled', '16 Elm St', 'Elm Street, Bozeman, MT'],
     ['the typed direction', '300 N Willson Ave', 'North Willson Avenue, Bozeman, MT'],
   ])('prefers %s', async (_preference, text, expectedName) => {
@@ -130,6 +151,8 @@ describe('ranking', () => {
     ['another direction', '7 W 5th St'],
     ['a longer name', '14 Elm Grove St'],
     ['a distant street without its town', '60 Rimrock Rd'],
+    ['a short word that resembles a town', 'TBD'],
+    ['streets that do not meet', 'Willson Ave & Elm St'],
     ['an unknown town', '50 Main St, Nowhereville'],
   ])('finds nothing for %s', async (_reason, text) => {
     expect(await geocodeText(server.db, text, bozeman)).toEqual([]);
@@ -147,6 +170,8 @@ describe('bundled places', () => {
     ['02139', '02139, Cambridge, MA'],
     ['arizona state univ', 'Arizona State University, Tempe, AZ'],
     ['ASU', 'Arizona State University, Tempe, AZ'],
+    ['UT Austin', 'University of Texas at Austin, Austin, TX'],
+    ['Penn State', 'Penn State University Park, University Park, PA'],
     ['Northgate, College Station', 'Northgate, College Station, TX'],
     ['12 Langdon St, Madison', 'Langdon Street, Madison, WI'],
     ['50 Main St, Helena, MT', 'Helena, MT'],

@@ -2,8 +2,19 @@ import type { Point } from '@quadlet/core/geo';
 import type { GeocodeResult } from '@quadlet/core/places/geocode';
 import type { Database } from '../../../db/database';
 import { costs } from './costs';
-import { findCampusesByName, findCampusesByShortName } from './find-campuses';
-import { findLocalities, findNearestRanges, findPlaces, formatOrigin } from './find-places';
+import {
+  findCampusesByInitials,
+  findCampusesByName,
+  findCampusesByShortName,
+} from './find-campuses';
+import { findIntersection } from './find-intersection';
+import {
+  findLocalities,
+  findNearestRanges,
+  findPlaces,
+  formatOrigin,
+  type Place,
+} from './find-places';
 import { locateHouse } from './locate-house';
 import { parseQuery, type AddressQuery } from './parse-query';
 import { rankResults, sortMatches, type Match } from './rank-results';
@@ -13,6 +24,8 @@ import { getTextCost } from './text-cost';
 
 /** House numbers are looked up for this many of the best matches. */
 const MAX_MATCH_COUNT = 30;
+const MAX_INTERSECTING_STREET_COUNT = 4;
+const INTERSECTION_PATTERN = /^(?:corner of )?(.+?)(?:[&/@]| and | at )(.+)$/i;
 
 async function findSearchArea(
   db: Database,
@@ -38,6 +51,13 @@ async function matchPlaces(db: Database, query: AddressQuery, area: SearchArea):
   }));
 }
 
+function findAbbreviatedCampuses(db: Database, text: string) {
+  const [, initials, suffix] = /^([a-z]{2,4}) (.{4,})$/.exec(text) ?? [];
+  return initials && suffix
+    ? findCampusesByInitials(db, { initials, suffix })
+    : findCampusesByShortName(db, { text });
+}
+
 async function matchCampuses(
   db: Database,
   query: AddressQuery,
@@ -47,7 +67,7 @@ async function matchCampuses(
   const text = query.tokens.map((token) => token.text).join(' ');
   const origin = area.center ? formatOrigin(area.center) : null;
   const namedCampuses = await findCampusesByName(db, { text, origin });
-  const abbreviatedCampuses = await findCampusesByShortName(db, { text });
+  const abbreviatedCampuses = await findAbbreviatedCampuses(db, text);
   return [
     ...namedCampuses.map((place) => ({ place, textCost: getTextCost(query, place, area) })),
     ...abbreviatedCampuses.map((place) => ({ place, textCost: costs.campusShortName })),
@@ -68,6 +88,25 @@ async function addHouseLocations(
   });
 }
 
+async function matchStreets(db: Database, query: AddressQuery, area: SearchArea): Promise<Place[]> {
+  const matches = (await matchPlaces(db, query, area)).filter(
+    ({ place, textCost }) => place.kind === 'street' && textCost < costs.typo,
+  );
+  return sortMatches(matches, query, area)
+    .slice(0, MAX_INTERSECTING_STREET_COUNT)
+    .map(({ place }) => place);
+}
+
+/** Reads `text` as two streets, as in "Mill Ave & 5th St, Tempe". */
+async function matchIntersection(db: Database, text: string, area: SearchArea): Promise<Match[]> {
+  const [, firstText, secondText] = INTERSECTION_PATTERN.exec(text) ?? [];
+  if (!firstText || !secondText) return [];
+  const firstStreets = await matchStreets(db, parseQuery(firstText), area);
+  const secondStreets = await matchStreets(db, parseQuery(secondText), area);
+  const place = await findIntersection(db, firstStreets, secondStreets);
+  return place ? [{ place, textCost: 0 }] : [];
+}
+
 /** Returns the best matches for `text`, preferring those close to `near`. */
 export async function geocodeText(
   db: Database,
@@ -79,6 +118,7 @@ export async function geocodeText(
   const matches = [
     ...(await matchPlaces(db, query, area)),
     ...(await matchCampuses(db, query, area)),
+    ...(query.houseNumber ? [] : await matchIntersection(db, text, area)),
     ...(area.zipPlace ? [{ place: area.zipPlace, textCost: costs.onlyZipMatches }] : []),
   ].filter(({ textCost }) => textCost < Infinity);
 

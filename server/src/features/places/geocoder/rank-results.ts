@@ -48,12 +48,19 @@ export function sortMatches(matches: Match[], query: AddressQuery, area: SearchA
     .sort((first, second) => first.cost - second.cost || second.place.id - first.place.id);
 }
 
+/** A typed ZIP code of another town suggests a street of the same name there. */
+function isContradictedByZip({ place, house }: Match, { zipPlace }: SearchArea): boolean {
+  return zipPlace !== undefined && zipPlace.name !== house?.zip && zipPlace.city !== place.city;
+}
+
 function formatResult(
-  { place, textCost, house }: Match,
+  match: Match,
   { houseNumber }: AddressQuery,
+  area: SearchArea,
 ): GeocodeResult {
-  const isAddress =
-    houseNumber && house && house.method !== 'nearest' && textCost < UNCERTAIN_TEXT_COST;
+  const { place, textCost, house } = match;
+  const isCertain = textCost < UNCERTAIN_TEXT_COST && !isContradictedByZip(match, area);
+  const isAddress = houseNumber && house && house.method !== 'nearest' && isCertain;
   const name = isAddress ? `${houseNumber.label} ${place.name}` : place.name;
   const region = [place.state, isAddress && house.zip].filter(Boolean).join(' ');
   const placePrecision = place.kind === 'street' ? 'street' : 'place';
@@ -84,5 +91,5 @@ export function rankResults(
   return closeMatches
     .filter((match, index) => keys.indexOf(getDuplicateKey(match)) === index)
     .slice(0, MAX_GEOCODE_RESULTS)
-    .map((match) => formatResult(match, query));
+    .map((match) => formatResult(match, query, area));
 }

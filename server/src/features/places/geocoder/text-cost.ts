@@ -8,6 +8,8 @@ import type { AddressQuery } from './parse-query';
 import { isInSearchRadius, type SearchArea } from './search-area';
 import type { Token } from './token';
 
+const MAX_SHORT_WORD_LENGTH = 4;
+
 const UNIT_WORDS = [
   'apt',
   'apartment',
@@ -41,6 +43,9 @@ function getRemainderCost(
   if (isAmbiguous && !(hasStreetType && isInSearchRadius(area, place))) return Infinity;
 
   const localityCost = getLocalityCost(remainder, place, area);
+  // "University of Wisconsin" is more likely the campus than University Avenue, Wisconsin.
+  if (place.kind === 'street' && !hasStreetType && getStateCost(remainder, place) === 0)
+    return localityCost + costs.extraWord;
   // The 5 of "W 5" is not a unit on West Street.
   if (place.kind !== 'street' || isLoneStreetWord(typedName) || !remainder.some(isUnitToken))
     return localityCost;
@@ -73,6 +78,11 @@ function endsWithTown(tokens: Token[], town: Place, area: SearchArea): boolean {
   });
 }
 
+/** Nearly any short word, such as "TBD" or "NYC", is one typo from the name of some town. */
+function isShortWord(tokens: Token[]): boolean {
+  return tokens.map(({ text }) => text).join('').length <= MAX_SHORT_WORD_LENGTH;
+}
+
 /** Returns the cost of reading the words of `query` as `place`. Every word must be accounted for. */
 export function getTextCost(
   { tokens, houseNumber }: AddressQuery,
@@ -81,6 +91,7 @@ export function getTextCost(
 ): number {
   const fullMatchCost = getFullMatchCost(tokens, place, area);
   if (place.kind === 'street') return fullMatchCost;
+  if (isShortWord(tokens) && fullMatchCost >= costs.typo) return Infinity;
   const ignoredNumberCost = isInSearchRadius(area, place) ? costs.onlyTownMatches : Infinity;
   return Math.min(
     fullMatchCost + (houseNumber ? ignoredNumberCost : 0),

@@ -38,6 +38,9 @@ const COMPOUND_ORDINAL_PATTERN = new RegExp(
 );
 const MARTIN_LUTHER_KING_PATTERN =
   /\b(?:rev |dr |doctor )*(?:mlk|m ?l king|martin l(?:uther)? king)\b/g;
+// A numbered road has many spellings: TIGER writes "Co Rd 84", "State Rte 37" and "US Hwy 89".
+const COUNTY_ROAD_PATTERN = /\b(?:(?:county|co) (?:road|rd|highway|hwy|route|rte)|cr) (?=\d+\b)/g;
+const HIGHWAY_PATTERN = /\b(?:(?:us |state )?(?:highway|hwy|route|rte|rt)|us|sr) (?=\d+\b)/g;
 const STOP_WORDS = new Set(['the', 'of', 'at', 'and', 'jr', 'junior']);
 
 const normalizeUspsWord = (word: string) => word.trim().toLowerCase();
@@ -52,6 +55,8 @@ const canonicalWordBySpelling = new Map<string, string>([
       abbrs.map((spelling) => [normalizeUspsWord(spelling), normalizeUspsWord(suffix)] as const),
     ),
   ...Object.entries(directionByAbbreviation),
+  ['no', 'north'],
+  ['so', 'south'],
   ...ORDINALS.map((ordinal, index) => [ordinal, `${index + 1}`] as const),
   ...TENS.map((tens, index) => [tens.replace(/y$/, 'ieth'), `${index + 2}0`] as const),
   // "St" abbreviates both, so they share one canonical word.
@@ -72,6 +77,8 @@ export function splitWords(text: string): string[] {
     .replace(/\b([a-z])\.([a-z])\b/g, '$1$2')
     .replace(/[^a-z\d]+/g, ' ')
     .replace(MARTIN_LUTHER_KING_PATTERN, 'martin luther king')
+    .replace(COUNTY_ROAD_PATTERN, 'county road ')
+    .replace(HIGHWAY_PATTERN, 'highway ')
     .replace(
       COMPOUND_ORDINAL_PATTERN,
       (_match, tens: string, ordinal: string) =>
