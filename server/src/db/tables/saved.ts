@@ -5,7 +5,7 @@ export interface SavedTables {
     userId: string;
     listingId: string;
     createdAt: Timestamp;
-    /** The price in the latest price-drop push. Only a lower price is pushed again. */
+    /** The price when saved, or in the latest price-drop push. Only a lower price is pushed. */
     alertedPrice: number | null;
   };
 }

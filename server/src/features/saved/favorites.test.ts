@@ -142,6 +142,7 @@ describe('price drops', () => {
 
   it.each([
     { prices: [950], expectedCount: 0 },
+    { prices: [1500, 1000], expectedCount: 0 },
     { prices: [800, 900, 800], expectedCount: 1 },
     { prices: [800, 700], expectedCount: 2 },
   ])('pushes $expectedCount times for the prices $prices', async ({ prices, expectedCount }) => {

@@ -15,15 +15,15 @@ import { isBlockedBetween } from '../safety/blocked-users';
 const cursorSchema = z.tuple([timestampSchema.max(30), idSchema]);
 
 export async function addFavorite(db: Database, viewer: Viewer, listingId: string, now: Date) {
-  await db
+  const { priceMonthly } = await db
     .selectFrom('listings')
-    .select('id')
+    .select('priceMonthly')
     .where('id', '=', listingId)
     .where(isVisibleTo(viewer))
     .executeTakeFirstOrThrow(createNotFoundError);
   await db
     .insertInto('favorites')
-    .values({ userId: viewer.userId, listingId, createdAt: now })
+    .values({ userId: viewer.userId, listingId, createdAt: now, alertedPrice: priceMonthly })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

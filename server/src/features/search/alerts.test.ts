@@ -146,6 +146,17 @@ describe('alerts', () => {
     expect(await subscriber.getPushes()).toEqual([]);
   });
 
+  it('does not push a listing that was edited and no longer matches', async () => {
+    const bargainSubscriber = await createSubscriber(owner, { maxPrice: 100 });
+    const { id } = await publishListing(server, owner, { priceMonthly: 90 });
+    await server.waitForJobs();
+
+    await updateListing(owner, id, { priceMonthly: 900 });
+    await endGroupingWindow();
+
+    expect(await bargainSubscriber.getPushes()).toEqual([]);
+  });
+
   it("does not push a blocked owner's listing", async () => {
     await subscriber.api.request(safetyEndpoints.blockUser, { params: { id: owner.id } });
 

@@ -10,6 +10,7 @@ import type { Database } from '../../db/database';
 import { createJobHandler, enqueueJob, type Job, type JobHandler } from '../../jobs/job';
 import { isVisibleTo } from '../listings/visibility';
 import { enqueueNotifications } from '../notifications/notification-job';
+import { matchesSavedSearch } from './conditions';
 import type { ListingCampus } from './listing-campus';
 
 /** Listings that are published within this long of the first share one push. */
@@ -58,6 +59,7 @@ function takePendingAlerts(transaction: Database, campus: ListingCampus): Promis
         'id', listings.id, 'title', title, 'priceMonthly', "priceMonthly"))`.as('listings'),
     )
     .where(isVisibleTo({ ...campus, userId: sql.ref('saved_searches.userId') }))
+    .where(matchesSavedSearch())
     .groupBy('saved_searches.id')
     .orderBy(sql`count(*)`, 'desc')
     .execute();

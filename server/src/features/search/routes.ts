@@ -33,7 +33,7 @@ export function createSearchRoutes(context: Context): Route[] {
     })),
 
     createRoute(searchEndpoints.getComparablePrices, async ({ viewer, query }) => ({
-      prices: await getComparablePrices(db, { ...viewer, ...query }),
+      prices: await getComparablePrices(db, { ...query, ...viewer }),
     })),
 
     createRoute(searchEndpoints.listSavedSearches, async ({ viewer }) => ({

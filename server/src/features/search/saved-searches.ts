@@ -4,6 +4,7 @@ import { normalizeFilter, type ListingFilter } from '@quadlet/core/search/filter
 import { MAX_SAVED_SEARCHES, type SavedSearch } from '@quadlet/core/search/saved-search';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { lockUser } from '../accounts/lock-user';
 import { buildCriteria } from './criteria';
 
 function selectSavedSearches(db: Database, userId: string) {
@@ -25,12 +26,7 @@ export async function saveSearch(
   now: Date,
 ): Promise<SavedSearch> {
   // The lock makes the limit and the duplicate check hold under concurrent requests.
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockUser(transaction, userId);
 
   const filterJson = JSON.stringify(normalizeFilter(filter));
   const searches = await selectSavedSearches(transaction, userId)
