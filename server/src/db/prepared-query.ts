@@ -39,3 +39,14 @@ export function prepareQuery<Parameters extends object, Row>(
     return rows;
   };
 }
+
+/**
+ * For a prepared query: true when `column` is one of `ids`. The subquery hides the length of `ids`
+ * from the planner, which would otherwise plan each call with a short list anew.
+ */
+export function isIdInList(
+  column: string,
+  ids: RawBuilder<readonly string[]>,
+): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any((select ${ids}::uuid[])::uuid[])`;
+}

@@ -12,6 +12,16 @@ it('accepts a signed token', async () => {
   expect(await student.api.request(accountEndpoints.getProfile)).toMatchObject({ uid: student.id });
 });
 
+it('gives each of many simultaneous requests its own session', async () => {
+  const students = await Promise.all(Array.from({ length: 10 }, () => createStudent(server)));
+
+  const profiles = await Promise.all(
+    students.map(({ api }) => api.request(accountEndpoints.getProfile)),
+  );
+
+  expect(profiles.map(({ uid }) => uid)).toEqual(students.map(({ id }) => id));
+});
+
 it('rejects a token with an altered signature', async () => {
   const student = await createStudent(server);
   const api = server.createClient(`${student.token.slice(0, -8)}AAAAAAAA`);

@@ -1,15 +1,17 @@
 import { commonErrors, ProblemError } from '@quadlet/core/contract/errors';
 import { DAY_MS, getDateInTimeZone } from '@quadlet/core/dates';
+import DataLoader from 'dataloader';
 import type { Context } from '../../context';
-import { prepareQuery, type BindParameter } from '../../db/prepared-query';
+import type { Database } from '../../db/database';
+import { isIdInList, prepareQuery, type BindParameter } from '../../db/prepared-query';
 import type { Authenticator } from '../../http/viewer';
-import { createSessionTokens } from './session-token';
+import { createCachedTokenReader } from './session-token';
 import { renewSession, SESSION_LIFETIME_MS } from './sessions';
 
 /** Renewing at most once a day keeps a write off nearly every request. */
 const RENEWAL_THRESHOLD_MS = SESSION_LIFETIME_MS - DAY_MS;
 
-const selectSession = prepareQuery((db, bind: BindParameter<{ sessionId: string }>) =>
+const selectSessions = prepareQuery((db, bind: BindParameter<{ sessionIds: readonly string[] }>) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -17,17 +19,28 @@ const selectSession = prepareQuery((db, bind: BindParameter<{ sessionId: string 
     .select(['sessions.id as sessionId', 'sessions.userId', 'sessions.expiresAt'])
     .select(['users.emailVerified', 'users.universityId'])
     .select(['universities.lat', 'universities.lon', 'universities.timeZone'])
-    .where('sessions.id', '=', bind('sessionId'))
+    .where(isIdInList('sessions.id', bind('sessionIds')))
     .where('users.bannedAt', 'is', null)
     .where('users.deletedAt', 'is', null),
 );
 
+/** Requests that arrive in one turn of the event loop share a query, which starts after them all. */
+function createSessionLoader(db: Database) {
+  async function loadSessions(sessionIds: readonly string[]) {
+    const sessions = await selectSessions(db, { sessionIds });
+    const sessionById = new Map(sessions.map((session) => [session.sessionId, session]));
+    return sessionIds.map((sessionId) => sessionById.get(sessionId));
+  }
+  return new DataLoader(loadSessions, { cache: false, batchScheduleFn: setImmediate });
+}
+
 export function createAuthenticator({ config, db, clock }: Context): Authenticator {
-  const tokens = createSessionTokens(config.SESSION_SECRET);
+  const readSessionId = createCachedTokenReader(config.SESSION_SECRET);
+  const sessionLoader = createSessionLoader(db);
 
   async function requireSession(token: string | undefined) {
-    const sessionId = token && (await tokens.readSessionId(token));
-    const [session] = sessionId ? await selectSession(db, { sessionId }) : [];
+    const sessionId = token && (await readSessionId(token));
+    const session = sessionId ? await sessionLoader.load(sessionId) : undefined;
     const now = clock.now();
     const remainingMs = session ? Date.parse(session.expiresAt) - now.getTime() : 0;
     if (!session || remainingMs <= 0) throw new ProblemError(commonErrors.unauthenticated);

@@ -1,5 +1,8 @@
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { subtle } from 'node:crypto';
+
+const MAX_CACHED_TOKENS = 20_000;
 
 export interface SessionTokens {
   signToken(sessionId: string): Promise<string>;
@@ -32,5 +35,16 @@ export function createSessionTokens(secret: string): SessionTokens {
         return null;
       }
     },
+  };
+}
+
+/** Checks each token's signature once. Whether its session is still valid is never cached. */
+export function createCachedTokenReader(secret: string): SessionTokens['readSessionId'] {
+  const tokens = createSessionTokens(secret);
+  const sessionIdByToken = new LRUCache<string, string>({ max: MAX_CACHED_TOKENS });
+  return async (token) => {
+    const sessionId = sessionIdByToken.get(token) ?? (await tokens.readSessionId(token));
+    if (sessionId) sessionIdByToken.set(token, sessionId);
+    return sessionId;
   };
 }
