@@ -27,7 +27,7 @@ export function createFrameHandler(writer: ChatWriter, clock: Clock): FrameHandl
     if (!isWithinRateLimit(`${frame.type}:${connection.userId}`)) {
       throw new ProblemError(commonErrors.rateLimited, { detail: "You're sending too fast" });
     }
-    const message = await writer.enqueueWrite({ ...frame, author: connection });
+    const message = await writer.enqueueWrite({ author: connection, ...frame });
     return message && { type: 'message', message };
   }
 

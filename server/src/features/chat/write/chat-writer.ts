@@ -1,12 +1,16 @@
 import type { Message } from '@quadlet/core/chat/message';
 import { commonErrors, ProblemError } from '@quadlet/core/contract/errors';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Context } from '../../../context';
 import type { ChatWrite, WriteResult } from './chat-write';
 import { writeBatch } from './write-batch';
 
 const MAX_BATCH_SIZE = 500;
-const MAX_QUEUE_LENGTH = 20_000;
+const MAX_QUEUE_LENGTH = 10_000;
+/** Each batch has a fixed cost of one transaction and one job, which small batches multiply. */
+const MIN_BATCH_INTERVAL_MS = 10;
+const MEDIAN_UUID = '80000000-0000-0000-0000-000000000000';
 /** SQLSTATE classes that one write can cause: bad data, a violated constraint, a deadlock. */
 const WRITE_ERROR_PATTERN = /^(22|23|40)/;
 
@@ -16,6 +20,8 @@ export interface ChatWriter {
   enqueueWrite(write: ChatWrite): Promise<Message | null>;
   waitUntilIdle(): Promise<void>;
 }
+
+type WriterContext = Pick<Context, 'db' | 'clock' | 'log'>;
 
 interface QueueEntry {
   write: ChatWrite;
@@ -28,13 +34,9 @@ function isWriteError(error: unknown): boolean {
 
 /**
  * NOTIFY holds a global lock through each commit, so writes are committed in batches. A batch is
- * whatever arrived during the previous commit, which adds no delay when the queue is empty.
+ * whatever arrived since the previous one began, which adds no delay when the queue is idle.
  */
-export function createChatWriter({
-  db,
-  clock,
-  log,
-}: Pick<Context, 'db' | 'clock' | 'log'>): ChatWriter {
+function createBatchQueue({ db, clock, log }: WriterContext): ChatWriter {
   const queue: QueueEntry[] = [];
   let drainPromise: Promise<void> | undefined;
 
@@ -59,7 +61,10 @@ export function createChatWriter({
   }
 
   async function drainQueue(): Promise<void> {
-    while (queue.length > 0) await commitBatch(queue.splice(0, MAX_BATCH_SIZE));
+    while (queue.length > 0) {
+      const batch = queue.splice(0, MAX_BATCH_SIZE);
+      await Promise.all([commitBatch(batch), sleep(MIN_BATCH_INTERVAL_MS)]);
+    }
     drainPromise = undefined;
   }
 
@@ -75,6 +80,22 @@ export function createChatWriter({
     },
     async waitUntilIdle() {
       await drainPromise;
+    },
+  };
+}
+
+/**
+ * With two queues, PostgreSQL stores one batch while this process delivers the other. A conversation
+ * always uses the same queue, so its writes keep their order.
+ */
+export function createChatWriter(context: WriterContext): ChatWriter {
+  const lowIdQueue = createBatchQueue(context);
+  const highIdQueue = createBatchQueue(context);
+  return {
+    enqueueWrite: (write) =>
+      (write.conversationId < MEDIAN_UUID ? lowIdQueue : highIdQueue).enqueueWrite(write),
+    async waitUntilIdle() {
+      await Promise.all([lowIdQueue.waitUntilIdle(), highIdQueue.waitUntilIdle()]);
     },
   };
 }

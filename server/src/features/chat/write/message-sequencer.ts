@@ -55,7 +55,7 @@ export function createMessageSequencer(stored: StoredState, now: Date) {
       kind: content.kind,
       sentAt,
     };
-    if ('text' in content) return { ...header, text: content.text, viewing: null };
+    if ('text' in content) return { text: content.text, viewing: null, ...header };
     const viewing =
       content.kind === 'propose_viewing'
         ? proposeViewing(content, header)
@@ -64,7 +64,7 @@ export function createMessageSequencer(stored: StoredState, now: Date) {
             content,
             header,
           );
-    return { ...header, text: describeViewing(viewing, author.timeZone), viewing };
+    return { text: describeViewing(viewing, author.timeZone), viewing, ...header };
   }
 
   function appendMessage(write: MessageWrite, conversation: LockedConversation): Message {

@@ -1,7 +1,7 @@
 import type { Message } from '@quadlet/core/chat/message';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import { prepareQuery, type BindParameter } from '../../../db/prepared-query';
+import { isIdInList, prepareQuery, type BindParameter } from '../../../db/prepared-query';
 import { isRestricted } from '../restriction';
 import type { ReadWrite } from './chat-write';
 
@@ -19,7 +19,7 @@ export const lockConversations = prepareQuery(
     db
       .selectFrom('conversations')
       .select(['id', 'seekerId', 'posterId', 'lastSequence', isRestricted.as('isRestricted')])
-      .where(sql<boolean>`id = any(${bind('conversationIds')})`)
+      .where(isIdInList('id', bind('conversationIds')))
       .orderBy('id')
       .forNoKeyUpdate(),
 );
@@ -28,7 +28,7 @@ export const getMessagesById = prepareQuery((db, bind: BindParameter<{ messageId
   db
     .selectFrom('messages')
     .selectAll()
-    .where(sql<boolean>`id = any(${bind('messageIds')})`),
+    .where(isIdInList('id', bind('messageIds'))),
 );
 
 const insertMessagesJson = prepareQuery((db, bind: BindParameter<{ json: string }>) => ({
