@@ -4,8 +4,11 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import waitFor from 'p-wait-for';
+import rootManifest from '../../package.json' with { type: 'json' };
 
 export const serverDirectory = fileURLToPath(new URL('../../server', import.meta.url));
+
+const nodeOptions = rootManifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 export interface ServerProcess {
   url: string;
@@ -27,7 +30,7 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const port = settings.PORT ?? String(await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['dist/main.js'], {
+  const child = spawn(process.execPath, [...nodeOptions, 'dist/main.js'], {
     cwd: directory,
     env: { HOST: '127.0.0.1', PUBLIC_URL: url, ...settings, PORT: port },
   });
