@@ -21,19 +21,19 @@ function buildSegment<Listing extends Candidate>(listing: Listing, stay: Stay): 
   return { listing, ...stay, cost: getStayCost(listing, stay).total };
 }
 
-/** Returns null when the two leave a gap. Days on which both are available go to the cheaper. */
-function buildPair<Listing extends Candidate>(
+/** Returns null when each of `secondListings` leaves a gap. Overlapping days go to the cheaper. */
+function findPair<Listing extends Candidate>(
   firstListing: Listing,
-  secondListing: Listing,
+  secondListings: Listing[],
   stay: Stay,
 ): Pair<Listing> | null {
-  const earliestMoveDate = secondListing.availableFrom;
   const latestMoveDate = addDays(firstListing.availableTo ?? stay.to, 1);
-  if (earliestMoveDate > latestMoveDate) return null;
+  const secondListing = secondListings.find(({ availableFrom }) => availableFrom <= latestMoveDate);
+  if (!secondListing) return null;
 
   const isFirstCheaper =
     getStayCost(firstListing, stay).total <= getStayCost(secondListing, stay).total;
-  const moveDate = isFirstCheaper ? latestMoveDate : earliestMoveDate;
+  const moveDate = isFirstCheaper ? latestMoveDate : secondListing.availableFrom;
   const first = buildSegment(firstListing, { from: stay.from, to: addDays(moveDate, -1) });
   const second = buildSegment(secondListing, { from: moveDate, to: stay.to });
   return { first, second, totalCost: first.cost + second.cost };
@@ -49,16 +49,8 @@ export function chooseSubletPairs<Listing extends Candidate>(
   secondListings: Listing[],
   stay: Stay,
 ): Pair<Listing>[] {
-  function findPair(firstListing: Listing): Pair<Listing> | null {
-    for (const secondListing of secondListings) {
-      const pair = buildPair(firstListing, secondListing, stay);
-      if (pair) return pair;
-    }
-    return null;
-  }
-
   return firstListings
-    .flatMap((firstListing) => findPair(firstListing) ?? [])
+    .flatMap((firstListing) => findPair(firstListing, secondListings, stay) ?? [])
     .sort((pair, otherPair) => pair.totalCost - otherPair.totalCost)
     .slice(0, MAX_PAIR_COUNT);
 }

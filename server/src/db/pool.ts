@@ -5,6 +5,9 @@ const CONNECTION_TIMEOUT_MS = 5000;
 // Recycling connections bounds the memory that their prepared statements hold.
 const CONNECTION_LIFETIME_SECONDS = 1800;
 
+// Compiling a query, or starting workers for it, takes longer than any request's query runs.
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
+
 // pg falls back to $USER, which can be unset. psql uses the operating system's user name.
 pg.defaults.user ??= userInfo().username;
 
@@ -37,6 +40,7 @@ export function createPool(
     maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     query_timeout: queryTimeoutMs,
     keepAlive: true,
+    options: PLANNER_OPTIONS,
     types,
   });
   pool.on('error', ignoreConnectionError);

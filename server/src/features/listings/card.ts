@@ -51,9 +51,10 @@ type ListingCardRow = InferResult<ReturnType<typeof selectListingCards>>[number]
 export function buildListingCard(context: Context, row: ListingCardRow): ListingCard {
   const coverPhoto = { listingId: row.id, photoId: row.coverPhotoId };
   return {
-    ...row,
     distanceMiles: Math.round((row.distanceMeters / METERS_PER_MILE) * 10) / 10,
     coverPhoto: { url: buildPhotoUrl(context, coverPhoto, 'card'), blurhash: row.coverBlurhash },
     isStale: isListingStale(row.confirmationRequestedAt, context.clock.now()),
+    // Last, because on Node 20 each member that follows a leading spread creates a hidden class.
+    ...row,
   };
 }

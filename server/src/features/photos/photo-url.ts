@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@quadlet/core/dates';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { isSameSignature, signValue } from '../../signature';
@@ -35,6 +36,9 @@ function buildUrl(context: SigningContext, purpose: UrlPurpose, key: string, exp
   return `${context.config.PUBLIC_URL}/media/${key}?expires=${expires}&signature=${signature}`;
 }
 
+/** Signing a page's 20 URLs anew would cost about as much as the query that finds them. */
+const downloadUrlCache = new LRUCache<string, string>({ max: 10_000 });
+
 export function buildPhotoUrl(
   context: SigningContext,
   photo: PhotoReference,
@@ -42,7 +46,15 @@ export function buildPhotoUrl(
 ): string {
   const period = Math.floor(context.clock.now().getTime() / ROTATION_PERIOD_MS);
   const expires = (period + VALID_PERIOD_COUNT) * ROTATION_PERIOD_MS;
-  return buildUrl(context, 'photo-download', getStorageKey(photo, size), expires);
+  const key = getStorageKey(photo, size);
+  const { PUBLIC_URL, SESSION_SECRET } = context.config;
+  const cacheKey = `${key} ${expires} ${PUBLIC_URL} ${SESSION_SECRET}`;
+  let url = downloadUrlCache.get(cacheKey);
+  if (!url) {
+    url = buildUrl(context, 'photo-download', key, expires);
+    downloadUrlCache.set(cacheKey, url);
+  }
+  return url;
 }
 
 export function buildUploadUrl(context: SigningContext, photo: PhotoReference) {

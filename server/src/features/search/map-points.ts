@@ -36,10 +36,13 @@ export async function getMapPoints(
         'priceMonthly',
       ]),
     )
-    .with('cell', (query) =>
-      query
-        .selectFrom('matches')
-        .select([buildCellSize('lat').as('height'), buildCellSize('lon').as('width')]),
+    // Unless materialized, stale statistics can make PostgreSQL aggregate it once for each match.
+    .with(
+      (cte) => cte('cell').materialized(),
+      (query) =>
+        query
+          .selectFrom('matches')
+          .select([buildCellSize('lat').as('height'), buildCellSize('lon').as('width')]),
     )
     .selectFrom(['matches', 'cell'])
     .select([

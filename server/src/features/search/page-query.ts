@@ -17,6 +17,8 @@ interface PageQuery {
   position: Record<keyof PagePosition, unknown> | undefined;
 }
 
+type PageParameters = Pick<Viewer, keyof ViewerOperands> & Criteria & Partial<PagePosition>;
+
 /** Finds the page's ids in a covering index, and only then reads their rows. */
 function selectPage(db: Database, { viewer, predicate, ordering, position }: PageQuery) {
   const { expression, direction } = ordering;
@@ -53,7 +55,7 @@ const rareCriterionNames: CriterionName[] = [
 const commonCriterionNames = criterionNames.filter((name) => !rareCriterionNames.includes(name));
 
 function prepareStatement(ordering: Ordering, hasRareCriteria: boolean, hasPosition: boolean) {
-  return prepareQuery((db, bind: BindParameter<Viewer & Criteria & Partial<PagePosition>>) =>
+  return prepareQuery((db, bind: BindParameter<PageParameters>) =>
     selectPage(db, {
       viewer: {
         userId: bind('userId'),
@@ -100,5 +102,6 @@ export function listPageRows(
   }
   const criteria = buildCriteria(filter);
   const runStatement = getStatement(ordering, criteria, position !== undefined);
-  return runStatement(db, { ...viewer, ...criteria, ...position });
+  const { userId, universityId, today } = viewer;
+  return runStatement(db, { userId, universityId, today, ...criteria, ...position });
 }

@@ -1,7 +1,7 @@
 import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import type { ListingFilter } from '@quadlet/core/search/filter';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
-import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
+import { insertListingGrid } from '@quadlet/dev/testing/fixtures/listing-grid';
 import {
   buildAvailability,
   buildStay,
@@ -10,7 +10,6 @@ import {
   type ListingColumns,
 } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
-import { randomUUID } from 'node:crypto';
 
 const server = setUpTestServer();
 
@@ -25,22 +24,6 @@ const buildPrices = (prices: number[], columns: ListingColumns = {}) =>
 describe('map', () => {
   const getMap = ({ api }: TestStudent, query: ListingFilter = {}) =>
     api.request(searchEndpoints.getSearchMap, { query });
-
-  /** Inserts `sideLength` × `sideLength` copies of a paused listing, active and 0.001° apart. */
-  async function insertListingGrid(owner: TestStudent, sideLength: number) {
-    const template = await insertListing(server, owner, { status: 'paused' });
-    for (let rowIndex = 0; rowIndex < sideLength; rowIndex += 1) {
-      const listings = Array.from({ length: sideLength }, (_, columnIndex) => ({
-        ...template,
-        id: randomUUID(),
-        status: 'active' as const,
-        searchVector: undefined,
-        approxLat: 43 + rowIndex / 1000,
-        approxLon: -89 + columnIndex / 1000,
-      }));
-      await server.db.insertInto('listings').values(listings).execute();
-    }
-  }
 
   it('counts the listings at one public point together', async () => {
     const point = { approxLat: 43.0712345, approxLon: -89.4098765 };
@@ -58,7 +41,7 @@ describe('map', () => {
 
     beforeAll(async () => {
       student = await createStudent(server);
-      await insertListingGrid(student, 40);
+      await insertListingGrid(server, student, { origin: { lat: 43, lon: -89 }, sideLength: 40 });
     });
 
     it('counts every match in at most 1,500 cells', async () => {

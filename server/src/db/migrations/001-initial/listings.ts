@@ -41,6 +41,7 @@ create table listings (
   "confirmationRequestedAt" timestamptz(3)
 );
 create index on listings ("ownerId", "createdAt", id);
+create index on listings ("universityId");
 create index listings_blank_drafts on listings ("createdAt") where version = 0;
 create index listings_awaiting_reminder on listings (coalesce("availableTo", 'infinity'), "confirmedAt")
   where status = 'active' and "confirmationRequestedAt" is null;
