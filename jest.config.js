@@ -25,11 +25,13 @@ const ignoreAllExcept = (packages) => [
   `/node_modules/(?!(.*/node_modules/)?(${packages.join('|')})/)`,
 ];
 
+const swcTransformer = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
 const nodeProject = {
   testEnvironment: 'node',
   globalSetup: '<rootDir>/dev/testing/create-template-database.ts',
   globalTeardown: '<rootDir>/dev/testing/drop-template-database.ts',
-  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.m?[jt]s$': swcTransformer },
   transformIgnorePatterns: ignoreAllExcept(esmPackages),
 };
 
@@ -48,6 +50,8 @@ export default {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/{app,dev,e2e}/**/*.test.tsx'],
       transform: {
+        // Only React Native's own packages are written in Flow, which needs the slower Babel.
+        '/node_modules/(?!@?react-native/).+\\.m?js$': swcTransformer,
         '\\.(m?js|tsx?)$': [
           'babel-jest',
           { configFile: fileURLToPath(new URL('app/babel.config.cjs', import.meta.url)) },
@@ -55,7 +59,12 @@ export default {
       },
       transformIgnorePatterns: ignoreAllExcept([...esmPackages, ...reactNativePackages]),
     },
-    { ...nodeProject, displayName: 'phone', testMatch: ['<rootDir>/e2e/phone/**/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'phone',
+      globalSetup: '<rootDir>/e2e/phone/global-setup.ts',
+      testMatch: ['<rootDir>/e2e/phone/**/*.test.ts'],
+    },
     {
       ...nodeProject,
       displayName: 'faults',

@@ -13,7 +13,16 @@ interface PackageManifest {
   codegenConfig?: { name: string; includesGeneratedCode?: boolean };
 }
 
+interface CliConfig {
+  dependencies: Record<string, { name: string; platforms: Record<string, object | null> }>;
+}
+
 const outputDirectory = setUpOutputDirectory();
+let cliConfig: CliConfig;
+
+beforeAll(async () => {
+  cliConfig = JSON.parse(await runReactNativeScript('cli.js', ['config']));
+});
 
 async function readManifest(directory: string): Promise<PackageManifest> {
   return JSON.parse(await readFile(path.join(directory, 'package.json'), 'utf8'));
@@ -29,10 +38,9 @@ async function listNativeLibraries(): Promise<PackageManifest[]> {
 
 describe.each(['android', 'ios'])('%s', (platform) => {
   test('autolinking finds every native library', async () => {
-    const { dependencies } = JSON.parse(await runReactNativeScript('cli.js', ['config']));
-    const linkedNames = Object.keys(dependencies).filter(
-      (name) => dependencies[name].platforms[platform],
-    );
+    const linkedNames = Object.values(cliConfig.dependencies)
+      .filter(({ platforms }) => platforms[platform])
+      .map(({ name }) => name);
     const expectedNames = (await listNativeLibraries()).map(({ name }) => name);
 
     expect(linkedNames.toSorted()).toEqual(expectedNames.toSorted());

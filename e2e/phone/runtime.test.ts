@@ -22,9 +22,10 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import waitFor from 'p-wait-for';
 import type { BundledApp } from './runtime/entry';
-import type { DeviceState } from './runtime/library-modules';
-import { startRuntime } from './runtime/start-runtime';
-import { BUILD_TIMEOUT_MS, setUpOutputDirectory } from './support/build-tools';
+import { createLibraryModules, type DeviceState } from './runtime/library-modules';
+import { runBundle } from './runtime/run-bundle';
+import { setUpOutputDirectory } from './support/build-tools';
+import { getBundlePath } from './support/bundles';
 
 const server = setUpTestServer();
 const outputDirectory = setUpOutputDirectory();
@@ -36,8 +37,9 @@ const device: DeviceState = {
 let app: BundledApp;
 
 beforeAll(async () => {
-  app = await startRuntime(outputDirectory, device);
-}, BUILD_TIMEOUT_MS);
+  const { bundledApp } = await runBundle(getBundlePath('runtime'), createLibraryModules(device));
+  app = bundledApp;
+});
 
 const createClient = (token?: string) =>
   app.createApiClient({ serverUrl: server.url, token, timeoutMs: 50_000 });

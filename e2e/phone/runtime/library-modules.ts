@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { rename, unlink } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-import { createConstantsModule } from './native-module';
+import { createConstantsModule, eventEmitterMethods } from './native-module';
 
 /** What the operating system would hold. A test sets it before it calls the app. */
 export interface DeviceState {
@@ -33,3 +33,27 @@ export function createLibraryModules(device: DeviceState) {
     },
   };
 }
+
+/**
+ * The native modules that the release entry needs while it loads, with no Firebase app configured.
+ * react-native-notify-kit's is absent, as it is from an iOS release.
+ */
+export const startupModules = {
+  AppState: {
+    ...eventEmitterMethods,
+    ...createConstantsModule({ initialAppState: 'active' }),
+    getCurrentAppState() {},
+  },
+  NativeRNFBTurboApp: {
+    ...eventEmitterMethods,
+    ...createConstantsModule({ NATIVE_FIREBASE_APPS: [], FIREBASE_RAW_JSON: '{}' }),
+  },
+  RNCGeolocation: { ...eventEmitterMethods, setConfiguration() {} },
+  RNCNetInfo: {
+    ...eventEmitterMethods,
+    configure() {},
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+  },
+  RNMapsAirModule: {},
+  RNPermissions: createConstantsModule({ available: [] }),
+};

@@ -1,9 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { createContext, runInContext } from 'node:vm';
-import { buildBundle } from '../support/build-tools';
-import type { BundledApp } from './entry';
-import { createLibraryModules, type DeviceState } from './library-modules';
+import { createContext, runInContext, type Context } from 'node:vm';
 import { createConstantsModule, type EmitEvent } from './native-module';
 import { createNetworkingModules } from './networking-modules';
 import { createWebSocketModule } from './websocket-module';
@@ -24,16 +20,10 @@ const coreModules = {
 };
 
 /**
- * Bundles entry.ts for iOS and runs it in a context that has none of Node's globals. Stand-ins
- * replace only native modules, so all of React Native's JavaScript is real.
+ * Runs a Metro bundle in a context that has none of Node's globals, and returns its global object.
+ * Stand-ins replace only native modules, so all of React Native's JavaScript is real.
  */
-export async function startRuntime(
-  outputDirectory: string,
-  device: DeviceState,
-): Promise<BundledApp> {
-  const bundlePath = path.join(outputDirectory, 'runtime.js');
-  await buildBundle('ios', path.join(__dirname, 'entry.ts'), bundlePath);
-
+export async function runBundle(bundlePath: string, libraryModules: object): Promise<Context> {
   const emitEvent: EmitEvent = (eventName, payload) =>
     context.__rctDeviceEventEmitter.emit(eventName, payload);
   const context = createContext({
@@ -45,14 +35,15 @@ export async function startRuntime(
     clearInterval,
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
+    __nativeComponentRegistry__hasComponent: () => true,
     HermesInternal: { hasPromise: () => true },
     nativeModuleProxy: {
       ...coreModules,
       ...createNetworkingModules(emitEvent),
-      ...createLibraryModules(device),
+      ...libraryModules,
       WebSocketModule: createWebSocketModule(emitEvent),
     },
   });
   runInContext(await readFile(bundlePath, 'utf8'), context, { filename: bundlePath });
-  return context.bundledApp;
+  return context;
 }
