@@ -24,7 +24,7 @@ const REFUSAL_AFTER = joinAlternatives(
   `${NOT} (be )?(allowed|welcome|accepted|permitted|considered|wanted|preferred|eligible|a (good )?fit)`,
   `${NOT} (${RESPOND}|(the place )?for you)`,
   '(look|go|apply) (elsewhere|somewhere else)|stay away|skip this|move along|keep (looking|scrolling)',
-  '(be|are) (rejected|ignored|declined|denied|turned away|prohibited|banned)',
+  '(be|are) (rejected|ignored|declined|denied|turned away|prohibited|banned)|deal[ -]?breakers?|a (hard )?no(-go)?(?! \\w)',
 );
 const PREFERENCE_BEFORE = joinAlternatives(
   '(prefer(s|red|ably|ence)?|ideally|looking for|seek(s|ing)?|wants?|wanted|priority|hoping|rather) ~5 ',

@@ -7,7 +7,7 @@ const MAX_SCOPE_LENGTH = 60;
 const negationPattern = compileSignal(NOT, 'no|nobody|nothing|without|avoid|refuse|instead of');
 const idiomPattern = compileSignal(
   `(${NOT}|no) (worry|worries|problem|forget|hesitate|wait|miss|mind|delay)`,
-  `(if|why) ~1 ${NOT}`,
+  `(if|why) ~1 ${NOT}|no[ -]shows?`,
   `${NOT} (an? )?((ro)?bot|scam(mer)?|fake|spam(mer)?)`,
 );
 const clauseBoundaryPattern =

@@ -103,7 +103,7 @@ const CREDENTIAL =
 export const credentialRequest = compileSignal(
   `(send|give|tell|text|share|need|provide|confirm|what('s| is)) ~2 your ~4 ${CREDENTIAL}`,
   `(photo|pic|picture)s? ~4 your ~1 (debit|credit|bank) card`,
-  `(enter|type|(log|sign) ?in with) your ~2 ${CREDENTIAL} ~2 (here|below|link)`,
+  `(enter|type|(log|sign) ?in with) your ~2 ${CREDENTIAL} ~2 (here|below|link|to (confirm|verify|reserve))`,
 );
 export const signInApproval = compileSignal(
   '(approve|accept|confirm|tap yes on) ~2 (duo|okta|2fa|mfa|authenticator|(log|sign)[ -]?in (request|prompt))',
@@ -147,7 +147,7 @@ export const immediateDemand = compileSignal(
 );
 export const demand = compileSignal(DEMAND);
 export const deferredViewing = compileSignal(
-  `${VIEWING} (later|afterwards?|after(?! \\w)|after that|(on|at) move-?in|when (i|we)('m|'re| am| are| get)? (back|return))`,
+  `${VIEWING} ((comes?|is|will be|can be) )?(later|whenever|afterwards?|after(?! \\w)|after that|(on|at) move-?in|when (i|we)('m|'re| am| are| get)? (back|return))`,
   `^(then|after that|afterwards?|only then) ~5 ${VIEWING}`,
   `(now|today|tonight) ~8 ${VIEWING} ~2 next (week|month)`,
   `(now|today|tonight|up[ -]?front) ~3 (half|${REMAINDER}) (after|once|when|at) ~2 ${VIEWING}`,
@@ -169,15 +169,16 @@ export const absentOwner = compileSignal(
   'deployed|deployment|stationed|missionary|mission trip|humanitarian|oil rig|offshore|on a ship|at sea|done (online|remotely)',
 );
 export const urgentTransfer = compileSignal(
-  `(${SEND}(?<!ing|sent)|put down) ~3 (deposit|first month('s)?|holding fee) ~4 (now|today|tonight|asap|immediately|right away)`,
+  `(${SEND}(?<!ing|sent)|put down) ~3 (deposit|first month('s)?|holding fee|money|funds) ~4 (now|today|tonight|asap|immediately|right away)`,
 );
 export const transferRequest = compileSignal(
   TRANSFER,
+  `(want|need)s? ~1 ${ADVANCE} (sent|transferred|paid)`,
   `pays? ~3 (deposit|fee|now|today|tonight)|(deposit|${AMOUNT}) ~1 (now|today|tonight|asap)`,
 );
 export const pressure = compileSignal(
   "(to|i'll|will|can) (hold|reserve|secure|lock|save|take it off)|(holds|secures|reserves) (it|the)|holding (fee|deposit)|(it's|is) (yours|reserved)",
-  "next (person|in line)|someone else|(others|people|students) ~2 (interested|waiting|asking|in line|want|coming|lined up|messaging)|(lots?|tons?) of interest|high demand|go(ing)? fast|(or|before) it's gone|lose (it|the)",
+  "next (person|girl|guy|student|in line)|be gone|someone else|(others|people|students) ~2 (interested|waiting|asking|in line|want|coming|lined up|messaging)|(lots?|tons?) of interest|high demand|go(ing)? fast|(or|before) it's gone|lose (it|the)",
   "within (the|an|\\d{1,2}) (hours?|minutes)|first (person |one )?to|whoever|you('re| are) serious|if you (really )?want (it|the)|good faith|show (your )?commitment",
 );
 /** Signs that the reader can see the place first, or pays a landlord under a lease. */
