@@ -72,6 +72,14 @@ describe('opening', () => {
     await expect(openConversation(classmate, listing.id)).rejects.toMatchObject(notFound);
   });
 
+  it('does not find an empty thread for the poster', async () => {
+    const { poster, conversationId } = await createConversation(server);
+
+    await expect(
+      poster.api.request(chatEndpoints.listMessages, { params: { id: conversationId }, query: {} }),
+    ).rejects.toMatchObject(notFound);
+  });
+
   it('hides the conversation from the poster until the first message', async () => {
     const { seeker, poster, conversationId } = await createConversation(server);
 

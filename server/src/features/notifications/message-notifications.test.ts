@@ -8,6 +8,7 @@ import { connectChat } from '@quadlet/dev/testing/fixtures/chat-socket';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
+import { banUser } from '../safety/sanctions';
 import { READ_RECEIPT_TIMEOUT_MS } from './message-notifications';
 import { buildUnsubscribeUrl } from './unsubscribe-page';
 
@@ -104,6 +105,14 @@ describe('message push', () => {
     expect(await device.getPushes()).toHaveLength(2);
   });
 
+  test('is skipped when the sender has since been banned', async () => {
+    await sendToPoster();
+    await banUser(server.db, seeker.id, server.clock.now());
+    await advanceToPushTime();
+
+    expect(await device.getPushes()).toEqual([]);
+  });
+
   test('is skipped for a muted conversation', async () => {
     await markReadByPoster((await sendToPoster()).sequence);
     await poster.api.request(chatEndpoints.updateConversation, {
@@ -139,6 +148,14 @@ describe('unread mail', () => {
         links: expect.arrayContaining([`${server.url}/open/conversation/${conversationId}`]),
       },
     ]);
+  });
+
+  test('is not sent to a banned student', async () => {
+    await sendToPoster();
+    await banUser(server.db, poster.id, server.clock.now());
+    await advanceToMailTime();
+
+    expect(await server.getMails(poster.email)).toEqual([]);
   });
 
   test('is sent once for several unread messages', async () => {
