@@ -2,6 +2,7 @@ import type { SearchResult } from '@quadlet/core/search/results';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 import { useManualRefresh } from '../../client/use-manual-refresh';
 import { useRefetchOnFocus } from '../../client/use-refetch-on-focus';
 import { IconButton } from '../../ui/IconButton';
@@ -24,7 +25,8 @@ export function BrowseScreen() {
   const navigation = useNavigation();
   const campus = useCampus();
   const { filter, sort } = useSearchState();
-  const { query, refetchFirstPage } = useSearchResults(filter, sort);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { query, refetchFirstPage } = useSearchResults(filter, sort, { isScrolled });
   const { isRefreshing, canRefresh, startRefresh } = useManualRefresh(refetchFirstPage);
   useRefetchOnFocus(query);
   useSavedSearchLink();
@@ -58,6 +60,7 @@ export function BrowseScreen() {
         emptyState={<NoResults />}
         isRefreshing={isRefreshing}
         onRefresh={startRefresh}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       />
     </TabScreen>
   );

@@ -1,5 +1,5 @@
 import type { EndpointInput } from '@quadlet/core/contract/endpoint';
-import { MINUTE_MS, SECOND_MS } from '@quadlet/core/dates';
+import { MINUTE_MS } from '@quadlet/core/dates';
 import type { BoundingBox } from '@quadlet/core/geo';
 import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import { isEmptyFilter, type ListingFilter } from '@quadlet/core/search/filter';
@@ -29,16 +29,19 @@ const DEFAULT_RESULTS_KIND = 'browse-results';
 const SEARCH_RESULTS_KIND = 'search-results';
 const SUMMARY_KIND = 'search-summary';
 
-const STALE_TIME_MS = 15 * SECOND_MS;
-/** A refetch requests every loaded page, and new listings shift the cards that are in view. */
-const MULTI_PAGE_STALE_TIME_MS = 10 * MINUTE_MS;
+/** A refetch would insert new listings above the cards in view, and so shift them. */
+const scrolledListOptions = { staleTime: 10 * MINUTE_MS };
 
 /** Offline, no answer would ever replace the previous filter's data. */
 function usePreviousDataOptions() {
   return { placeholderData: useIsOnline() ? keepPreviousData : undefined };
 }
 
-export function useSearchResults(filter: ListingFilter, sort: ListingSort) {
+export function useSearchResults(
+  filter: ListingFilter,
+  sort: ListingSort,
+  { isScrolled = false } = {},
+) {
   const api = useApi();
   const queryClient = useQueryClient();
   const isDefault = isEmptyFilter(filter) && sort === 'newest';
@@ -46,14 +49,13 @@ export function useSearchResults(filter: ListingFilter, sort: ListingSort) {
   const query = useInfiniteQuery({
     ...persistedQueryOptions,
     ...usePreviousDataOptions(),
+    ...(isScrolled && scrolledListOptions),
     queryKey,
     queryFn: ({ pageParam: cursor }) =>
       api.request(searchEndpoints.searchListings, { query: { ...filter, sort, cursor } }),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
-    staleTime: ({ state }) =>
-      (state.data?.pages.length ?? 0) > 1 ? MULTI_PAGE_STALE_TIME_MS : STALE_TIME_MS,
   });
 
   /** `refetch` alone would request every loaded page, one after another. */

@@ -8,7 +8,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { ScamWarning } from '../../safety/ScamWarning';
+import { MessageWarning } from '../../safety/MessageWarning';
 import { formatClockTime, formatDay } from '../format-time';
 import { ViewingCard } from '../viewings/ViewingCard';
 import { Bubble } from './Bubble';
@@ -56,7 +56,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
           />
         )}
       </Row>
-      {!isOwn && !viewing && <ScamWarning message={message} />}
+      {!isOwn && !viewing && <MessageWarning message={message} />}
       {props.isLastInGroup && (
         <Text variant="caption" color="textMuted" style={isOwn && styles.ownCaption}>
           {receipt ? `${time} · ${receipt}` : time}

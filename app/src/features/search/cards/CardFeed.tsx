@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { loadNextPage } from '../../../client/pages';
 import { NextPageButton } from '../../../ui/NextPageButton';
 import { QueryView } from '../../../ui/QueryView';
@@ -23,6 +23,7 @@ interface CardFeedProps<Item> {
   emptyState: ReactElement;
   isRefreshing: boolean;
   onRefresh: () => void;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** The paged list of cards that Browse and Saved share. */
@@ -35,6 +36,7 @@ export function CardFeed<Item>({
   emptyState,
   isRefreshing,
   onRefresh,
+  onScroll,
 }: CardFeedProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const isOutdated = useIsOutdated(query);
@@ -68,6 +70,7 @@ export function CardFeed<Item>({
             onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
             refreshing={isRefreshing}
             onRefresh={onRefresh}
+            onScroll={onScroll}
             // The default would leave the listings that a refresh adds above the visible area.
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
