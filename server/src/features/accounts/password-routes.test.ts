@@ -212,6 +212,15 @@ describe('password change', () => {
     ]);
   });
 
+  it('limits the guesses of the current password', async () => {
+    const student = await createStudent(server);
+    const { limit } = accountThrottles.passwordAttempts;
+
+    await Promise.allSettled(Array.from({ length: limit }, () => changePassword(student, 'wrong')));
+
+    await expect(changePassword(student)).rejects.toHaveProperty('problem.status', 429);
+  });
+
   it('rejects a wrong current password', async () => {
     const request = changePassword(await createStudent(server), 'wrong');
 

@@ -1,7 +1,9 @@
 import { signUpAndVerify } from '@quadlet/dev/sign-up';
+import { runDuringTransaction } from '@quadlet/dev/testing/concurrent-transaction';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { generateEmail, signIn, signUp } from '@quadlet/dev/testing/fixtures/sign-ups';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
+import { hashPassword } from './password';
 
 const server = setUpTestServer();
 const wrongCredentials = {
@@ -44,6 +46,20 @@ describe('sign-in', () => {
 
   it('rejects an unknown address as it rejects a wrong password', async () => {
     await expect(signIn(server, generateEmail())).rejects.toMatchObject(wrongCredentials);
+  });
+
+  it('rejects a password that is replaced while it is being checked', async () => {
+    const { id, email } = await createStudent(server);
+    const passwordHash = await hashPassword('blue-kettle-morning');
+
+    const request = runDuringTransaction(
+      server.db,
+      (transaction) =>
+        transaction.updateTable('users').set({ passwordHash }).where('id', '=', id).execute(),
+      () => signIn(server, email),
+    );
+
+    await expect(request).rejects.toMatchObject(wrongCredentials);
   });
 
   it('rejects a banned student', async () => {

@@ -1,4 +1,5 @@
 import { campusEndpoints } from '@quadlet/core/campuses/endpoints';
+import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createStudentAtDomain } from '@quadlet/dev/testing/fixtures/campus-domains';
 import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
@@ -137,6 +138,14 @@ describe('leaving a campus', () => {
     await leaveCampus(seeker);
     const favorites = server.db.selectFrom('favorites').selectAll().where('userId', '=', seeker.id);
     expect(await favorites.execute()).toEqual([]);
+  });
+
+  test('deletes the saved searches', async () => {
+    const student = await createStudent(server);
+    await student.api.request(searchEndpoints.saveSearch, { body: { filter: { maxPrice: 900 } } });
+    await leaveCampus(student);
+    await confirmCampus(student, student.campus.id);
+    expect(await student.api.request(searchEndpoints.listSavedSearches)).toEqual({ items: [] });
   });
 
   test('deletes a provisional campus that has no other student', async () => {

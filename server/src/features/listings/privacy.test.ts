@@ -83,6 +83,12 @@ describe('the public point', () => {
     });
   });
 
+  test('determines the distance from campus', async () => {
+    const { lat, lon } = owner.campus;
+    const listing = await publishListing(server, owner, { lat, lon });
+    expect((await getListing(seeker, listing.id)).distanceMiles).toBeGreaterThanOrEqual(0.1);
+  });
+
   test('is reused when the pin moves away and back', async () => {
     const listing = await publishListing(server, owner);
     await updateListing(owner, listing.id, movePoint(owner.campus, 3000, 0));

@@ -7,6 +7,7 @@ import {
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { createRoommateProfile } from '@quadlet/dev/testing/fixtures/roommates';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
+import { banUser } from '../safety/sanctions';
 import { findRoommateProfile } from './roommate-profiles';
 
 const server = setUpTestServer();
@@ -76,6 +77,13 @@ describe("another student's profile", () => {
     const { owner } = await createOwnerAndViewer();
 
     await expect(getProfile(await createStudent(server), owner)).rejects.toMatchObject(notFound);
+  });
+
+  it('is not found once its owner is banned', async () => {
+    const { owner, viewer } = await createOwnerAndViewer();
+    await banUser(server.db, owner.id, server.clock.now());
+
+    await expect(getProfile(viewer, owner)).rejects.toMatchObject(notFound);
   });
 
   it('is not found by a student whom the owner blocked', async () => {
