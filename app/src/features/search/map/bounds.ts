@@ -15,7 +15,7 @@ export function clampBounds([west, south, east, north]: BoundingBox): BoundingBo
   ];
 }
 
-export function getCenter([west, south, east, north]: BoundingBox): Point {
+function getCenter([west, south, east, north]: BoundingBox): Point {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
