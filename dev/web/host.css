@@ -8,7 +8,7 @@
   font: 15px/1.45 var(--font);
 }
 /* A phone has one system font. React Navigation and react-native-web name different ones. */
-[role='heading'] {
+h1 {
   font-family: var(--font) !important;
 }
 html,

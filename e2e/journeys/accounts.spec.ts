@@ -1,5 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
+import { commonErrors } from '@quadlet/core/contract/errors';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import {
   generateEmail,
@@ -250,4 +251,35 @@ test('Delete Account asks for the password and a confirmation', async ({ server,
 
   await expect(getText(page, 'Your account was deleted')).toBeVisible();
   await expect(signIn(server, student.email)).rejects.toThrow('Wrong email or password');
+});
+
+test('a server error offers a retry and signs nobody out', async ({ server, openDevice }) => {
+  const page = await openDevice(await createStudent(server));
+  await page.route(`${server.url}/me/listings`, (route) =>
+    route.fulfill({ status: 500, json: commonErrors.internal }),
+  );
+
+  await openTab(page, 'Profile');
+
+  await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
+test('a session survives a start that cannot read secure storage', async ({
+  server,
+  openDevice,
+}) => {
+  const page = await openDevice(await createStudent(server));
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = (key) => {
+      if (key.endsWith('/session')) throw new Error('The keystore is unavailable');
+      return null;
+    };
+  });
+  await page.reload();
+  await expect(getButton(page, 'Sign Up')).toBeVisible();
+
+  const restartedPage = await page.context().newPage();
+  await restartedPage.goto(page.url());
+
+  await expect(restartedPage.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });

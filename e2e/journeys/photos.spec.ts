@@ -1,6 +1,7 @@
 import { buildSchemeLink } from '@quadlet/core/links';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { getOwnListing, publishListing } from '@quadlet/dev/testing/fixtures/listings';
+import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
 import { getButton, getText, updateDeviceSettings } from '../support/device';
 import {
   addPhotos,
@@ -23,6 +24,18 @@ test('when the picker returns too many photos, eight are kept', async ({ server,
 
   await waitForUploads(page, 8);
   await expect(getText(page, 'A listing can have up to 8 photos')).toBeVisible();
+});
+
+test('a picked photo is resized to 1600 pixels on the phone', async ({ server, openDevice }) => {
+  const page = await openDevice(await createStudent(server));
+  await openNewListing(page);
+
+  await pickFiles(page, [await createTestPhoto('large', { width: 2400, height: 600 })]);
+
+  await expect(getButton(page, 'Photo 1 options').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1600,
+  );
 });
 
 test('an unreadable file gets its own message, and the other photos stay', async ({

@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Scrim } from './Scrim';
 import { ScrollArea } from './ScrollArea';
-import { Heading } from './Text';
+import { FontScaleLimit, Heading } from './Text';
 import { createThemedStyles, maxFontScales, radii, spacing } from './theme';
 
 interface SheetProps {
@@ -48,7 +48,10 @@ export function Sheet({
             <Heading maxFontSizeMultiplier={maxFontScales.bar}>{title}</Heading>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
-          <ScrollArea submitCount={submitCount}>{children}</ScrollArea>
+          {/* A sheet that a footer opens would inherit the footer's limit. */}
+          <FontScaleLimit max={Infinity}>
+            <ScrollArea submitCount={submitCount}>{children}</ScrollArea>
+          </FontScaleLimit>
           <Footer>{footer}</Footer>
         </View>
       </KeyboardAvoidingView>

@@ -2,7 +2,6 @@ import type { ListingDetail } from '@quadlet/core/listings/detail';
 import { Divider } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { useProfile } from '../../accounts/session';
-import { ListingStatusBanner } from '../ListingStatusBanner';
 import { AmenitySection } from './AmenitySection';
 import { AreaSection } from './AreaSection';
 import { CostSection } from './CostSection';
@@ -13,7 +12,6 @@ export function DetailSections({ listing }: { listing: ListingDetail }) {
   const isOwner = useProfile().uid === listing.ownerId;
   return (
     <>
-      <ListingStatusBanner listing={listing} />
       {listing.description !== '' && (
         <>
           <Divider />

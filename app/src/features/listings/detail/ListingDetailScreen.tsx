@@ -9,6 +9,7 @@ import { Screen } from '../../../ui/Screen';
 import { Skeleton } from '../../../ui/Skeleton';
 import { spacing } from '../../../ui/theme';
 import { CAROUSEL_ASPECT_RATIO, PhotoCarousel } from '../../photos/PhotoCarousel';
+import { ListingStatusBanner } from '../ListingStatusBanner';
 import { ListingUnavailable } from '../ListingUnavailable';
 import { useListing, useOpenedCard } from '../queries';
 import { DetailFooter } from './DetailFooter';
@@ -56,6 +57,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>) {
           <Skeleton aspectRatio={CAROUSEL_ASPECT_RATIO} />
         )}
         <Column gap="xl" style={styles.content}>
+          {query.data && <ListingStatusBanner listing={query.data} />}
           {listing && <ListingSummary listing={listing} />}
           <QueryView query={query}>
             {(detail) => detail && <DetailSections listing={detail} />}

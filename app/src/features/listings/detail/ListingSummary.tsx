@@ -13,14 +13,15 @@ import { useToday } from '../../accounts/session';
 import { ListingTypeBadge } from '../ListingTypeBadge';
 import { FactRow } from './FactRow';
 
-function formatSpace({ space, bedrooms, bathrooms }: ListingCard): string {
+function describeSpace({ space, bedrooms, bathrooms }: ListingCard) {
   const spaceLabel = spaceKindLabels[space];
-  if (bedrooms === null || bathrooms === null) return `Looking for a ${spaceLabel.toLowerCase()}`;
-  const isRoomInHome = space !== 'whole_place' && bedrooms > 0;
-  const rooms = isRoomInHome
-    ? `${spaceLabel} in ${bedrooms === 8 ? 'an' : 'a'} ${bedrooms}-bedroom`
-    : `${spaceLabel} · ${formatBedrooms(bedrooms)}`;
-  return `${rooms} · ${formatBathrooms(bathrooms)}`;
+  if (bedrooms === null || bathrooms === null) {
+    return { text: `Looking for a ${spaceLabel.toLowerCase()}` };
+  }
+  const rooms = `${formatBedrooms(bedrooms)} · ${formatBathrooms(bathrooms)}`;
+  return space === 'whole_place'
+    ? { text: `${spaceLabel} · ${rooms}` }
+    : { text: spaceLabel, detail: `Whole home: ${rooms}` };
 }
 
 function formatDistance(miles: number): string {
@@ -42,7 +43,7 @@ export function ListingSummary({ listing }: { listing: ListingCard }) {
         <Heading variant="display">{listing.title}</Heading>
       </Column>
       <Column>
-        <FactRow icon={BedDouble} text={formatSpace(listing)} />
+        <FactRow icon={BedDouble} {...describeSpace(listing)} />
         <FactRow
           icon={Calendar}
           text={formatDateRange(listing.availableFrom, listing.availableTo, today)}
