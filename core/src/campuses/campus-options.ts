@@ -11,4 +11,3 @@ export const campusOptionsSchema = z.object({
   suggestedName: z.string().nullable(),
   hasListingsOrChats: z.boolean(),
 });
-export type CampusOptions = z.infer<typeof campusOptionsSchema>;
