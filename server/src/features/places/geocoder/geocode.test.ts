@@ -31,6 +31,7 @@ beforeAll(async () => {
     '-111.059,45.680,16,Elk Street,Bozeman,MT,59715',
     '-111.060,45.690,20,Co Rd 84,Bozeman,MT,59715',
     '-111.070,45.690,22,US Hwy 191,Bozeman,MT,59715',
+    '-111.080,45.690,24,State Rte 86,Bozeman,MT,59715',
     '-111.030,45.679,50,Main Street,Bozeman,MT,59715',
     '-111.180,45.776,50,Main Street,Belgrade,MT,59714',
     '-108.500,45.783,60,Rimrock Road,Billings,MT,59102',
@@ -91,6 +92,8 @@ describe('addresses as people type them', () => {
     ['20 CR 84', '20 Co Rd 84'],
     ['22 US-191', '22 US Hwy 191'],
     ['22 Route 191', '22 US Hwy 191'],
+    ['24 SR 86', '24 State Rte 86'],
+    ['24 Stae Highway 86', '24 State Rte 86'],
     ['50b Mian St', '50B Main Street'],
   ])('reads "%s" as "%s"', async (text, expectedName) => {
     expect(await getFirstName(text)).toBe(`${expectedName}, Bozeman, MT 59715`);

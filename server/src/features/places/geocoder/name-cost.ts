@@ -1,5 +1,5 @@
 import type { NameWord } from '../text/place-name';
-import { isDirection, isStreetType } from '../text/words';
+import { isDirection, isHighwayPrefix, isStreetType } from '../text/words';
 import { costs } from './costs';
 import type { Token } from './token';
 
@@ -33,6 +33,7 @@ function getJoinedWordsCost([first, second]: NameWord[], token?: Token): number 
 /** The cost of the first of `tokens` having no counterpart in a street's name. */
 function getExtraTokenCost([token, ...laterTokens]: Token[], streetName: NameWord[]): number {
   if (!token) return Infinity;
+  if (isHighwayPrefix(token.word, laterTokens[0]?.word)) return costs.extraWord;
   if (isDirection(token.word)) {
     const isContradicted = streetName.some(
       ({ role, word }) => role === 'direction' && word !== token.word,

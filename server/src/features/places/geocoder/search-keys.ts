@@ -1,4 +1,4 @@
-import { isDirection } from '../text/words';
+import { isDirection, isHighwayPrefix } from '../text/words';
 import type { Token } from './token';
 
 /** Values to look up in `places."searchKey"`, which `getSearchKey` defines. */
@@ -36,13 +36,17 @@ function getKeyPrefixes([first, second]: Token[]): string[] {
   return second?.isLast ? joinPairs(getSpellings(first), [second.text]) : [];
 }
 
-const canBeDirection = ({ word, corrections }: Token) => [word, ...corrections].some(isDirection);
+function canBeOptionalWord({ word, corrections }: Token, nextToken?: Token): boolean {
+  return [word, ...corrections].some(
+    (candidate) => isDirection(candidate) || isHighwayPrefix(candidate, nextToken?.word),
+  );
+}
 
-/** Returns the keys of every name that `tokens` may start with, after any leading direction. */
+/** Returns the keys of every name that `tokens` may start with, after any optional word. */
 export function getNameKeys(tokens: Token[]): SearchKeys {
   const nameStarts = [tokens];
   for (const [index, token] of tokens.slice(0, MAX_LEADING_DIRECTION_COUNT).entries()) {
-    if (!canBeDirection(token)) break;
+    if (!canBeOptionalWord(token, tokens[index + 1])) break;
     nameStarts.push(tokens.slice(index + 1));
   }
   return {

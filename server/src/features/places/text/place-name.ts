@@ -2,6 +2,7 @@ import {
   canonicalizeFinalWord,
   canonicalizeWord,
   isDirection,
+  isHighwayPrefix,
   isStreetType,
   splitWords,
 } from './words';
@@ -26,6 +27,7 @@ function parseStreetName(name: string): NameWord[] {
   if (lastIndex > 0 && isDirection(words[lastIndex] ?? '')) lastIndex -= 1;
   if (lastIndex > 0 && isStreetType(words[lastIndex] ?? '')) lastIndex -= 1;
   if (lastIndex > 0 && isDirection(words[0] ?? '')) firstIndex = 1;
+  if (lastIndex > 1 && isHighwayPrefix(words[0], words[1])) firstIndex = 1;
 
   return words.map((word, index) => {
     if (index >= firstIndex && index <= lastIndex) return { word, role: 'required' };

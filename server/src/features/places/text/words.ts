@@ -40,7 +40,7 @@ const MARTIN_LUTHER_KING_PATTERN =
   /\b(?:rev |dr |doctor )*(?:mlk|m ?l king|martin l(?:uther)? king)\b/g;
 // A numbered road has many spellings: TIGER writes "Co Rd 84", "State Rte 37" and "US Hwy 89".
 const COUNTY_ROAD_PATTERN = /\b(?:(?:county|co) (?:road|rd|highway|hwy|route|rte)|cr) (?=\d+\b)/g;
-const HIGHWAY_PATTERN = /\b(?:(?:us |state )?(?:highway|hwy|route|rte|rt)|us|sr) (?=\d+\b)/g;
+const HIGHWAY_PATTERN = /(?:\b(?:route|rte|rt|sr) |(?<=\bus ))(?=\d+\b)/g;
 const STOP_WORDS = new Set(['the', 'of', 'at', 'and', 'jr', 'junior']);
 
 const normalizeUspsWord = (word: string) => word.trim().toLowerCase();
@@ -66,6 +66,9 @@ const canonicalWordBySpelling = new Map<string, string>([
 ]);
 
 export const isDirection = (word: string) => directions.has(word);
+/** Whether `word` is the optional first word of "State Hwy 37" or "US Hwy 89". */
+export const isHighwayPrefix = (word?: string, nextWord?: string) =>
+  (word === 'state' || word === 'us') && nextWord === 'highway';
 export const isStreetType = (word: string) => streetTypes.has(word);
 
 /** Splits `text` into lower-case ASCII words, without punctuation and stop words. */
