@@ -4,21 +4,19 @@ export const APP_URL_PREFIX = 'quadlet://';
 /** Links that open the app share this path prefix, which keeps them apart from the API's paths. */
 export const APP_LINK_PATH = '/open/';
 
-/** A screen that a mailed link, a shared link or a notification opens. */
-export type AppLink =
-  | { screen: 'verify'; id: string }
-  | { screen: 'listing'; id: string }
-  | { screen: 'conversation'; id: string }
-  | { screen: 'saved-search'; id: string }
-  | { screen: 'confirm-listing'; id: string };
-
-const linkScreens: AppLink['screen'][] = [
+const linkScreens = [
   'verify',
   'listing',
   'conversation',
   'saved-search',
   'confirm-listing',
-];
+] as const;
+
+/** A screen that a mailed link, a shared link or a notification opens. */
+export interface AppLink {
+  screen: (typeof linkScreens)[number];
+  id: string;
+}
 
 /** The https form: opens the app where it is installed, and the server's page elsewhere. */
 export function buildWebLink(publicUrl: string, link: AppLink): string {

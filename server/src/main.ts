@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@quadlet/core/dates';
 import closeWithGrace from 'close-with-grace';
 import { createFileStore } from './adapters/file-store';
 import { createPushSender } from './adapters/push-sender';
@@ -7,8 +8,8 @@ import { connectDatabase } from './db/database';
 import { prepareDatabase } from './prepare-database';
 import { createServer } from './server';
 
-const QUERY_TIMEOUT_MS = 20_000;
-const SHUTDOWN_TIMEOUT_MS = 25_000;
+const QUERY_TIMEOUT_MS = 20 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 try {
   const config = parseConfig(process.env);

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@quadlet/core/dates';
 import { fastify, type FastifyInstance } from 'fastify';
 import { promisify } from 'node:util';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
@@ -13,7 +14,7 @@ function collectHttpMetrics(registry: Registry, http: FastifyInstance): void {
   });
   http.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
     const labels = { method, route: routeOptions.url ?? 'unknown', status: reply.statusCode };
-    requestDuration.observe(labels, reply.elapsedTime / 1000);
+    requestDuration.observe(labels, reply.elapsedTime / SECOND_MS);
     done();
   });
 
@@ -31,7 +32,7 @@ function collectHttpMetrics(registry: Registry, http: FastifyInstance): void {
 function collectJobMetrics(registry: Registry, db: Database): void {
   new Gauge({
     name: 'queued_jobs',
-    help: 'Jobs that are due, and jobs that await a retry. Absent while the database is away',
+    help: 'Jobs that are due, and jobs that await a retry. Absent while the database is unavailable',
     labelNames: ['state'],
     registers: [registry],
     async collect() {

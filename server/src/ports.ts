@@ -26,7 +26,7 @@ export interface FileStore {
 
 export type PushResult =
   | { status: 'sent' }
-  /** The device token is dead and must be deleted. */
+  /** The device token is no longer valid and must be deleted. */
   | { status: 'unregistered' }
   /** A permanent failure that says nothing about the token. */
   | { status: 'rejected'; reason: string }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from '../contract/fields';
 import { viewingAnswerSchema, viewingProposalSchema, viewingSchema } from './viewing';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 /** The largest value of a PostgreSQL `integer`. */
 export const MAX_SEQUENCE = 2 ** 31 - 1;
 

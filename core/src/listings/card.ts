@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { coverPhotoSchema } from '../photos/photo';
 import { listingTypes, spaceKinds } from './attributes';
 
 /** What Browse, Saved and the map's mini-card show of a published listing. */
@@ -20,7 +21,7 @@ export const listingCardSchema = z.object({
   availableFrom: z.string(),
   availableTo: z.string().nullable(),
   distanceMiles: z.number(),
-  coverPhoto: z.object({ url: z.string(), blurhash: z.string() }),
+  coverPhoto: coverPhotoSchema,
   /** The poster left "Still available?" unanswered for a week. */
   isStale: z.boolean(),
   isSaved: z.boolean(),

@@ -1,3 +1,6 @@
+import { formatCount } from '../text';
+import { type ListingType, listingTypeLabels } from './attributes';
+
 const dollarFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 
 export function formatDollars(amount: number): string {
@@ -9,14 +12,17 @@ export function formatMonthlyPrice(amount: number): string {
 }
 
 export function formatBedrooms(count: number): string {
-  if (count === 0) return 'Studio';
-  return count === 1 ? '1 bed' : `${count} beds`;
+  return count === 0 ? 'Studio' : formatCount(count, 'bed');
 }
 
 export function formatBathrooms(count: number): string {
-  return count === 1 ? '1 bath' : `${count} baths`;
+  return formatCount(count, 'bath');
 }
 
 export function formatMiles(miles: number): string {
   return `${miles.toFixed(1)} mi`;
+}
+
+export function formatListingType(listing: { type: ListingType; needsRoom?: boolean }): string {
+  return listing.needsRoom ? 'Needs a room' : listingTypeLabels[listing.type];
 }

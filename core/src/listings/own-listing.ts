@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { photoSchema } from '../photos/photo';
+import { coverPhotoSchema, photoSchema } from '../photos/photo';
 import { listingContentSchema } from './content';
 import { listingStatuses } from './status';
 
@@ -40,7 +40,7 @@ export const ownListingSummarySchema = ownListingSchema
     needsConfirmation: true,
   })
   .extend({
-    coverPhoto: z.object({ url: z.string(), blurhash: z.string() }).nullable(),
+    coverPhoto: coverPhotoSchema.nullable(),
     saveCount: z.number(),
     enquiryCount: z.number(),
   });

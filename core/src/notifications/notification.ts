@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { buildSchemeLink, parseAppLink, type AppLink } from '../links';
+import { truncateText } from '../text';
 
 // JSON needs at most 6 bytes for a character, so these keep a payload under FCM's 4,096 bytes.
 const MAX_TITLE_LENGTH = 100;
@@ -10,11 +11,6 @@ export interface PushNotification {
   body: string;
   /** Opened by a tap. For a message, `link.id` is the conversation id. */
   link: AppLink;
-}
-
-function truncateText(text: string, maxLength: number): string {
-  const characters = Array.from(text);
-  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
 }
 
 export function truncateNotification({ title, body, link }: PushNotification): PushNotification {

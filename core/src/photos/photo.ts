@@ -10,3 +10,6 @@ export const photoSchema = z.object({
   height: z.number(),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+/** `url` is that of the card copy. */
+export const coverPhotoSchema = photoSchema.pick({ url: true, blurhash: true });

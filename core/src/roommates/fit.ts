@@ -21,12 +21,16 @@ export const UNKNOWN_FIT_SCORE = 0;
 type Preferences = Pick<RoommateProfile, 'answers' | 'dealBreakers'>;
 
 /** Returns who marked `habit` as a deal-breaker, or null when neither did. */
-function describeObjectors(habit: Habit, viewer: Preferences, other: Preferences): string | null {
-  const doesViewerObject = viewer.dealBreakers.includes(habit);
-  const doesOtherObject = other.dealBreakers.includes(habit);
-  if (doesViewerObject && doesOtherObject) return 'you both';
-  if (doesViewerObject) return 'you';
-  return doesOtherObject ? 'them' : null;
+function describeDealBreakerOwners(
+  habit: Habit,
+  viewer: Preferences,
+  other: Preferences,
+): string | null {
+  const isViewerDealBreaker = viewer.dealBreakers.includes(habit);
+  const isOtherDealBreaker = other.dealBreakers.includes(habit);
+  if (isViewerDealBreaker && isOtherDealBreaker) return 'you both';
+  if (isViewerDealBreaker) return 'you';
+  return isOtherDealBreaker ? 'them' : null;
 }
 
 /** Returns null when the habit is unanswered, or when the answers neither match nor conflict. */
@@ -40,9 +44,13 @@ function compareHabit(habit: Habit, viewer: Preferences, other: Preferences): Fi
   if (otherAnswer !== conflict?.answer) return null;
 
   const habitName = habitLabels[habit].toLowerCase();
-  const objectors = describeObjectors(habit, viewer, other);
-  return objectors
-    ? { habit, outcome: 'deal_breaker', text: `Deal-breaker for ${objectors}: ${habitName}` }
+  const dealBreakerOwners = describeDealBreakerOwners(habit, viewer, other);
+  return dealBreakerOwners
+    ? {
+        habit,
+        outcome: 'deal_breaker',
+        text: `Deal-breaker for ${dealBreakerOwners}: ${habitName}`,
+      }
     : { habit, outcome: 'different', text: `You differ on ${habitName}` };
 }
 

@@ -1,10 +1,10 @@
-import { addDays, type CalendarDate } from '../dates';
-import type { Stay } from './stay';
+import { addDays } from '../dates';
+import type { Availability, Stay } from './stay';
 import { getStayCost, type MonthlyCosts } from './stay-cost';
 
 const MAX_PAIR_COUNT = 3;
 
-type Candidate = MonthlyCosts & { availableFrom: CalendarDate; availableTo: CalendarDate | null };
+type Candidate = MonthlyCosts & Availability;
 
 interface Segment<Listing> extends Stay {
   listing: Listing;

@@ -1,7 +1,8 @@
+import { SECOND_MS } from '@quadlet/core/dates';
 import { AwsClient } from 'aws4fetch';
 import type { FileStore } from '../ports';
 
-const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 const RETRY_COUNT = 2;
 
 /** `s3Url` is `https://ACCESS_KEY:SECRET_KEY@HOST/BUCKET`, with an optional `?region=`. */

@@ -1,9 +1,10 @@
+import { SECOND_MS } from '@quadlet/core/dates';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
 import type { Mailer } from '../ports';
 
-/** The defaults are minutes long, during which a silent server would hold a job worker. */
-const TIMEOUT_MS = 15_000;
+/** The defaults are minutes long, during which an unresponsive server would block a job worker. */
+const TIMEOUT_MS = 15 * SECOND_MS;
 
 export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = createTransport({

@@ -68,7 +68,7 @@ export async function startJobRunner(
   const stopController = new AbortController();
   let runner = await startWorkers(pgPool, log, handlers);
 
-  /** graphile-worker gives up after about five minutes without the database. */
+  /** graphile-worker exits after about five minutes without the database. */
   async function restartOnExit(): Promise<void> {
     for (;;) {
       await runner.promise.catch(logFailure);

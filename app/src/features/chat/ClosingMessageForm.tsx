@@ -1,5 +1,6 @@
 import { chatEndpoints, closingMessageSchema, type Enquiry } from '@quadlet/core/chat/endpoints';
 import type { ListingType } from '@quadlet/core/listings/attributes';
+import { formatCount } from '@quadlet/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useApi, useIsOnline } from '../../services';
 import { Banner } from '../../ui/Banner';
@@ -25,7 +26,7 @@ function suggestClosingText(listingType: ListingType): string {
   return `Thanks for your interest! ${outcome}. Good luck with your search.`;
 }
 
-const formatPeopleCount = (count: number) => (count === 1 ? '1 person' : `${count} people`);
+const formatPeopleCount = (count: number) => formatCount(count, 'person', 'people');
 
 export function ClosingMessageForm({ listingId, listingType, enquiries }: ClosingMessageFormProps) {
   const navigation = useNavigation();

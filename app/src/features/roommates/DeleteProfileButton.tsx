@@ -14,7 +14,7 @@ export function DeleteProfileButton({ onDeleted }: { onDeleted: () => void }) {
     onError: showError,
   });
 
-  async function confirmDeletion() {
+  async function confirmAndDeleteProfile() {
     const isConfirmed = await askToConfirm({
       title: 'Delete your roommate profile?',
       message: "Your listings and chats stay. You won't see how you fit with others.",
@@ -29,7 +29,7 @@ export function DeleteProfileButton({ onDeleted }: { onDeleted: () => void }) {
       label="Delete roommate profile"
       variant="danger"
       isLoading={deletion.isPending}
-      onPress={() => void confirmDeletion()}
+      onPress={() => void confirmAndDeleteProfile()}
     />
   );
 }

@@ -4,8 +4,8 @@ import { View, type ViewStyle } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
+import { Row } from '../../ui/Layout';
+import { RowText } from '../../ui/RowText';
 import { sizes } from '../../ui/theme';
 import { useOwnRoommateProfile } from './queries';
 import { useInviteDismissal } from './use-invite-dismissal';
@@ -21,12 +21,12 @@ export function RoommateProfileInvite({ style }: { style?: ViewStyle }) {
       <Card>
         <Row gap="md">
           <Icon icon={UsersRound} color="roommate" size={sizes.iconLarge} />
-          <Column gap="none" isFlexible>
-            <Text isStrong>See who you'd get along with</Text>
-            <Text variant="small" color="textMuted">
-              Six quick habits. It's optional, and only your campus sees them.
-            </Text>
-          </Column>
+          <RowText
+            isStrong
+            detail="Six quick habits. It's optional, and only your campus sees them."
+          >
+            See who you'd get along with
+          </RowText>
         </Row>
         <Row isWrapping>
           <Button

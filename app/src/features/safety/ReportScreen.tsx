@@ -33,16 +33,16 @@ const textsByTargetKind: Record<ReportTargetKind, { question: string; disclosure
 const emptyValues: { reason: ReportReason | null; note: string } = { reason: null, note: '' };
 
 export function ReportScreen({ route: { params: target } }: ScreenProps<'Report'>) {
-  const { data: receipt, mutateAsync: createReport } = useCreateReport();
+  const { data: createdReport, mutateAsync: createReport } = useCreateReport();
   const form = useForm({
     schema: reportInputSchema,
     initialValues: { ...emptyValues, ...target },
     onSubmit: (report) => createReport(report),
   });
-  const leaveScreen = useDiscardGuard(!receipt && form.values.note !== '');
+  const leaveScreen = useDiscardGuard(!createdReport && form.values.note !== '');
 
-  if (receipt)
-    return <ReportConfirmation blockableUser={receipt.blockableUser} onDone={leaveScreen} />;
+  if (createdReport)
+    return <ReportConfirmation blockableUser={createdReport.blockableUser} onDone={leaveScreen} />;
 
   const { question, disclosure } = textsByTargetKind[target.targetKind];
   return (

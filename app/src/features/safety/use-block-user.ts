@@ -10,7 +10,7 @@ export function useBlockUser(): (user: BlockedUser, onBlocked?: () => void) => v
   const showError = useShowError();
   const { mutateAsync } = useBlockMutation('blockUser');
 
-  async function confirmAndBlock({ id, displayName }: BlockedUser, onBlocked?: () => void) {
+  async function confirmAndBlockUser({ id, displayName }: BlockedUser, onBlocked?: () => void) {
     const isConfirmed = await askToConfirm({
       title: `Block ${displayName}?`,
       message:
@@ -24,5 +24,5 @@ export function useBlockUser(): (user: BlockedUser, onBlocked?: () => void) => v
     onBlocked?.();
   }
 
-  return (user, onBlocked) => void confirmAndBlock(user, onBlocked).catch(showError);
+  return (user, onBlocked) => void confirmAndBlockUser(user, onBlocked).catch(showError);
 }

@@ -49,8 +49,8 @@ async function refreshFavorites(queryClient: QueryClient, api: ApiClient): Promi
   await queryClient.infiniteQuery(createFavoritesQuery(api)).catch(noop);
 }
 
-/** Updates the heart wherever the listing is cached: results, Listing Detail and Saved. */
-function setCachedHeart(queryClient: QueryClient, { listingId, isSaved }: SavedChange): void {
+/** Updates `isSaved` wherever the listing is cached: results, Listing Detail and Saved. */
+function setCachedSaved(queryClient: QueryClient, { listingId, isSaved }: SavedChange): void {
   setResultSaved(queryClient, listingId, isSaved);
   setDetailSaved(queryClient, listingId, isSaved);
 
@@ -63,7 +63,7 @@ function setCachedHeart(queryClient: QueryClient, { listingId, isSaved }: SavedC
   );
 }
 
-/** Changes the heart at once, and changes it back with a message if the server refuses. */
+/** Updates `isSaved` optimistically, and rolls it back with a toast if the request fails. */
 export function useSetSaved() {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -76,16 +76,16 @@ export function useSetSaved() {
       isSaved
         ? api.request(savedEndpoints.addFavorite, { body: { listingId } })
         : api.request(savedEndpoints.removeFavorite, { params: { listingId } }),
-    onMutate: (change) => setCachedHeart(queryClient, change),
+    onMutate: (change) => setCachedSaved(queryClient, change),
     onError(error, change) {
-      setCachedHeart(queryClient, { ...change, isSaved: !change.isSaved });
+      setCachedSaved(queryClient, { ...change, isSaved: !change.isSaved });
       showToast(`Couldn't update Saved. ${getErrorMessage(error)}`);
     },
     onSuccess(_output, change) {
       const isLatestChange = queryClient.isMutating({ mutationKey: favoritesKey }) === 1;
       if (!isLatestChange) return;
-      // A refresh that was in flight can have overwritten the optimistic heart.
-      setCachedHeart(queryClient, change);
+      // A refresh that was in flight can have overwritten the optimistic value.
+      setCachedSaved(queryClient, change);
       void refreshFavorites(queryClient, api);
     },
   });

@@ -5,8 +5,8 @@ import Scale from 'lucide-react-native/icons/scale';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { Icon } from '../../ui/Icon';
-import { Column, Row } from '../../ui/Layout';
-import { Text } from '../../ui/Text';
+import { Row } from '../../ui/Layout';
+import { RowText } from '../../ui/RowText';
 import { useComparablePrices } from './queries';
 
 interface PriceComparisonProps {
@@ -18,7 +18,7 @@ interface PriceComparisonProps {
   listingId?: string;
 }
 
-function getVerdict(price: PriceComparisonProps['priceMonthly'], prices: ComparablePrices) {
+function classifyPrice(price: PriceComparisonProps['priceMonthly'], prices: ComparablePrices) {
   if (!price) return { icon: Scale, label: 'What similar listings ask' };
   if (price < prices.lowerQuartile) {
     return { icon: TrendingDown, label: 'Lower than most similar listings' };
@@ -50,19 +50,15 @@ export function PriceComparison({
   const subject = { space, bedrooms: bedrooms ?? 0, excludedListingId: listingId };
   const prices = useComparablePrices(subject).data?.prices;
   if (!prices) return null;
-  const { icon, label } = getVerdict(priceMonthly, prices);
+  const { icon, label } = classifyPrice(priceMonthly, prices);
+  const comparables = `${prices.listingCount} other ${describeComparables(space, bedrooms)}`;
+  const detail = `Usually ${formatTypicalRange(prices)}, among ${comparables}`;
   return (
     <Row gap="md">
       <Icon icon={icon} color="accent" />
-      <Column gap="none" isFlexible>
-        <Text variant="small" isStrong>
-          {label}
-        </Text>
-        <Text variant="small" color="textMuted">
-          Usually {formatTypicalRange(prices)}, among {prices.listingCount} other{' '}
-          {describeComparables(space, bedrooms)}
-        </Text>
-      </Column>
+      <RowText variant="small" isStrong detail={detail}>
+        {label}
+      </RowText>
     </Row>
   );
 }

@@ -7,11 +7,12 @@ import {
   formatMonthlyPrice,
 } from '@quadlet/core/listings/format';
 import { formatWalkingTime } from '@quadlet/core/search/walking-time';
+import { formatCount } from '@quadlet/core/text';
 
 const joinFacts = (facts: (string | false | null)[]) => facts.filter(Boolean).join(' · ');
 
 export function formatListingCount(count: number): string {
-  return count === 1 ? '1 listing' : `${count.toLocaleString('en-US')} listings`;
+  return formatCount(count, 'listing');
 }
 
 export function formatCardPrice({ priceMonthly, needsRoom }: ListingCard): string {

@@ -21,8 +21,8 @@ async function readError(response: Response): Promise<FcmError> {
   );
 }
 
-/** INVALID_ARGUMENT also reports a bad payload, which must not cost a device its token. */
-function isDeadToken({ message, details }: FcmError): boolean {
+/** INVALID_ARGUMENT also reports a bad payload, for which the token must not be deleted. */
+function isUnregisteredToken({ message, details }: FcmError): boolean {
   return details.some(
     ({ errorCode }) =>
       errorCode === 'UNREGISTERED' ||
@@ -49,7 +49,7 @@ export async function convertErrorResponse(response: Response): Promise<PushResu
   );
   const isAccessTokenInvalid = response.status === 401 && !isApnsFailure;
 
-  if (isDeadToken(error)) return { status: 'unregistered' };
+  if (isUnregisteredToken(error)) return { status: 'unregistered' };
   if (response.status === 429) {
     return { status: 'retry', retryAfterMs: Math.max(retryAfterMs, MIN_QUOTA_DELAY_MS), reason };
   }

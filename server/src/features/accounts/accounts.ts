@@ -38,6 +38,6 @@ export function findVerifiedAccount(db: Database, emailKey: string): Promise<Acc
 }
 
 /** Serializes the transactions that issue or consume the mailed tokens of `emailKey`. */
-export function lockAddress(transaction: Database, emailKey: string): Promise<void> {
+export function lockEmailKey(transaction: Database, emailKey: string): Promise<void> {
   return acquireAdvisoryLock(transaction, emailKey);
 }

@@ -1,24 +1,22 @@
 import { credentialsSchema, DELETED_USER_NAME } from '@quadlet/core/accounts/inputs';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
 import type { Context } from '../../context';
 import type { UserDataStep } from '../../feature';
 import { sendPage } from '../../http/page';
-import { describeFormError, parseForm, passwordInput } from '../../http/page-forms';
+import { describeFormError, parseForm } from '../../http/page-forms';
+import { renderCredentialFields } from './credential-fields';
 import { requireCredentials } from './credentials';
 import { deleteAccount } from './deletion';
 
 const DELETION_PATH = '/delete-account';
-
-const typedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
 
 const deletedPage = {
   title: 'Your account was deleted',
   body: html`<p>You can sign up again with the same email at any time.</p>`,
 };
 
-function renderFormPage(email = '', alert?: SafeHtml) {
+function renderFormPage(formBody?: unknown, alert?: SafeHtml) {
   return {
     title: 'Delete your account',
     body: html`<p>
@@ -27,12 +25,7 @@ function renderFormPage(email = '', alert?: SafeHtml) {
         <a href="/privacy">privacy notice</a> says what else is kept.
       </p>
       <form method="post">
-        ${alert}
-        <label>
-          College email
-          <input name="email" type="email" autocomplete="username" value="${email}" required />
-        </label>
-        ${passwordInput}
+        ${alert} ${renderCredentialFields('College email', formBody)}
         <button class="danger">Delete my account</button>
       </form>`,
   };
@@ -52,8 +45,7 @@ export function registerDeletionPage(
       await deleteAccount(context, userDataSteps, account.id);
     } catch (error) {
       const { status, alert } = describeFormError(error);
-      const { email } = typedEmailSchema.parse(body);
-      return sendPage(reply.code(status), renderFormPage(email, alert));
+      return sendPage(reply.code(status), renderFormPage(body, alert));
     }
     return sendPage(reply, deletedPage);
   });

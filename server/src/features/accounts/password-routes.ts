@@ -6,7 +6,7 @@ import { createRoute, type Route } from '../../http/route';
 import { enqueueJob } from '../../jobs/job';
 import { enqueueMail } from '../../mail/send-mail-job';
 import { consumeToken, deleteTokens } from './account-tokens';
-import { lockAddress, type Account } from './accounts';
+import { lockEmailKey, type Account } from './accounts';
 import { assertUncommonPassword, createWrongPasswordError, requirePassword } from './credentials';
 import { createKnownDeviceToken } from './known-device';
 import { composePasswordChangedMail } from './mails';
@@ -46,7 +46,7 @@ export function createPasswordRoutes(context: Context): Route[] {
       const token = await requireResetToken(context, { emailKey, code: body.code, ip });
       const passwordHash = await hashPassword(body.newPassword);
       return db.transaction().execute(async (transaction) => {
-        await lockAddress(transaction, emailKey);
+        await lockEmailKey(transaction, emailKey);
         const account = await consumeToken(transaction, context, token);
         if (!account) throw createWrongCodeError();
         await replacePassword(transaction, account, passwordHash);

@@ -3,7 +3,7 @@ import { createFieldError, type ProblemError } from '@quadlet/core/contract/erro
 import { randomInt } from 'node:crypto';
 import type { Context } from '../../context';
 import { deleteTokens, findAccountByToken, insertToken, type AccountToken } from './account-tokens';
-import { lockAddress, type Account } from './accounts';
+import { lockEmailKey, type Account } from './accounts';
 import { accountThrottles, countAttempt, countPublicRequest } from './throttles';
 
 export interface ResetCodes {
@@ -31,7 +31,7 @@ export async function issueResetCodes(context: Context, account: Account): Promi
   const code = generateDigits(RESET_CODE_LENGTH);
   const backupCode = generateDigits(BACKUP_CODE_LENGTH);
   await context.db.transaction().execute(async (transaction) => {
-    await lockAddress(transaction, account.emailKey);
+    await lockEmailKey(transaction, account.emailKey);
     await deleteTokens(transaction, account.id, 'password_reset');
     await insertToken(transaction, context, account, buildResetToken(account.emailKey, code));
     await insertToken(transaction, context, account, buildResetToken(account.emailKey, backupCode));

@@ -3,7 +3,7 @@ import { ProblemError } from '@quadlet/core/contract/errors';
 import type { Context } from '../../context';
 import { applyCarriedSanctions } from '../safety/carried-sanctions';
 import { consumeToken, deleteTokens } from './account-tokens';
-import { findVerifiedAccount, lockAddress, type Account } from './accounts';
+import { findVerifiedAccount, lockEmailKey, type Account } from './accounts';
 
 /**
  * Verifies `signUp` with its mailed token, and cancels the other sign-ups for its address.
@@ -15,7 +15,7 @@ export async function verifySignUp(
   tokenValue: string,
 ): Promise<void> {
   const { isBanned } = await context.db.transaction().execute(async (transaction) => {
-    await lockAddress(transaction, emailKey);
+    await lockEmailKey(transaction, emailKey);
     const token = { purpose: 'verification', value: tokenValue } as const;
     const tokenOwner = await consumeToken(transaction, context, token);
     const isOwnToken = tokenOwner?.id === userId && tokenOwner.emailKey === emailKey;

@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { dataDirectory } from '../../data-directory';
@@ -35,9 +35,7 @@ export async function readBundledCampuses(): Promise<CampusRecord[]> {
 
 /** Loads each version of the bundled file once. Safe to run from several nodes at once. */
 export async function loadBundledCampuses(db: Database): Promise<void> {
-  const checksum = createHash('sha256')
-    .update(await readFile(bundledFileUrl))
-    .digest('hex');
+  const checksum = hash('sha256', await readFile(bundledFileUrl));
   await db.transaction().execute(async (transaction) => {
     const newVersion = await transaction
       .insertInto('bundled_campus_versions')

@@ -11,6 +11,7 @@ import { buildPage, decodeCursor } from '../../db/cursor';
 import type { Database } from '../../db/database';
 import { prepareQuery, type BindParameter } from '../../db/prepared-query';
 import type { Viewer } from '../../http/viewer';
+import { bindViewer } from '../listings/visibility';
 import { buildConversation, selectConversations } from './conversation-row';
 
 const sortKeySchema = z.tuple([timestampSchema, idSchema]);
@@ -22,16 +23,8 @@ interface PageParameters extends Viewer {
   beforeId: string;
 }
 
-function selectForViewer(db: Database, bind: BindParameter<Viewer>) {
-  return selectConversations(db, {
-    userId: bind('userId'),
-    universityId: bind('universityId'),
-    today: bind('today'),
-  });
-}
-
 function buildPageQuery(db: Database, bind: BindParameter<PageParameters>) {
-  return selectForViewer(db, bind)
+  return selectConversations(db, bindViewer(bind))
     .where('member.isArchived', '=', bind('isArchived'))
     .where(
       sql<boolean>`(member."lastActivityAt", member."conversationId")
@@ -50,7 +43,11 @@ const selectListingPage = prepareQuery(
 );
 
 const selectById = prepareQuery((db, bind: BindParameter<Viewer & { conversationId: string }>) =>
-  selectForViewer(db, bind).where('member.conversationId', '=', bind('conversationId')),
+  selectConversations(db, bindViewer(bind)).where(
+    'member.conversationId',
+    '=',
+    bind('conversationId'),
+  ),
 );
 
 export async function listConversations(

@@ -8,7 +8,8 @@ import type { ChatWriter } from './write/chat-writer';
 
 const MAX_ENQUIRED_LISTINGS = 50;
 
-export function requireOwnListing(db: Database, userId: string, listingId: string) {
+/** Unlike `requireOwnListing`, accepts a removed listing, because its conversations remain. */
+export function requirePostedListing(db: Database, userId: string, listingId: string) {
   return db
     .selectFrom('listings')
     .select('type')

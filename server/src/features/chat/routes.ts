@@ -6,7 +6,7 @@ import { getConversation, listConversations } from './conversations';
 import {
   listEnquiredListings,
   listWaitingEnquiries,
-  requireOwnListing,
+  requirePostedListing,
   sendClosingMessages,
 } from './enquiries';
 import { getUnreadCount, updateConversationSettings } from './members';
@@ -50,12 +50,12 @@ export function createChatRoutes(context: Context, writer: ChatWriter): Route[] 
     ),
 
     createRoute(chatEndpoints.listWaitingEnquiries, async ({ viewer, params }) => {
-      const listing = await requireOwnListing(db, viewer.userId, params.id);
+      const listing = await requirePostedListing(db, viewer.userId, params.id);
       return { listingType: listing.type, items: await listWaitingEnquiries(db, params.id) };
     }),
 
     createRoute(chatEndpoints.sendClosingMessage, async ({ viewer, params, body }) => {
-      await requireOwnListing(db, viewer.userId, params.id);
+      await requirePostedListing(db, viewer.userId, params.id);
       const conversationIds = (await listWaitingEnquiries(db, params.id))
         .map((enquiry) => enquiry.conversationId)
         .filter((conversationId) => body.conversationIds.includes(conversationId));

@@ -7,14 +7,10 @@ import { prepareQuery, type BindParameter } from '../../db/prepared-query';
 import type { Viewer } from '../../http/viewer';
 import { buildPhoto, listPhotos } from '../photos/photo-set';
 import { buildListingCard, selectListingCards } from './card';
-import { isVisibleTo } from './visibility';
+import { bindViewer, isVisibleTo } from './visibility';
 
 const selectDetail = prepareQuery((db, bind: BindParameter<Viewer & { listingId: string }>) => {
-  const viewer = {
-    userId: bind('userId'),
-    universityId: bind('universityId'),
-    today: bind('today'),
-  };
+  const viewer = bindViewer(bind);
   const isOwnPublishedListing = sql<boolean>`(listings."ownerId" = ${viewer.userId}
     and listings.status not in ('draft', 'removed'))`;
 

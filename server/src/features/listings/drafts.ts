@@ -3,17 +3,13 @@ import { DAY_MS } from '@quadlet/core/dates';
 import { listingErrors } from '@quadlet/core/listings/errors';
 import { MAX_DRAFTS } from '@quadlet/core/listings/limits';
 import { BLANK_DRAFT_VERSION } from '@quadlet/core/listings/own-listing';
-import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
-import { createScheduledHandler, type JobHandler } from '../../jobs/job';
 import { consumeThrottle, type Throttle } from '../../throttle';
 import { requireOwnListing, type ListingRow } from './own-listing';
 
-const BLANK_DRAFT_RETENTION_MS = 7 * DAY_MS;
-
 const creationThrottle: Throttle = {
-  name: 'listing-creation',
+  name: 'listing_creations',
   limit: 200,
   windowMs: DAY_MS,
   message: "You've started a lot of listings today. Try again tomorrow",
@@ -55,18 +51,4 @@ export async function findOrCreateListing(
 
   if (insertedRow) await consumeThrottle(transaction, creationThrottle, viewer.userId, now);
   return requireOwnListing(transaction, viewer, listingId);
-}
-
-export function createSweepBlankDraftsHandler({ db, clock }: Context): JobHandler {
-  return createScheduledHandler('sweep_blank_drafts', '41 9 * * *', async () => {
-    const cutoff = new Date(clock.now().getTime() - BLANK_DRAFT_RETENTION_MS);
-    await db
-      .deleteFrom('listings')
-      .where('version', '=', BLANK_DRAFT_VERSION)
-      .where('createdAt', '<=', cutoff.toISOString())
-      .where((eb) =>
-        eb.not(eb.exists(eb.selectFrom('photos').whereRef('listingId', '=', 'listings.id'))),
-      )
-      .execute();
-  });
 }

@@ -1,14 +1,14 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
-import { createSweepBlankDraftsHandler } from './drafts';
-import { createReminderHandler } from './reminder-job';
+import { createListingReminderHandler } from './reminder-job';
 import { createListingRoutes } from './routes';
-import { createListingUserDataStep } from './user-data';
+import { createSweepBlankDraftsHandler } from './sweep-job';
+import { createListingUserData } from './user-data';
 
 export function createListingsFeature(context: Context): Feature {
   return {
     routes: createListingRoutes(context),
-    jobs: [createReminderHandler(context), createSweepBlankDraftsHandler(context)],
-    userData: createListingUserDataStep(context),
+    jobs: [createListingReminderHandler(context), createSweepBlankDraftsHandler(context)],
+    userData: createListingUserData(context),
   };
 }

@@ -96,7 +96,7 @@ function composeReminderMail(publicUrl: string, { id, title, email }: DueListing
   });
 }
 
-export function createReminderHandler({ config, db, clock }: Context): JobHandler {
+export function createListingReminderHandler({ config, db, clock }: Context): JobHandler {
   async function enqueueReminderBatch(transaction: Database): Promise<number> {
     const listings = await claimDueListings(transaction, clock.now());
     await enqueueNotifications(transaction, listings.map(buildReminderPush));

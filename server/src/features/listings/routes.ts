@@ -16,7 +16,7 @@ import { listOwnListings } from './list-own-listings';
 import { getOwnListing, requireOwnListing } from './own-listing';
 import { removeListing } from './remove-listing';
 
-const editThrottle: Throttle = { name: 'listing-edit', limit: 600, windowMs: HOUR_MS };
+const editThrottle: Throttle = { name: 'listing_edits', limit: 600, windowMs: HOUR_MS };
 
 export function createListingRoutes(context: Context): Route[] {
   const { db, clock } = context;

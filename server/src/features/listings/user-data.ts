@@ -34,7 +34,7 @@ function buildExportedListing(context: Context, listing: ListingRow, photos: Pho
   };
 }
 
-export function createListingUserDataStep(context: Context): UserDataStep {
+export function createListingUserData(context: Context): UserDataStep {
   return {
     async exportUserData(db, userId) {
       const listings = [];

@@ -1,5 +1,7 @@
 import type { CalendarDate } from '@quadlet/core/dates';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { BindParameter } from '../../db/prepared-query';
+import type { Viewer } from '../../http/viewer';
 import { isBlockedBetween } from '../safety/blocked-users';
 
 /** Each member is a value, a prepared-query placeholder or a column of a joined row. */
@@ -7,6 +9,10 @@ export interface ViewerOperands {
   userId: string | Expression<string>;
   universityId: string | Expression<string>;
   today: CalendarDate | Expression<CalendarDate>;
+}
+
+export function bindViewer(bind: BindParameter<Viewer>): ViewerOperands {
+  return { userId: bind('userId'), universityId: bind('universityId'), today: bind('today') };
 }
 
 /** True for a `listings` row that is active and whose inclusive end date has not passed. */

@@ -8,7 +8,7 @@ import { createNotificationRoutes } from './routes';
 import { createSendPushesHandler } from './send-pushes-job';
 import { createUnreadMailHandler } from './unread-mail-job';
 import { registerUnsubscribePage } from './unsubscribe-page';
-import { notificationsUserData } from './user-data';
+import { notificationUserData } from './user-data';
 
 export function createNotificationsFeature(context: Context): Feature {
   return {
@@ -24,6 +24,6 @@ export function createNotificationsFeature(context: Context): Feature {
       createSendPushesHandler(context),
       createUnreadMailHandler(context),
     ],
-    userData: notificationsUserData,
+    userData: notificationUserData,
   };
 }

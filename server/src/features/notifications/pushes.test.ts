@@ -100,7 +100,7 @@ describe('device tokens', () => {
     expect(await device.getPushes()).toEqual([]);
   });
 
-  test('a dead token is deleted', async () => {
+  test('an unregistered token is deleted', async () => {
     server.push.resultByToken.set(device.token, { status: 'unregistered' });
     await notifyStudent(student);
 

@@ -15,7 +15,7 @@ const MAX_RETRY_COUNT = 12;
 
 interface PushOutcome {
   pushedMessages: MessageReference[];
-  deadTokens: string[];
+  unregisteredTokens: string[];
   failedPushes: QueuedPush[];
   /** The longest delay that the push service asked for. */
   retryAfterMs: number;
@@ -26,7 +26,7 @@ async function sendPushes({ db, clock, push, log }: Context, pushes: QueuedPush[
   const tokensBySessionId = await getTokensBySessionId(db, sessionIds, clock.now());
   const outcome: PushOutcome = {
     pushedMessages: [],
-    deadTokens: [],
+    unregisteredTokens: [],
     failedPushes: [],
     retryAfterMs: 0,
   };
@@ -40,7 +40,7 @@ async function sendPushes({ db, clock, push, log }: Context, pushes: QueuedPush[
         if (queuedPush.message) outcome.pushedMessages.push(queuedPush.message);
         break;
       case 'unregistered':
-        outcome.deadTokens.push(token);
+        outcome.unregisteredTokens.push(token);
         break;
       case 'retry':
         log.warn({ reason: result.reason }, 'Push failed temporarily');
@@ -90,7 +90,7 @@ export function createSendPushesHandler(context: Context): JobHandler {
     const currentPushes = retryCount > 0 ? await removeStalePushes(db, pushes) : pushes;
     const outcome = await sendPushes(context, currentPushes);
     await recordPushedMessages(db, outcome.pushedMessages);
-    await deleteDeviceTokens(db, outcome.deadTokens);
+    await deleteDeviceTokens(db, outcome.unregisteredTokens);
     await enqueueRetry(db, outcome, retryCount);
   });
 }

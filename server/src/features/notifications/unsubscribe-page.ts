@@ -6,7 +6,7 @@ import type { Config } from '../../config';
 import type { Context } from '../../context';
 import { sendPage } from '../../http/page';
 import { isSameSignature, signValue } from '../../signature';
-import { selectAccounts } from '../accounts/accounts';
+import { findAccount } from '../accounts/accounts';
 import { updateSettings } from './settings';
 
 const ROUTE_PATH = '/unsubscribe/:userId/:signature';
@@ -80,7 +80,7 @@ export async function registerUnsubscribePage(
       }
       if (!(await isConfirmed(request))) return sendPage(reply.code(400), formPage);
       // A deleted account must not get a settings row again.
-      const account = await selectAccounts(db).where('id', '=', params.userId).executeTakeFirst();
+      const account = await findAccount(db, params.userId);
       if (account) await updateSettings(db, account.id, { unreadMailEnabled: false });
       return sendPage(reply, unsubscribedPage);
     },

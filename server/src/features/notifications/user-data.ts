@@ -2,7 +2,7 @@ import type { UserDataStep } from '../../feature';
 import { getSettings } from './settings';
 
 /** Device tokens are deleted with their sessions. */
-export const notificationsUserData: UserDataStep = {
+export const notificationUserData: UserDataStep = {
   async exportUserData(db, userId) {
     return {
       notificationSettings: await getSettings(db, userId),

@@ -22,7 +22,7 @@ const DOWNLOAD_HEADERS = {
 };
 
 const uploadThrottle: Throttle = {
-  name: 'photo-upload',
+  name: 'photo_uploads',
   limit: 500,
   windowMs: DAY_MS,
   message: "You've uploaded a lot of photos today. Try again tomorrow",

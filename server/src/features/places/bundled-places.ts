@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { dataDirectory } from '../../data-directory';
+import { acquireAdvisoryLock } from '../../db/advisory-lock';
 import type { Database } from '../../db/database';
 import { normalizeRecord } from './import/normalize-record';
 import { readGazetteer } from './import/read-gazetteer';
@@ -33,7 +34,7 @@ async function insertGazetteer(transaction: Database, sourceId: number): Promise
   await publishStagedRows(transaction, sourceId);
 }
 
-/** Loads each version of the bundled data once. Nodes that start together take turns. */
+/** Loads each version of the bundled data once. Safe to run from several nodes at once. */
 export async function loadBundledPlaces(db: Database): Promise<void> {
   const gazetteerVersion = hash('sha256', await readFile(gazetteerUrl));
   const sources = [
@@ -46,7 +47,7 @@ export async function loadBundledPlaces(db: Database): Promise<void> {
   ];
 
   await db.transaction().execute(async (transaction) => {
-    await sql`select pg_advisory_xact_lock(hashtext('bundled places'))`.execute(transaction);
+    await acquireAdvisoryLock(transaction, 'bundled_places');
     for (const { name, version, insertPlaces } of sources) {
       if ((await getSourceVersion(transaction, name)) === version) continue;
       await insertPlaces(transaction, await resetSource(transaction, name, version));

@@ -19,7 +19,7 @@ function selectSanctionedUsers(db: Database) {
     .where((eb) => eb('bannedAt', 'is not', null).or('id', 'in', openCaseSubjectIds));
 }
 
-/** Call before the user row is scrubbed. Stores nothing for an account in good standing. */
+/** Call before the user row is scrubbed. Stores nothing without a ban or an open case. */
 export async function recordCarriedSanctions(
   transaction: Database,
   context: SecretContext,

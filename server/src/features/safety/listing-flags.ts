@@ -1,11 +1,12 @@
-import { getDateInTimeZone } from '@quadlet/core/dates';
 import { formatMonthlyPrice } from '@quadlet/core/listings/format';
 import type { TextFlag } from '@quadlet/core/safety/finding';
 import { screenText } from '@quadlet/core/safety/screen-text';
 import type { Database } from '../../db/database';
 import type { FlagReason } from '../../db/tables/safety';
 import type { ListingRow } from '../listings/own-listing';
+import { listPhotos } from '../photos/photo-set';
 import { getComparablePrices } from '../search/comparable-prices';
+import { findListingCampus } from '../search/listing-campus';
 import type { ContentSnapshot } from './evidence';
 import { formatTimestamp } from './format-timestamp';
 import { findEarliestSimilarPhoto } from './similar-photos';
@@ -45,13 +46,7 @@ function findWordingFlags({ title, description }: ListingRow): ListingFlag[] {
 }
 
 async function findPhotoFlags(db: Database, listing: ListingRow): Promise<ListingFlag[]> {
-  const photos = await db
-    .selectFrom('photos')
-    .select(['id', 'perceptualHash'])
-    .where('listingId', '=', listing.id)
-    .where('order', 'is not', null)
-    .orderBy('order')
-    .execute();
+  const photos = await listPhotos(db, { listingId: listing.id });
 
   const flags: ListingFlag[] = [];
   for (const [index, photo] of photos.entries()) {
@@ -75,15 +70,12 @@ async function findPriceFlags(
   listing: ListingRow,
   now: Date,
 ): Promise<ListingFlag[]> {
-  const { id, universityId, space, bedrooms, priceMonthly } = listing;
+  const { id, space, bedrooms, priceMonthly } = listing;
   if (listing.needsRoom || priceMonthly === null) return [];
-  const { timeZone } = await db
-    .selectFrom('universities')
-    .select('timeZone')
-    .where('id', '=', universityId)
-    .executeTakeFirstOrThrow();
-  const today = getDateInTimeZone(now, timeZone);
-  const subject = { universityId, today, space, bedrooms, excludedListingId: id };
+  const campus = await findListingCampus(db, id, now);
+  if (!campus) return [];
+
+  const subject = { ...campus, space, bedrooms, excludedListingId: id };
   const prices = await getComparablePrices(db, subject);
   if (!prices || priceMonthly >= prices.median * LOW_PRICE_RATIO) return [];
 

@@ -4,6 +4,7 @@ import type { Config } from '../../config';
 import type { Database } from '../../db/database';
 import { composeMail } from '../../mail/compose-mail';
 import { enqueueMail } from '../../mail/send-mail-job';
+import { findAccount } from '../accounts/accounts';
 import { reasonLabels, targetKindLabels, type CaseReason } from './labels';
 import { getOperatorIdentity } from './operator-identity';
 
@@ -63,16 +64,11 @@ export async function enqueueDecisionMail(
   config: Config,
   { userId, kind, reason }: Decision,
 ): Promise<void> {
-  const user = await transaction
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-  if (!user) return;
+  const account = await findAccount(transaction, userId);
+  if (!account) return;
   const { subject, summary } = decisionTexts[kind];
   const mail = composeMail({
-    to: user.email,
+    to: account.email,
     subject,
     paragraphs: reason ? [summary, `Reason: ${reason}`] : [summary],
     footer: `For questions or appeals, write to ${getOperatorIdentity(config).email}`,

@@ -6,6 +6,7 @@ import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
 import type { ListingRow } from '../listings/own-listing';
 import { listPhotos } from '../photos/photo-set';
+import { findRoommateProfile } from '../roommates/roommate-profiles';
 import { requireCampusMember } from './campus-member';
 import type { ContentSnapshot } from './evidence';
 import { formatTimestamp } from './format-timestamp';
@@ -50,11 +51,7 @@ async function requireListing(db: Database, viewer: Viewer, listingId: string) {
 
 async function requireUser(db: Database, viewer: Viewer, userId: string) {
   const { displayName } = await requireCampusMember(db, viewer, userId);
-  const profile = await db
-    .selectFrom('roommate_profiles')
-    .select('bio')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const profile = await findRoommateProfile(db, userId);
   return { authorId: userId, title: displayName, text: profile?.bio ?? '', facts: [], photos: [] };
 }
 

@@ -68,7 +68,7 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
 
   function sendPing(): void {
     status = 'awaitingPong';
-    resetTimer(reconnectLater, REPLY_TIMEOUT_MS);
+    resetTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
     sendFrame({ type: 'ping' });
   }
 
@@ -81,7 +81,7 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
     options.onDisconnected();
   }
 
-  function reconnectLater(): void {
+  function scheduleReconnect(): void {
     disconnect();
     resetTimer(connect, getReconnectDelayMs(failureCount));
     failureCount += 1;
@@ -102,7 +102,7 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
       disconnect();
       options.onUnauthenticated?.();
     } else {
-      reconnectLater();
+      scheduleReconnect();
     }
   }
 
@@ -111,8 +111,8 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
     const authenticateFrame: ClientFrame = { type: 'authenticate', token: options.token };
     socket = newSocket;
     status = 'connecting';
-    resetTimer(reconnectLater, REPLY_TIMEOUT_MS);
-    // A socket that was given up on can still emit events.
+    resetTimer(scheduleReconnect, REPLY_TIMEOUT_MS);
+    // A socket that was replaced or closed can still emit events.
     newSocket.addEventListener('open', () => {
       if (socket === newSocket) newSocket.send(JSON.stringify(authenticateFrame));
     });
@@ -123,7 +123,7 @@ export function createChatSocket(options: ChatSocketOptions): ChatSocket {
       if (socket === newSocket) handleClose(event);
     });
     newSocket.addEventListener('error', () => {
-      if (socket === newSocket) reconnectLater();
+      if (socket === newSocket) scheduleReconnect();
     });
   }
 

@@ -19,7 +19,7 @@ export function LinkedText({ text, color, accessibilityHint }: LinkedTextProps) 
   const { askToConfirm } = useDialogs();
   const showError = useShowError();
 
-  async function confirmAndOpen({ url, host }: Link) {
+  async function confirmAndOpenLink({ url, host }: Link) {
     const isConfirmed = await askToConfirm({
       title: `Open ${host}?`,
       message: `${url}\n\nThis leaves ${APP_NAME}. Never enter your campus password or pay through a link from a chat.`,
@@ -36,7 +36,7 @@ export function LinkedText({ text, color, accessibilityHint }: LinkedTextProps) 
             key={index}
             role="link"
             color={color}
-            onPress={() => void confirmAndOpen(link).catch(showError)}
+            onPress={() => void confirmAndOpenLink(link).catch(showError)}
             style={styles.link}
           >
             {segmentText}

@@ -39,7 +39,7 @@ export const OutboxRow = memo(function OutboxRow({ entry, canSend }: OutboxRowPr
     else showToast("This can't be sent right now");
   }
 
-  async function confirmAndDiscard() {
+  async function confirmAndDiscardMessage() {
     const isConfirmed = await askToConfirm({
       title: 'Delete this unsent message?',
       confirmLabel: 'Delete',
@@ -64,7 +64,7 @@ export const OutboxRow = memo(function OutboxRow({ entry, canSend }: OutboxRowPr
         icon={Trash}
         color="textMuted"
         label="Delete unsent message"
-        onPress={() => void confirmAndDiscard()}
+        onPress={() => void confirmAndDiscardMessage()}
       />
       <Touchable onPress={retryMessage} style={[styles.message, styles.retryTarget]}>
         {bubble}

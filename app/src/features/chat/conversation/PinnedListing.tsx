@@ -1,6 +1,5 @@
 import type { Conversation } from '@quadlet/core/chat/conversation';
-import { listingTypeLabels } from '@quadlet/core/listings/attributes';
-import { formatMonthlyPrice } from '@quadlet/core/listings/format';
+import { formatListingType, formatMonthlyPrice } from '@quadlet/core/listings/format';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Icon } from '../../../ui/Icon';
@@ -13,7 +12,6 @@ import { ListingThumbnail } from '../ListingThumbnail';
 export function PinnedListing({ conversation: { listing } }: { conversation: Conversation }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const typeLabel = listing.needsRoom ? 'Needs a room' : listingTypeLabels[listing.type];
   const price =
     listing.priceMonthly === null ? '' : ` · ${formatMonthlyPrice(listing.priceMonthly)}`;
 
@@ -25,7 +23,7 @@ export function PinnedListing({ conversation: { listing } }: { conversation: Con
           {listing.title}
         </Text>
         <Text variant="small" color="textMuted" numberOfLines={1}>
-          {typeLabel + price}
+          {formatListingType(listing) + price}
         </Text>
       </Column>
       {listing.isViewable && <Icon icon={ChevronRight} color="textMuted" />}

@@ -1,8 +1,9 @@
 import { formatDate, type CalendarDate } from '@quadlet/core/dates';
+import type { Stay } from '@quadlet/core/search/stay';
 
 export function suggestFirstMessage(
   { otherUser, listing }: { otherUser: { displayName: string }; listing: { needsRoom: boolean } },
-  stay: { from: CalendarDate; to: CalendarDate } | null,
+  stay: Stay | null,
   today: CalendarDate,
 ): string {
   const greeting = `Hi ${otherUser.displayName}!`;

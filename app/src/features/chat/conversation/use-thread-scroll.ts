@@ -20,10 +20,10 @@ export function useThreadScroll<Item>(sendingId: string | undefined) {
     if (sendingId) setIsAtEnd(true);
   }
 
-  const keepAtEnd = useCallback(() => {
+  const keepScrollAtEnd = useCallback(() => {
     if (isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }, [isAtEnd]);
-  useEffect(keepAtEnd, [keepAtEnd]);
+  useEffect(keepScrollAtEnd, [keepScrollAtEnd]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
@@ -36,8 +36,8 @@ export function useThreadScroll<Item>(sendingId: string | undefined) {
   const listProps = {
     ref: listRef,
     onScroll: handleScroll,
-    onLayout: keepAtEnd,
-    onContentSizeChange: keepAtEnd,
+    onLayout: keepScrollAtEnd,
+    onContentSizeChange: keepScrollAtEnd,
   };
   return { listProps, isAtEnd, scrollToEnd: () => setIsAtEnd(true) };
 }

@@ -56,7 +56,7 @@ export function ViewingCard({ conversationId, viewing, canSend }: ViewingCardPro
 
   const sendAnswer = (answer: ViewingAnswer) => client.sendMessage(conversationId, answer);
 
-  async function confirmAndCancel() {
+  async function confirmAndCancelViewing() {
     const isConfirmed = await askToConfirm({
       title: 'Cancel this viewing?',
       confirmLabel: 'Cancel viewing',
@@ -78,7 +78,7 @@ export function ViewingCard({ conversationId, viewing, canSend }: ViewingCardPro
         </Row>
         {times.map((time) => (
           <Row key={time} isSpread isWrapping>
-            <ViewingTime time={time} isVoid={!isViewingOpen(viewing)} />
+            <ViewingTime time={time} isClosed={!isViewingOpen(viewing)} />
             {needsMyAnswer && (
               <Touchable
                 aria-label={`Accept ${formatViewingTime(time, timeZone)}`}
@@ -106,7 +106,7 @@ export function ViewingCard({ conversationId, viewing, canSend }: ViewingCardPro
             label="Cancel viewing"
             variant="secondary"
             isDisabled={isDisabled}
-            onPress={() => void confirmAndCancel()}
+            onPress={() => void confirmAndCancelViewing()}
           />
         )}
       </Card>

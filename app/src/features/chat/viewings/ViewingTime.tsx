@@ -6,20 +6,20 @@ import { useCampus } from '../../accounts/session';
 import { formatDeviceTime } from './viewing-times';
 
 /** Shows `time` at the campus, and on the device where that differs. */
-export function ViewingTime({ time, isVoid = false }: { time: string; isVoid?: boolean }) {
+export function ViewingTime({ time, isClosed = false }: { time: string; isClosed?: boolean }) {
   const { timeZone } = useCampus();
   const deviceTime = formatDeviceTime(time, timeZone);
   return (
     <Column gap="none" style={styles.column}>
       <Text
         variant="small"
-        isStrong={!isVoid}
-        color={isVoid ? 'textMuted' : 'text'}
-        style={isVoid && styles.void}
+        isStrong={!isClosed}
+        color={isClosed ? 'textMuted' : 'text'}
+        style={isClosed && styles.closed}
       >
         {formatViewingTime(time, timeZone)}
       </Text>
-      {deviceTime !== null && !isVoid && (
+      {deviceTime !== null && !isClosed && (
         <Text variant="caption" color="textMuted">
           {deviceTime}
         </Text>
@@ -30,5 +30,5 @@ export function ViewingTime({ time, isVoid = false }: { time: string; isVoid?: b
 
 const styles = StyleSheet.create({
   column: { flexShrink: 1 },
-  void: { textDecorationLine: 'line-through' },
+  closed: { textDecorationLine: 'line-through' },
 });

@@ -20,7 +20,7 @@ export function PersonCardContent({ listing }: { listing: ListingCard }) {
       <Row gap="lg">
         <CoverPhoto listing={listing} style={styles.portrait} />
         <Column gap="xs" isFlexible>
-          <Column style={styles.clearOfHeart}>
+          <Column style={styles.saveButtonInset}>
             <ListingTypeBadge listing={listing} />
           </Column>
           <Text variant="title" numberOfLines={2}>
@@ -44,5 +44,5 @@ export function PersonCardContent({ listing }: { listing: ListingCard }) {
 
 const styles = StyleSheet.create({
   portrait: { width: PORTRAIT_SIZE, height: PORTRAIT_SIZE, borderRadius: radii.round },
-  clearOfHeart: { paddingRight: spacing.xxl },
+  saveButtonInset: { paddingRight: spacing.xxl },
 });

@@ -29,7 +29,7 @@ export const ResultCard = memo(function ResultCard({ listing }: { listing: Searc
         <FitSummary fit={listing.fit} />
         {listing.isStale && <Badge icon={Clock} label="Not confirmed recently" />}
       </Touchable>
-      <View style={styles.heart}>
+      <View style={styles.saveButton}>
         <SaveButton listing={listing} variant={needsRoom ? 'plain' : 'floating'} />
       </View>
     </View>
@@ -46,5 +46,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  heart: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -24,7 +24,7 @@ export function SliderThumb(props: SliderThumbProps) {
   const offset = value * stepWidth;
   const trackPageXRef = useRef(0);
 
-  function moveTo(targetValue: number) {
+  function moveThumb(targetValue: number) {
     const newValue = Math.max(min, Math.min(max, Math.round(targetValue)));
     if (newValue !== value) onChange(newValue);
   }
@@ -36,11 +36,11 @@ export function SliderThumb(props: SliderThumbProps) {
   }
 
   function continueDrag({ nativeEvent: { pageX } }: GestureResponderEvent) {
-    moveTo((pageX - trackPageXRef.current) / stepWidth);
+    moveThumb((pageX - trackPageXRef.current) / stepWidth);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    moveTo(nativeEvent.actionName === 'increment' ? value + 1 : value - 1);
+    moveThumb(nativeEvent.actionName === 'increment' ? value + 1 : value - 1);
   }
 
   return (

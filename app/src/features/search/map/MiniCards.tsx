@@ -28,7 +28,7 @@ const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
         <Text
           variant="title"
 
-          style={styles.clearOfHeart}
+          style={styles.saveButtonInset}
         >
           {formatCardPrice(listing)}
         </Text>
@@ -41,7 +41,7 @@ const MiniCard = memo(function MiniCard({ listing }: { listing: ListingCard }) {
         </Text>
       </ThumbnailRow>
       {!listing.needsRoom && <StaySummary listing={listing} />}
-      <View style={styles.heart}>
+      <View style={styles.saveButton}>
         <SaveButton listing={listing} variant="plain" />
       </View>
     </View>
@@ -97,6 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { paddingLeft: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.border },
   card: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  clearOfHeart: { paddingRight: spacing.xl },
-  heart: { position: 'absolute', top: spacing.none, right: spacing.none },
+  saveButtonInset: { paddingRight: spacing.xl },
+  saveButton: { position: 'absolute', top: spacing.none, right: spacing.none },
 }));

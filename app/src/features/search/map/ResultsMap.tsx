@@ -64,7 +64,7 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
     setSelection(null);
   }
 
-  function uncoverSelectedPin({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function revealSelectedPin({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (selection && layout.height > 0)
       camera.keepPointAbove(selection.pin, layout.y - sizes.control);
   }
@@ -99,7 +99,7 @@ export function ResultsMap({ result, isLoading }: ResultsMapProps) {
         <View style={styles.controls}>
           <CameraButtons isLocating={isLocating} onZoom={camera.zoomBy} onLocate={locateDevice} />
         </View>
-        <View key={selection?.pin.id} onLayout={uncoverSelectedPin} style={styles.bottom}>
+        <View key={selection?.pin.id} onLayout={revealSelectedPin} style={styles.bottom}>
           {selection ? (
             <MiniCards
               filter={{ ...filter, bbox: selection.bbox }}

@@ -31,7 +31,7 @@ function SavedSearchRow({ search }: { search: SavedSearch }) {
     navigation.navigate('Tabs', { screen: 'Browse' });
   }
 
-  async function confirmDeletion() {
+  async function confirmAndDeleteSearch() {
     const isConfirmed = await askToConfirm({
       title: 'Delete this search?',
       message: `You'll stop getting alerts for ${name}.`,
@@ -51,7 +51,7 @@ function SavedSearchRow({ search }: { search: SavedSearch }) {
         color="textMuted"
         label={`Delete ${name}`}
         isDisabled={!isOnline || deleteSearch.isPending}
-        onPress={() => void confirmDeletion()}
+        onPress={() => void confirmAndDeleteSearch()}
       />
     </Row>
   );

@@ -33,6 +33,7 @@ async function runDataScript<Row>(fileName: string): Promise<Row[]> {
       maxBuffer: MAX_OUTPUT_BYTES,
     },
   );
+  // The scripts are part of this package, so their output is not validated.
   return JSON.parse(stdout) as Row[];
 }
 
@@ -63,14 +64,14 @@ function groupByTown<Row>(rows: Row[], getKey: (row: Row) => string): Map<string
 }
 
 /**
- * Picks the one of `namesakes` that `zipCodes` belong to: California has two Burbanks.
+ * Picks the one of `sameNameTowns` that `zipCodes` belong to: California has two Burbanks.
  * A postal name that is not a GeoNames town, such as "New York", lies at its middle ZIP code.
  */
-function selectTown(namesakes: Town[], zipCodes: ZipCode[]): Town | undefined {
+function selectTown(sameNameTowns: Town[], zipCodes: ZipCode[]): Town | undefined {
   const sortedZipCodes = zipCodes.toSorted((first, second) => first.lat - second.lat);
   const middle = sortedZipCodes[Math.floor(zipCodes.length / 2)];
-  if (!middle) return namesakes[0];
-  const [nearest] = namesakes.toSorted(
+  if (!middle) return sameNameTowns[0];
+  const [nearest] = sameNameTowns.toSorted(
     (first, second) => getDistanceMeters(first, middle) - getDistanceMeters(second, middle),
   );
   return nearest ?? { name: middle.city, state: middle.state, lat: middle.lat, lon: middle.lon };

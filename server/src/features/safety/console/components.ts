@@ -41,7 +41,3 @@ export function renderNextPageLink(nextCursor: string | null): SafeHtml | null {
   if (!nextCursor) return null;
   return html`<p><a class="button secondary" href="?cursor=${nextCursor}">Next page</a></p>`;
 }
-
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}

@@ -7,7 +7,8 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../context';
 import { sendPage } from '../../../http/page';
-import { describeFormError, parseForm, passwordInput } from '../../../http/page-forms';
+import { describeFormError, parseForm } from '../../../http/page-forms';
+import { renderCredentialFields } from '../../accounts/credential-fields';
 import { verifyPassword } from '../../accounts/password';
 import {
   accountThrottles,
@@ -29,7 +30,7 @@ import { defineCookie, getSessionToken } from './cookies';
 import { SIGN_IN_PATH } from './operator-guard';
 
 const credentialsSchema = passwordInputSchema.extend({ email: operatorEmailSchema });
-const typedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
+
 /** Only a path inside the console, so that a crafted link cannot redirect elsewhere. */
 const redirectQuerySchema = z
   .object({ next: z.string().regex(/^\/console[\w/-]*$/) })
@@ -58,13 +59,7 @@ async function signIn(context: Context, { body, ip }: FastifyRequest): Promise<s
 }
 
 function sendSignInPage(request: FastifyRequest, reply: FastifyReply, alert?: SafeHtml) {
-  const { email } = typedEmailSchema.parse(request.body);
-  const fields = html`${alert}
-    <label>
-      Email
-      <input name="email" type="email" autocomplete="username" value="${email}" required />
-    </label>
-    ${passwordInput}
+  const fields = html`${alert} ${renderCredentialFields('Email', request.body)}
     <button>Sign in</button>`;
   const { next } = redirectQuerySchema.parse(request.query);
   const body = renderForm(request, `${SIGN_IN_PATH}?next=${next}`, fields);

@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME } from '@quadlet/core/accounts/inputs';
 import { APP_NAME } from '@quadlet/core/links';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { OperatorIdentity } from '../operator-identity';
@@ -67,7 +68,8 @@ const deletion = html`<h2>Download or delete it</h2>
   </p>
   <ul>
     <li>
-      Your chats, which the other person can still read, with your messages labelled “Deleted user”.
+      Your chats, which the other person can still read, with your messages labelled
+      “${DELETED_USER_NAME}”.
     </li>
     <li>
       A bare record of the account and of each listing, such as its price and dates, with no name,

@@ -1,13 +1,14 @@
+import { formatCampusTown } from '@quadlet/core/campuses/format';
+import { formatCount } from '@quadlet/core/text';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import type { CampusSummary } from '../../../campuses/summaries';
-import { formatCount, renderBadge } from '../components';
+import { renderBadge } from '../components';
 
 export const CAMPUSES_PATH = '/console/campuses';
 
 /** "Madison, WI · wisc.edu" */
-export function formatLocationAndDomains({ city, state, domains }: CampusSummary): string {
-  const town = [city, state].filter(Boolean).join(', ');
-  return [town, ...domains].filter(Boolean).join(' · ');
+export function formatLocationAndDomains(campus: CampusSummary): string {
+  return [formatCampusTown(campus), ...campus.domains].filter(Boolean).join(' · ');
 }
 
 export function formatCampusCounts(campus: CampusSummary): string {

@@ -1,17 +1,12 @@
+import { formatCount, truncateText } from '@quadlet/core/text';
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { reasonLabels, resolutionLabels, targetKindLabels } from '../../labels';
-import { formatCount, renderBadge, renderTime } from '../components';
+import { renderBadge, renderTime } from '../components';
 import type { ModerationCase } from './queries';
 
 export const CASES_PATH = '/console/cases';
 
 const MAX_EXCERPT_LENGTH = 70;
-
-function buildExcerpt(text: string): string {
-  const characters = Array.from(text);
-  if (characters.length <= MAX_EXCERPT_LENGTH) return text;
-  return `${characters.slice(0, MAX_EXCERPT_LENGTH).join('')}…`;
-}
 
 export function renderCaseStatus({ resolution, reporterCount }: ModerationCase): SafeHtml {
   if (resolution) return renderBadge(resolutionLabels[resolution]);
@@ -21,11 +16,10 @@ export function renderCaseStatus({ resolution, reporterCount }: ModerationCase):
 
 export function renderCaseRow(moderationCase: ModerationCase): SafeHtml {
   const { id, targetKind, firstEvidence, reasons, subjectName, campusName } = moderationCase;
+  const excerpt = truncateText(firstEvidence.title || firstEvidence.text, MAX_EXCERPT_LENGTH);
   const facts = [targetKindLabels[targetKind], subjectName, campusName].filter(Boolean);
   return html`<p class="row">
-      <a class="row-link" href="${CASES_PATH}/${id}"
-        >${buildExcerpt(firstEvidence.title || firstEvidence.text)}</a
-      >
+      <a class="row-link" href="${CASES_PATH}/${id}">${excerpt}</a>
       <span>
         ${reasons.map((reason) => renderBadge(reasonLabels[reason], 'warning'))}
         ${renderCaseStatus(moderationCase)}
