@@ -3,6 +3,7 @@ import { endpoints } from '@quadlet/core/endpoints';
 import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD } from './fixtures/accounts';
 import { createConversation, sendMessage } from './fixtures/chat';
+import { saveSearch } from './fixtures/search';
 import type { TestServer } from './test-server';
 
 export interface ResourceIds {
@@ -17,9 +18,7 @@ export interface ResourceIds {
 export async function createSampleResources(server: TestServer) {
   const { poster, seeker, listing, conversationId } = await createConversation(server);
   await sendMessage(server, seeker, conversationId, 'Is it free?');
-  const savedSearch = await poster.api.request(endpoints.saveSearch, {
-    body: { filter: { maxPrice: 900 } },
-  });
+  const savedSearch = await saveSearch(poster, { maxPrice: 900 });
   const ids: ResourceIds = {
     userId: poster.id,
     listingId: listing.id,

@@ -74,14 +74,14 @@ async function restartNode(index) {
 }
 
 async function exchangeMessagesThroughFaults() {
-  const { cutConnections } = deployment.proxies.database;
+  const { dropConnections } = deployment.proxies.database;
   const faults = [
     () => restartNode(0),
-    cutConnections,
+    dropConnections,
     () => restartNode(1),
-    cutConnections,
+    dropConnections,
     () => Promise.all([restartNode(0), restartNode(1)]),
-    cutConnections,
+    dropConnections,
   ];
   const countSent = () => devices.reduce((sum, { sentIds }) => sum + sentIds.length, 0);
   for (const [index, injectFault] of faults.entries()) {

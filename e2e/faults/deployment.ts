@@ -100,6 +100,7 @@ export async function startDeployment({ isDatabaseEmpty = false } = {}) {
 
 /** Gives each test of the enclosing block its own deployment. */
 export function setUpDeployment(options?: Parameters<typeof startDeployment>[0]): Deployment {
+  // Filled in by `beforeEach`, before any test reads it.
   const deployment = {} as Deployment;
   beforeEach(async () => {
     Object.assign(deployment, await startDeployment(options));

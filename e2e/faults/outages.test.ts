@@ -51,7 +51,7 @@ describe('a database outage', () => {
   it('makes sockets reconnect after the LISTEN connection was lost', async () => {
     const chat = await connectChat(node, await createStudent(deployment));
 
-    deployment.proxies.database.cutConnections();
+    deployment.proxies.database.dropConnections();
 
     expect(await chat.closeCode).toBe(closeCodes.reconnectRequired);
   });

@@ -11,7 +11,7 @@ import { pipeline } from 'node:stream';
 export interface TcpProxy {
   port: number;
   /** Drops the open connections. New ones succeed. */
-  cutConnections: () => void;
+  dropConnections: () => void;
   /** Drops the open connections, and each new one until `endOutage`. */
   startOutage: () => void;
   endOutage: () => void;
@@ -30,22 +30,23 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function cutConnections() {
+  function dropConnections() {
     for (const socket of sockets) socket.destroy();
   }
 
   return {
+    // A listening TCP server always has an `AddressInfo`.
     port: (server.address() as AddressInfo).port,
-    cutConnections,
+    dropConnections,
     startOutage() {
       isOutage = true;
-      cutConnections();
+      dropConnections();
     },
     endOutage() {
       isOutage = false;
     },
     async stop() {
-      cutConnections();
+      dropConnections();
       await once(server.close(), 'close');
     },
   };

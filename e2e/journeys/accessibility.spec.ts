@@ -4,13 +4,19 @@ import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/c
 import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
 import { createRoommateProfile } from '@quadlet/dev/testing/fixtures/roommates';
 import { expectAccessibleScreen } from '../support/accessibility';
-import { getMessageList, launchInConversation } from '../support/chat';
-import { getButton, getText, goBack, openTab, updateDeviceSettings } from '../support/device';
-import { addPhotos, chooseListingAction, getField, openNewListing } from '../support/editor';
+import { getMessageList, getChatLaunchOptions } from '../support/chat';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getText,
+  goBack,
+  openTab,
+  updateDeviceSettings,
+} from '../support/device';
+import { addPhotos, chooseListingAction, openNewListing } from '../support/editor';
 import { getCard, getPins } from '../support/search';
 import { test } from '../support/test';
-
-const getHeading = (page, name) => page.getByRole('heading', { name });
 
 test.describe('axe finds no serious violation', { tag: '@a11y' }, () => {
   test('before sign-in', async ({ openDevice }) => {
@@ -78,7 +84,7 @@ test.describe('axe finds no serious violation', { tag: '@a11y' }, () => {
     await createRoommateProfile(poster);
     await sendMessage(server, seeker, conversationId, 'Is it free?');
     await sendMessage(server, poster, conversationId, "Wire the deposit and I'll mail the keys");
-    const page = await openDevice(seeker, launchInConversation(conversationId));
+    const page = await openDevice(seeker, getChatLaunchOptions(conversationId));
     await expectAccessibleScreen(getMessageList(page).getByText('Is it free?'));
     await getButton(page, 'Propose a viewing').click();
     await expectAccessibleScreen(page.getByRole('radio', { name: 'By video' }));

@@ -12,12 +12,19 @@ import {
 } from '@quadlet/dev/testing/fixtures/sign-ups';
 import { readFile } from 'node:fs/promises';
 import { submitSignIn, submitSignUp } from '../support/accounts';
-import { getButton, getText, goBack, openLink, openTab } from '../support/device';
-import { getField } from '../support/editor';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getText,
+  goBack,
+  openLink,
+  openTab,
+  readDeviceStorage,
+} from '../support/device';
 import { expect, test } from '../support/test';
 
-const getCampusConfirmHeading = (page: Page) =>
-  page.getByRole('heading', { name: 'Confirm Your Campus' });
+const getCampusConfirmHeading = (page: Page) => getHeading(page, 'Confirm Your Campus');
 
 async function pressProfileButton(page: Page, name: string) {
   await openTab(page, 'Profile');
@@ -34,8 +41,6 @@ async function exceedRateLimit(sendRequest: () => Promise<unknown>) {
   await Promise.allSettled(Array.from({ length: 10 }, sendRequest));
   await expect(sendRequest()).rejects.toHaveProperty('problem.status', 429);
 }
-
-const readDeviceStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('a mistyped address is corrected, and its link verifies in the app', async ({
   server,
@@ -159,7 +164,7 @@ test('an edited name shows on Profile', async ({ server, openDevice }) => {
   await getField(page, 'Display name').fill('José');
   await getButton(page, 'Save').click();
 
-  await expect(page.getByRole('heading', { name: 'José' })).toBeVisible();
+  await expect(getHeading(page, 'José')).toBeVisible();
 });
 
 test('"Download my data" downloads a JSON file', async ({ server, openDevice }) => {
@@ -224,7 +229,7 @@ test('a response in flight at Sign Out does not reach the next student', async (
   ]);
 
   await openTab(page, 'Profile');
-  await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
+  await expect(getHeading(page, 'Ben')).toBeVisible();
 });
 
 test('a revoked session keeps its draft for the next sign-in', async ({ server, openDevice }) => {

@@ -3,12 +3,19 @@ import { PAGE_SIZE } from '@quadlet/core/contract/page';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import { insertListings } from '@quadlet/dev/testing/fixtures/search';
-import { getButton, getText, goBack, openTab, updateDeviceSettings } from '../support/device';
+import {
+  getButton,
+  getText,
+  goBack,
+  openTab,
+  readDeviceStorage,
+  updateDeviceSettings,
+} from '../support/device';
 import { getCard, getCards } from '../support/search';
 import { expect, test } from '../support/test';
 
 async function waitForStoredText(page: Page, text: string) {
-  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(text);
+  await expect.poll(() => readDeviceStorage(page)).toContain(text);
 }
 
 async function scrollUntilVisible(page: Page, target: Locator) {

@@ -4,20 +4,20 @@ import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
 import { getProfile } from '@quadlet/server/features/accounts/profile';
 import { getCampusSummary } from '@quadlet/server/features/campuses/summaries';
 import { randomUUID } from 'node:crypto';
+import { getButton, getField, getText, openTab } from '../support/device';
 import { expect, test } from '../support/test';
 
 test('the first student of an unknown domain adds the campus', async ({ server, openDevice }) => {
   const student = await createStudentAtDomain(server, `${randomUUID()}.edu`);
   const page = await openDevice(student);
 
-  await page.getByRole('textbox', { name: 'University name' }).fill('Hilltop College');
-  await page.getByRole('textbox', { name: 'Town or ZIP' }).fill('Gambier OH');
-  await page
-    .getByRole('button', { name: /^Gambier/ })
+  await getField(page, 'University name').fill('Hilltop College');
+  await getField(page, 'Town or ZIP').fill('Gambier OH');
+  await getButton(page, /^Gambier/)
     .first()
     .click();
-  await page.getByRole('button', { name: 'Confirm pin' }).click();
-  await page.getByRole('button', { name: 'Add Campus' }).click();
+  await getButton(page, 'Confirm pin').click();
+  await getButton(page, 'Add Campus').click();
 
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
   expect((await getProfile(server.db, student.id)).university).toMatchObject({
@@ -35,12 +35,12 @@ test('a student chooses another campus of the same domain', async ({ server, ope
   });
   const page = await openDevice(student);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'My campus' }).click();
-  await page.getByRole('button', { name: 'Choose my campus again' }).click();
-  await page.getByRole('button', { name: 'Choose Again' }).click();
+  await openTab(page, 'Profile');
+  await getButton(page, 'My campus').click();
+  await getButton(page, 'Choose my campus again').click();
+  await getButton(page, 'Choose Again').click();
   await page.getByRole('radio', { name: branch.name }).click();
-  await page.getByRole('button', { name: 'Confirm Campus' }).click();
+  await getButton(page, 'Confirm Campus').click();
 
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
   expect((await getProfile(server.db, student.id)).university?.id).toBe(branch.id);
@@ -50,14 +50,14 @@ test('a student reports a wrong pin', async ({ server, openDevice }) => {
   const student = await createStudent(server);
   const page = await openDevice(student);
 
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'My campus' }).click();
-  await page.getByRole('button', { name: 'Report a mistake' }).click();
+  await openTab(page, 'Profile');
+  await getButton(page, 'My campus').click();
+  await getButton(page, 'Report a mistake').click();
   await page.getByRole('radio', { name: 'Wrong pin' }).click();
-  await page.getByRole('textbox', { name: 'What should it be?' }).fill('By the library');
-  await page.getByRole('button', { name: 'Send Report' }).click();
+  await getField(page, 'What should it be?').fill('By the library');
+  await getButton(page, 'Send Report').click();
 
-  await expect(page.getByText("Thanks. We'll look into it")).toBeVisible();
+  await expect(getText(page, "Thanks. We'll look into it")).toBeVisible();
   const summary = await getCampusSummary(server.db, student.campus.id);
   expect(summary?.reports).toMatchObject([{ reason: 'wrong_pin', note: 'By the library' }]);
 });

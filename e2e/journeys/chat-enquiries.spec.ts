@@ -1,12 +1,12 @@
-import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { DAY_MS } from '@quadlet/core/dates';
-import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
+import { createStudent, deleteAccount } from '@quadlet/dev/testing/fixtures/accounts';
 import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
 import { createConversation, createEnquiry, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import type { TestServer } from '@quadlet/dev/testing/test-server';
-import { getMessageInput, getMessageList, launchInConversation } from '../support/chat';
+import { getMessageInput, getMessageList, getChatLaunchOptions } from '../support/chat';
 import { getButton, getText, openTab, updateDeviceSettings } from '../support/device';
+import { chooseListingAction } from '../support/editor';
 import { expect, test } from '../support/test';
 
 test(
@@ -18,7 +18,7 @@ test(
     const poster = await createStudent(server, { campus });
     const listing = await insertListing(server, poster);
     const { seeker, conversationId } = await createEnquiry(server, poster, listing.id, 'Yuki');
-    const launchOptions = launchInConversation(conversationId);
+    const launchOptions = getChatLaunchOptions(conversationId);
     const seekerPhone = await openDevice(seeker, { ...launchOptions, timezoneId: 'Asia/Tokyo' });
     const posterPhone = await openDevice(poster, { ...launchOptions, timezoneId: campus.timeZone });
 
@@ -51,9 +51,7 @@ test(
       await createEnquiry(server, poster, listing.id, name);
     const phone = await openDevice(poster);
 
-    await openTab(phone, 'Profile');
-    await getButton(phone, `Manage ${listing.title}`).click();
-    await getButton(phone, 'Found a roommate').click();
+    await chooseListingAction(phone, listing.title, 'Found a roommate');
     await phone
       .getByRole('alertdialog', { name: 'Close this listing?' })
       .getByRole('button', { name: 'Found a roommate' })
@@ -77,7 +75,7 @@ test.describe('a seeker who has proposed a viewing', () => {
       mode: 'video',
       times,
     });
-    return { seeker, launchOptions: launchInConversation(conversationId) };
+    return { seeker, launchOptions: getChatLaunchOptions(conversationId) };
   }
 
   test("has none of the poster's actions", async ({ server, openDevice }) => {
@@ -104,7 +102,7 @@ test("a rented listing's chat offers the closing message again", async ({ server
   const { poster, seeker, listing, conversationId } = await createConversation(server);
   await sendMessage(server, seeker, conversationId, 'Is it free?');
   await updateListing(poster, listing.id, { status: 'rented' });
-  const phone = await openDevice(poster, launchInConversation(conversationId));
+  const phone = await openDevice(poster, getChatLaunchOptions(conversationId));
 
   await getButton(phone, 'Tell everyone').click();
 
@@ -143,7 +141,7 @@ test('a chat with a deleted account is readable and takes no message', async ({
   const poster = await createStudent(server);
   const listing = await insertListing(server, poster);
   const { seeker } = await createEnquiry(server, poster, listing.id, 'Lena');
-  await poster.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+  await deleteAccount(poster);
   const phone = await openDevice(seeker);
 
   await openTab(phone, 'Chats');

@@ -5,10 +5,17 @@ import { waitForDeviceToken } from '@quadlet/dev/testing/fixtures/notifications'
 import {
   getMessageInput,
   getMessageList,
-  launchInConversation,
-  typeAndSend,
+  getChatLaunchOptions,
+  submitMessage,
 } from '../support/chat';
-import { getButton, getNotification, getText, updateDeviceSettings } from '../support/device';
+import {
+  getButton,
+  getHeading,
+  getNotification,
+  getText,
+  readDeviceStorage,
+  updateDeviceSettings,
+} from '../support/device';
 import { expect, test } from '../support/test';
 
 test('a message to a locked phone stays unread until it is shown', async ({
@@ -16,15 +23,15 @@ test('a message to a locked phone stays unread until it is shown', async ({
   openDevice,
 }) => {
   const { seeker, poster, conversationId } = await createConversation(server);
-  const seekerPhone = await openDevice(seeker, launchInConversation(conversationId));
+  const seekerPhone = await openDevice(seeker, getChatLaunchOptions(conversationId));
   await expect(getMessageInput(seekerPhone)).toHaveValue('Hi Priya! Is this still available?');
   await getButton(seekerPhone, 'Send').click();
-  const posterPhone = await openDevice(poster, launchInConversation(conversationId));
+  const posterPhone = await openDevice(poster, getChatLaunchOptions(conversationId));
   const posterTablet = await openDevice(await createSession(server, poster.id));
   await expect(getMessageList(seekerPhone)).toContainText('Read');
 
   await updateDeviceSettings(posterPhone, { isInBackground: true });
-  await typeAndSend(seekerPhone, 'Is it furnished?');
+  await submitMessage(seekerPhone, 'Is it furnished?');
   await expect(posterTablet.getByRole('tab', { name: 'Chats, 1 unread' })).toBeVisible();
   await expect(getMessageList(seekerPhone)).toContainText('Sent');
 
@@ -36,7 +43,7 @@ test('a message to a locked phone stays unread until it is shown', async ({
 test('a message is pushed while another screen covers its chat', async ({ server, openDevice }) => {
   const { seeker, poster, conversationId } = await createConversation(server);
   await sendMessage(server, seeker, conversationId, 'Is it free?');
-  const phone = await openDevice(seeker, launchInConversation(conversationId));
+  const phone = await openDevice(seeker, getChatLaunchOptions(conversationId));
   await waitForDeviceToken(server, seeker);
   await getButton(phone, /^View listing/).click();
   await expect(getButton(phone, 'Save')).toBeVisible();
@@ -49,14 +56,14 @@ test('a message is pushed while another screen covers its chat', async ({ server
 test('a tapped push opens its own chat while another is open', async ({ server, openDevice }) => {
   const { seeker, poster, listing, conversationId } = await createConversation(server);
   const otherEnquiry = await createEnquiry(server, poster, listing.id, 'Lena');
-  const phone = await openDevice(poster, launchInConversation(otherEnquiry.conversationId));
+  const phone = await openDevice(poster, getChatLaunchOptions(otherEnquiry.conversationId));
   await expect(getMessageList(phone)).toContainText('Hello from Lena');
   await waitForDeviceToken(server, poster);
 
   await sendMessage(server, seeker, conversationId, 'Is there parking?');
   await getNotification(phone).filter({ hasText: 'Is there parking?' }).click();
 
-  await expect(phone.getByRole('heading', { name: 'Sam' })).toBeVisible();
+  await expect(getHeading(phone, 'Sam')).toBeVisible();
   await expect(getMessageList(phone)).toContainText('Is there parking?');
 });
 
@@ -65,7 +72,7 @@ test('a message that was cut off survives a restart and is retried by a tap', as
   openDevice,
 }) => {
   const { seeker, conversationId } = await createConversation(server);
-  const phone = await openDevice(seeker, launchInConversation(conversationId));
+  const phone = await openDevice(seeker, getChatLaunchOptions(conversationId));
   let isDroppingMessages = true;
   await phone.routeWebSocket(/\/chat$/, (socket) => {
     const serverSocket = socket.connectToServer();
@@ -75,7 +82,7 @@ test('a message that was cut off survives a restart and is retried by a tap', as
     });
   });
   await phone.reload();
-  await typeAndSend(phone, 'Is it free?');
+  await submitMessage(phone, 'Is it free?');
   await expect(getButton(phone, /Tap to retry/)).toBeVisible();
 
   isDroppingMessages = false;
@@ -88,9 +95,9 @@ test('a message that was cut off survives a restart and is retried by a tap', as
 test('messages and typed text show after an offline restart', async ({ server, openDevice }) => {
   const { seeker, conversationId } = await createConversation(server);
   const { id } = await sendMessage(server, seeker, conversationId, 'Is it free?');
-  const phone = await openDevice(seeker, launchInConversation(conversationId));
+  const phone = await openDevice(seeker, getChatLaunchOptions(conversationId));
   await getMessageInput(phone).fill('And is there');
-  await phone.waitForFunction((messageId) => JSON.stringify(localStorage).includes(messageId), id);
+  await expect.poll(() => readDeviceStorage(phone)).toContain(id);
 
   await updateDeviceSettings(phone, { isAirplaneMode: true });
   await expect(getText(phone, /^Offline$/)).toBeVisible();
@@ -112,7 +119,7 @@ test('earlier messages load on scroll, and a new one waits below', async ({
       chat.sendMessage(conversationId, `Note ${index + 1}.`),
     ),
   );
-  const phone = await openDevice(poster, launchInConversation(conversationId));
+  const phone = await openDevice(poster, getChatLaunchOptions(conversationId));
   const list = getMessageList(phone);
   await expect(list.getByText('Note 120.')).toBeInViewport();
 
@@ -130,7 +137,7 @@ test('earlier messages load on scroll, and a new one waits below', async ({
 test('a link shows where it leads before it opens', async ({ server, openDevice }) => {
   const { seeker, poster, conversationId } = await createConversation(server);
   await sendMessage(server, seeker, conversationId, 'See https://campus.edu@example.com/form');
-  const phone = await openDevice(poster, launchInConversation(conversationId));
+  const phone = await openDevice(poster, getChatLaunchOptions(conversationId));
 
   await getMessageList(phone).getByRole('link').click();
 

@@ -6,14 +6,21 @@ import {
   insertListing,
   updateListing,
 } from '@quadlet/dev/testing/fixtures/listings';
-import { getButton, getText, goBack, openTab, updateDeviceSettings } from '../support/device';
+import { createTestPhotos } from '@quadlet/dev/testing/fixtures/photos';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getText,
+  goBack,
+  openTab,
+  updateDeviceSettings,
+} from '../support/device';
 import {
   chooseDateInNextMonth,
   chooseListingAction,
   addPhotos,
-  createTestPhotos,
   fillSublet,
-  getField,
   openNewListing,
   pickFiles,
   publishFromEditor,
@@ -40,7 +47,7 @@ test('a listing written offline survives a restart and is then published', async
   await waitForUploads(page, 2);
   await publishFromEditor(page);
 
-  await expect(page.getByRole('heading', { name: 'Room by the lake' })).toBeVisible();
+  await expect(getHeading(page, 'Room by the lake')).toBeVisible();
   await expect(getText(page, '1 / 2')).toBeVisible();
 });
 
@@ -213,6 +220,6 @@ test("Detail shows the card's data while the listing is still loading", async ({
 
   await getText(page, title).click();
 
-  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await expect(getHeading(page, title)).toBeVisible();
   await expect(getButton(page, 'Message')).toBeEnabled();
 });

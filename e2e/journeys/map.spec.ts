@@ -2,7 +2,7 @@ import { movePoint } from '@quadlet/core/geo';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { insertListingGrid } from '@quadlet/dev/testing/fixtures/listing-grid';
 import { insertListings } from '@quadlet/dev/testing/fixtures/search';
-import { getButton, getText, openTab, updateDeviceSettings } from '../support/device';
+import { getButton, getHeading, getText, openTab, updateDeviceSettings } from '../support/device';
 import { getCards, getPins } from '../support/search';
 import { expect, test } from '../support/test';
 
@@ -28,7 +28,7 @@ test.describe('Map', { tag: '@search' }, () => {
     await getButton(page, 'Listing at $700/mo').click();
     await getButton(page, /Brick loft/).click();
 
-    await expect(page.getByRole('heading', { name: 'Brick loft' })).toBeVisible();
+    await expect(getHeading(page, 'Brick loft')).toBeVisible();
   });
 
   test('lists all three listings at one point', async ({ server, openDevice }) => {

@@ -1,6 +1,6 @@
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { submitSignUp } from '../support/accounts';
-import { getMessageList, typeAndSend } from '../support/chat';
+import { getMessageList, submitMessage } from '../support/chat';
 import { getButton, goBack, openLink, openTab } from '../support/device';
 import { postSublet } from '../support/editor';
 import { getCard } from '../support/search';
@@ -28,9 +28,9 @@ test('a new student verifies, publishes a sublet and answers an enquiry', async 
   await expect(getCard(seekerPhone, title)).toContainText('$1,200/mo');
   await getCard(seekerPhone, title).click();
   await getButton(seekerPhone, 'Message').click();
-  await typeAndSend(seekerPhone, 'Is it free?');
+  await submitMessage(seekerPhone, 'Is it free?');
 
   await getButton(posterPhone, /^Sam.*Is it free\?/).click();
-  await typeAndSend(posterPhone, 'Yes, from the first');
+  await submitMessage(posterPhone, 'Yes, from the first');
   await expect(getMessageList(seekerPhone)).toContainText('Yes, from the first');
 });

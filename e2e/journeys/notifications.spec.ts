@@ -4,8 +4,15 @@ import { createStudent, type TestSession } from '@quadlet/dev/testing/fixtures/a
 import { createConversation } from '@quadlet/dev/testing/fixtures/chat';
 import { hasDeviceToken, waitForDeviceToken } from '@quadlet/dev/testing/fixtures/notifications';
 import { buildUnsubscribeUrl } from '@quadlet/server/features/notifications/unsubscribe-page';
-import { typeAndSend } from '../support/chat';
-import { getButton, getText, openLink, openTab, updateDeviceSettings } from '../support/device';
+import { submitMessage } from '../support/chat';
+import {
+  getButton,
+  getHeading,
+  getText,
+  openLink,
+  openTab,
+  updateDeviceSettings,
+} from '../support/device';
 import { expect, test } from '../support/test';
 
 const getSettings = ({ api }: TestSession) =>
@@ -23,7 +30,7 @@ test('the first message asks for the permission and registers the device', async
   await expect.poll(() => hasDeviceToken(server, seeker)).toBe(false);
 
   await openLink(phone, buildWebLink(server.url, { screen: 'conversation', id: conversationId }));
-  await typeAndSend(phone, 'Is it free?');
+  await submitMessage(phone, 'Is it free?');
 
   await expect.poll(() => hasDeviceToken(server, seeker)).toBe(true);
 });
@@ -76,6 +83,6 @@ test('the unsubscribe page turns the unread mail off', async ({ server, page }) 
   await page.getByRole('combobox').selectOption("Don't email me");
   await getButton(page, 'Unsubscribe').click();
 
-  await expect(page.getByRole('heading', { name: "You're unsubscribed" })).toBeVisible();
+  await expect(getHeading(page, "You're unsubscribed")).toBeVisible();
   expect(await getSettings(student)).toMatchObject({ unreadMailEnabled: false });
 });

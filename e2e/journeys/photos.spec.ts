@@ -1,12 +1,11 @@
 import { buildSchemeLink } from '@quadlet/core/links';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { getOwnListing, publishListing } from '@quadlet/dev/testing/fixtures/listings';
-import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
+import { createTestPhoto, createTestPhotos } from '@quadlet/dev/testing/fixtures/photos';
 import { getButton, getText, updateDeviceSettings } from '../support/device';
 import {
   addPhotos,
   chooseListingAction,
-  createTestPhotos,
   fillSublet,
   openNewListing,
   pickFiles,

@@ -3,7 +3,7 @@ import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import type { TestServer } from '@quadlet/dev/testing/test-server';
 import { importStreets } from '@quadlet/server/features/places/import/import-streets';
 import { writeFile } from 'node:fs/promises';
-import { getButton, getText } from '../support/device';
+import { getButton, getField, getText } from '../support/device';
 import { test as base, expect } from '../support/test';
 
 const test = base.extend<{ editor: Page }>({
@@ -14,7 +14,7 @@ const test = base.extend<{ editor: Page }>({
   },
 });
 
-const getAddressInput = (page: Page) => page.getByRole('textbox', { name: 'Address' });
+const getAddressInput = (page: Page) => getField(page, 'Address');
 const getPin = (page: Page) => page.getByRole('img', { name: 'Pin', exact: true });
 
 async function selectImportedAddress({ db }: TestServer, page: Page) {

@@ -7,8 +7,8 @@ import { openConversation, sendMessage } from '@quadlet/dev/testing/fixtures/cha
 import { insertListing, publishListing } from '@quadlet/dev/testing/fixtures/listings';
 import { createRoommateProfile } from '@quadlet/dev/testing/fixtures/roommates';
 import type { TestServer } from '@quadlet/dev/testing/test-server';
-import { getButton, getText, goBack, openTab } from '../support/device';
-import { getField } from '../support/editor';
+import { getButton, getField, getText, goBack, openTab } from '../support/device';
+import { getCard } from '../support/search';
 import { expect, test } from '../support/test';
 
 const chooseAnswer = (page: Page, name: string) =>
@@ -61,7 +61,7 @@ test.describe('roommates', { tag: '@roommates' }, () => {
     await expect
       .poll(() => listCardTitles(page))
       .toEqual(['Priya needs a room', 'Marco needs a room']);
-    await expect(page.getByRole('article', { name: 'Priya needs a room' })).toContainText(
+    await expect(getCard(page, 'Priya needs a room')).toContainText(
       'Both early risers · Both tidy · You differ on guests',
     );
   });

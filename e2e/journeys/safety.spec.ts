@@ -1,7 +1,8 @@
 import { buildSchemeLink } from '@quadlet/core/links';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
-import { createOperator, createPosterAndSeeker } from '@quadlet/dev/testing/fixtures/safety';
-import { getMessageList, launchInConversation } from '../support/chat';
+import { createPosterAndSeeker } from '@quadlet/dev/testing/fixtures/listings';
+import { createOperator } from '@quadlet/dev/testing/fixtures/safety';
+import { getMessageList, getChatLaunchOptions } from '../support/chat';
 import { openConsole } from '../support/console';
 import { getButton, getText, goBack, openTab } from '../support/device';
 import { expect, test } from '../support/test';
@@ -15,7 +16,7 @@ test.describe('safety', { tag: '@safety' }, () => {
   }) => {
     const { poster, seeker, listing, conversationId } = await createConversation(server);
     await sendMessage(server, seeker, conversationId, 'Is it free?');
-    const phone = await openDevice(seeker, launchInConversation(conversationId));
+    const phone = await openDevice(seeker, getChatLaunchOptions(conversationId));
 
     await getButton(phone, 'Chat options').click();
     await getButton(phone, 'Block Priya').click();
@@ -46,8 +47,8 @@ test.describe('safety', { tag: '@safety' }, () => {
   }) => {
     const { poster, seeker, conversationId } = await createConversation(server);
     await sendMessage(server, seeker, conversationId, 'Is it free?');
-    const seekerPhone = await openDevice(seeker, launchInConversation(conversationId));
-    const posterPhone = await openDevice(poster, launchInConversation(conversationId));
+    const seekerPhone = await openDevice(seeker, getChatLaunchOptions(conversationId));
+    const posterPhone = await openDevice(poster, getChatLaunchOptions(conversationId));
 
     await sendMessage(server, poster, conversationId, SCAM_TEXT);
 
@@ -60,7 +61,7 @@ test.describe('safety', { tag: '@safety' }, () => {
   test('a scam warning opens the report of its message', async ({ server, openDevice }) => {
     const { poster, seeker, conversationId } = await createConversation(server);
     await sendMessage(server, seeker, conversationId, SCAM_TEXT);
-    const phone = await openDevice(poster, launchInConversation(conversationId));
+    const phone = await openDevice(poster, getChatLaunchOptions(conversationId));
 
     await getButton(phone, 'Report').click();
 
@@ -73,7 +74,7 @@ test.describe('safety', { tag: '@safety' }, () => {
     await sendMessage(server, seeker, conversationId, 'Is it free?');
     await sendMessage(server, poster, conversationId, SCAM_TEXT);
     const posterPhone = await openDevice(poster);
-    const seekerPhone = await openDevice(seeker, launchInConversation(conversationId));
+    const seekerPhone = await openDevice(seeker, getChatLaunchOptions(conversationId));
 
     await getButton(seekerPhone, 'Chat options').click();
     await getButton(seekerPhone, 'Report a message').click();

@@ -7,7 +7,14 @@ import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/a
 import { insertListing, publishListing } from '@quadlet/dev/testing/fixtures/listings';
 import { waitForDeviceToken } from '@quadlet/dev/testing/fixtures/notifications';
 import { insertListings, saveSearch } from '@quadlet/dev/testing/fixtures/search';
-import { getButton, getNotification, getText, openTab } from '../support/device';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getNotification,
+  getText,
+  openTab,
+} from '../support/device';
 import { getCard, getCards } from '../support/search';
 import { expect, test } from '../support/test';
 
@@ -147,8 +154,8 @@ test.describe('search', { tag: '@search' }, () => {
     const page = await openDevice(await createStudent(server));
     await getButton(page, 'Filters').click();
 
-    await page.getByRole('textbox', { name: 'Min price' }).fill('$1,200');
-    await page.getByRole('textbox', { name: 'Max price' }).fill('800');
+    await getField(page, 'Min price').fill('$1,200');
+    await getField(page, 'Max price').fill('800');
     await getButton(page, 'Show listings').click();
 
     await expect(page.getByRole('alert')).toHaveText("Max price can't be below min price");
@@ -170,7 +177,7 @@ test.describe('search', { tag: '@search' }, () => {
     await publishListing(server, poster, { title: 'Brick loft' });
     await getNotification(page).click();
 
-    await expect(page.getByRole('heading', { name: 'Brick loft' })).toBeVisible();
+    await expect(getHeading(page, 'Brick loft')).toBeVisible();
   });
 
   test('opens the saved search from a grouped alert', async ({ server, openDevice }) => {

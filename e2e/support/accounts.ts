@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
-import { getButton } from './device';
-import { getField } from './editor';
+import { getButton, getField } from './device';
 
 /** Starts on Welcome. */
 export async function submitSignUp(page: Page, email: string, displayName = 'Ana') {

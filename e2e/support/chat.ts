@@ -1,21 +1,21 @@
 import type { Page } from '@playwright/test';
 import { buildSchemeLink } from '@quadlet/core/links';
-import { getButton } from './device';
+import { getButton, getField } from './device';
 
 /** Device options that launch the app in a conversation. */
-export function launchInConversation(id: string) {
+export function getChatLaunchOptions(id: string) {
   return { launchUrl: buildSchemeLink({ screen: 'conversation', id }) };
 }
 
 export function getMessageInput(page: Page) {
-  return page.getByRole('textbox', { name: 'Message', exact: true });
+  return getField(page, 'Message');
 }
 
 export function getMessageList(page: Page) {
   return page.getByRole('log', { name: 'Conversation' });
 }
 
-export async function typeAndSend(page: Page, text: string) {
+export async function submitMessage(page: Page, text: string) {
   await getMessageInput(page).fill(text);
   await getButton(page, 'Send').click();
 }

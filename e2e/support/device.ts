@@ -37,3 +37,16 @@ export function goBack(page: Page) {
     .or(page.getByRole('link', { name: /back$/i }))
     .click();
 }
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name });
+}
+
+/** Returns every key and value in the device's storage, as one string to search. */
+export function readDeviceStorage(page: Page): Promise<string> {
+  return page.evaluate(() => Object.entries(localStorage).join());
+}

@@ -1,15 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
-import { getButton, getText, openTab } from './device';
+import { createTestPhotos } from '@quadlet/dev/testing/fixtures/photos';
+import { getButton, getField, getText, openTab } from './device';
 
 interface SubletFields {
   title: string;
   price: string;
   description?: string;
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 export async function openNewListing(page: Page) {
@@ -39,10 +35,6 @@ export async function waitForUploads(page: Page, expectedPhotoCount: number) {
   await expect(getButton(page, /^Photo \d options$/)).toHaveCount(expectedPhotoCount);
   await expect(getText(page, /^Waiting$/)).toHaveCount(0);
   await expect(page.getByRole('progressbar', { name: /^Uploading/ })).toHaveCount(0);
-}
-
-export function createTestPhotos(photoCount: number): Promise<Buffer[]> {
-  return Promise.all(Array.from({ length: photoCount }, () => createTestPhoto()));
 }
 
 /** Adds the first photos of a listing, and waits until they are uploaded. */

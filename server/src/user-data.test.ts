@@ -3,14 +3,18 @@ import { campusEndpoints } from '@quadlet/core/campuses/endpoints';
 import { MINUTE_MS } from '@quadlet/core/dates';
 import { notificationEndpoints } from '@quadlet/core/notifications/endpoints';
 import { UNREAD_MAIL_DELAY_MINUTES } from '@quadlet/core/notifications/settings';
-import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import { savedEndpoints } from '@quadlet/core/saved/endpoints';
-import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
+import { createStudent, deleteAccount } from '@quadlet/dev/testing/fixtures/accounts';
 import { createEnquiry, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { insertListing, publishListing } from '@quadlet/dev/testing/fixtures/listings';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
 import { createRoommateProfile } from '@quadlet/dev/testing/fixtures/roommates';
-import { getCasePath, sendReport, signInOperator } from '@quadlet/dev/testing/fixtures/safety';
+import {
+  blockUser,
+  getCasePath,
+  sendReport,
+  signInOperator,
+} from '@quadlet/dev/testing/fixtures/safety';
 import { saveSearch } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { sql } from 'kysely';
@@ -60,7 +64,7 @@ async function createActiveStudent() {
   const otherListing = await insertListing(server, seeker);
   await api.request(savedEndpoints.addFavorite, { body: { listingId: otherListing.id } });
   await sendReport(student, 'user', seeker.id, { note: retainedTexts.reportNote });
-  await api.request(safetyEndpoints.blockUser, { params: { id: seeker.id } });
+  await blockUser(student, seeker);
 
   const reportedListing = await insertListing(server, student);
   await sendReport(seeker, 'listing', reportedListing.id);
@@ -96,7 +100,7 @@ beforeAll(async () => {
   const { url } = await student.api.request(accountEndpoints.createDataExportLink);
   exportedJson = await (await fetch(url)).text();
   dumpBeforeDeletion = await dumpTables();
-  await student.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+  await deleteAccount(student);
   await server.waitForJobs();
   dumpAfterDeletion = await dumpTables();
 });

@@ -15,7 +15,7 @@ function cacheData(queryClient: QueryClient, queryKey: QueryKey, data: unknown) 
 }
 
 /** Returns the query client of the next app start. */
-async function saveAndRestore(queryClient: QueryClient): Promise<QueryClient> {
+async function saveAndRestoreCache(queryClient: QueryClient): Promise<QueryClient> {
   const options = createPersistOptions(createMemoryStorage());
   const restoredClient = createQueryClient();
   await persistQueryClientSave({ ...options, queryClient });
@@ -34,7 +34,7 @@ test('data survives a failed refresh and two restarts', async () => {
   });
   await Promise.allSettled([failedRefresh]);
 
-  const restoredClient = await saveAndRestore(await saveAndRestore(queryClient));
+  const restoredClient = await saveAndRestoreCache(await saveAndRestoreCache(queryClient));
 
   expect(restoredClient.getQueryData(['cards'])).toBe('cached');
 });
@@ -47,21 +47,21 @@ test.each([
   await cacheData(queryClient, ['cards'], 'cached');
   jest.setSystemTime(Date.now() + ageDays * DAY_MS);
 
-  expect((await saveAndRestore(queryClient)).getQueryData(['cards'])).toBe(expectedData);
+  expect((await saveAndRestoreCache(queryClient)).getQueryData(['cards'])).toBe(expectedData);
 });
 
 test('a query without persistedQueryOptions is not stored', async () => {
   const queryClient = createQueryClient();
   queryClient.setQueryData(['geocode'], '12 Sample Street');
 
-  expect((await saveAndRestore(queryClient)).getQueryData(['geocode'])).toBeUndefined();
+  expect((await saveAndRestoreCache(queryClient)).getQueryData(['geocode'])).toBeUndefined();
 });
 
 test('only the first three pages of a list are stored', async () => {
   const queryClient = createQueryClient();
   await cacheData(queryClient, ['cards'], { pages: [1, 2, 3, 4], pageParams: [0, 1, 2, 3] });
 
-  expect((await saveAndRestore(queryClient)).getQueryData(['cards'])).toEqual({
+  expect((await saveAndRestoreCache(queryClient)).getQueryData(['cards'])).toEqual({
     pages: [1, 2, 3],
     pageParams: [0, 1, 2],
   });
@@ -78,7 +78,7 @@ test('an older query that would exceed the size limit is left out', async () => 
     jest.advanceTimersByTime(1);
   }
 
-  const restoredQueries = (await saveAndRestore(queryClient)).getQueryCache().getAll();
+  const restoredQueries = (await saveAndRestoreCache(queryClient)).getQueryCache().getAll();
 
   expect(restoredQueries.map(({ queryKey }) => queryKey)).toEqual([['newer-thread'], ['cards']]);
 });

@@ -2,8 +2,7 @@ import { TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
 import { readVerificationToken } from '@quadlet/dev/testing/fixtures/sign-ups';
 import { submitSignUp } from '../../support/accounts';
-import { getButton, getText } from '../../support/device';
-import { getField } from '../../support/editor';
+import { getButton, getField, getHeading, getText } from '../../support/device';
 import { expect, test } from '../../support/test';
 
 test(
@@ -42,6 +41,6 @@ test(
     await expect(getText(browserPage, 'Your email is verified')).toBeVisible();
     await getButton(page, "I've verified").click();
 
-    await expect(page.getByRole('heading', { name: 'Hillcrest College' })).toBeVisible();
+    await expect(getHeading(page, 'Hillcrest College')).toBeVisible();
   },
 );

@@ -2,7 +2,7 @@ import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
 import { waitForDeviceToken } from '@quadlet/dev/testing/fixtures/notifications';
-import { getMessageInput, getMessageList, typeAndSend } from '../../support/chat';
+import { getMessageInput, getMessageList, submitMessage } from '../../support/chat';
 import {
   getButton,
   getNotification,
@@ -10,6 +10,7 @@ import {
   openTab,
   updateDeviceSettings,
 } from '../../support/device';
+import { getCard } from '../../support/search';
 import { expect, test } from '../../support/test';
 
 test(
@@ -23,15 +24,15 @@ test(
     await waitForDeviceToken(server, poster);
     await updateDeviceSettings(posterPhone, { isInBackground: true });
     const seekerPhone = await openDevice(seeker);
-    await seekerPhone.getByRole('article', { name: title }).click();
+    await getCard(seekerPhone, title).click();
 
     await getButton(seekerPhone, 'Message').click();
-    await typeAndSend(seekerPhone, 'Is it free?');
+    await submitMessage(seekerPhone, 'Is it free?');
 
     await expect(getNotification(posterPhone)).toContainText('Is it free?', { timeout: 10_000 });
     await getNotification(posterPhone).click();
     await expect(getMessageList(posterPhone)).toContainText('Is it free?');
-    await typeAndSend(posterPhone, 'Yes, it is');
+    await submitMessage(posterPhone, 'Yes, it is');
     await expect(getMessageList(seekerPhone)).toContainText('Yes, it is');
   },
 );
@@ -43,7 +44,7 @@ test(
     const { seeker, listing, conversationId } = await createConversation(server);
     await sendMessage(server, seeker, conversationId, 'Is it free?');
     const phone = await openDevice(seeker);
-    const card = phone.getByRole('article', { name: listing.title });
+    const card = getCard(phone, listing.title);
     await expect(card).toBeVisible();
     await openTab(phone, 'Chats');
     await expect(getButton(phone, /^Priya/)).toBeVisible();

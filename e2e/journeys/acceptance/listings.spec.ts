@@ -1,14 +1,8 @@
 import { buildSchemeLink } from '@quadlet/core/links';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { publishListing } from '@quadlet/dev/testing/fixtures/listings';
-import { getButton, getText, goBack } from '../../support/device';
-import {
-  addPhotos,
-  chooseListingAction,
-  fillSublet,
-  getField,
-  openNewListing,
-} from '../../support/editor';
+import { getButton, getField, getText, goBack } from '../../support/device';
+import { addPhotos, chooseListingAction, fillSublet, openNewListing } from '../../support/editor';
 import { expect, test } from '../../support/test';
 
 const options = { tag: '@acceptance' };

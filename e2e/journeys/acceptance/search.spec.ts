@@ -2,7 +2,7 @@ import { buildSchemeLink } from '@quadlet/core/links';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { publishListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import { buildAvailability, getNextYearDate } from '@quadlet/dev/testing/fixtures/search';
-import { getButton, getText, openLink, openTab } from '../../support/device';
+import { getButton, getField, getHeading, getText, openLink, openTab } from '../../support/device';
 import { chooseFilterDate, getCard, getCards, getPins } from '../../support/search';
 import { expect, test } from '../../support/test';
 
@@ -28,7 +28,7 @@ test(
     await expect(getCards(page)).toHaveCount(2);
 
     await getButton(page, 'Filters').click();
-    await page.getByRole('textbox', { name: 'Max price' }).fill('1000');
+    await getField(page, 'Max price').fill('1000');
     await getButton(page, 'Increase Bedrooms').click();
     await getButton(page, 'Increase Bedrooms').click();
     await getButton(page, 'Show 1 listing').click();
@@ -73,7 +73,7 @@ test(
     await openTab(page, 'Map');
     await expect(page.getByRole('status')).toHaveText('No listings match');
     await openLink(page, buildSchemeLink({ screen: 'listing', id: listing.id }));
-    await expect(page.getByRole('heading', { name: /no longer available/i })).toBeVisible();
+    await expect(getHeading(page, /no longer available/i)).toBeVisible();
     await expect(page.getByText(listing.title)).toHaveCount(0);
   },
 );

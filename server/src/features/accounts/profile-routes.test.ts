@@ -4,8 +4,8 @@ import { signUpAndVerify } from '@quadlet/dev/sign-up';
 import {
   createSession,
   createStudent,
+  deleteAccount,
   TEST_PASSWORD,
-  type TestSession,
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { createRoommateProfile } from '@quadlet/dev/testing/fixtures/roommates';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
@@ -55,9 +55,6 @@ describe('data export', () => {
 });
 
 describe('account deletion', () => {
-  const deleteAccount = ({ api }: TestSession, password = TEST_PASSWORD) =>
-    api.request(accountEndpoints.deleteAccount, { body: { password } });
-
   it('rejects a wrong password', async () => {
     const request = deleteAccount(await createStudent(server), 'wrong');
 

@@ -1,14 +1,13 @@
-import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { chatEndpoints } from '@quadlet/core/chat/endpoints';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
-import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import {
   createStudent,
-  TEST_PASSWORD,
+  deleteAccount,
   type TestStudent,
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation, createEnquiry, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { updateListing } from '@quadlet/dev/testing/fixtures/listings';
+import { blockUser } from '@quadlet/dev/testing/fixtures/safety';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { chatUserData } from './user-data';
 
@@ -28,10 +27,6 @@ function getConversation({ api }: TestStudent, id: string) {
 async function getTexts({ api }: TestStudent, id: string) {
   const { messages } = await api.request(chatEndpoints.listMessages, { params: { id }, query: {} });
   return messages.map((message) => message.text);
-}
-
-function blockUser({ api }: TestStudent, { id }: TestStudent) {
-  return api.request(safetyEndpoints.blockUser, { params: { id } });
 }
 
 describe('when the listing changes', () => {
@@ -121,7 +116,7 @@ describe('when a member changes', () => {
   it('keeps the messages of a deleted account, as "Deleted user"', async () => {
     const { seeker, poster, conversationId } = await startConversation();
 
-    await seeker.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+    await deleteAccount(seeker);
 
     expect(await getTexts(poster, conversationId)).toEqual(['Hello']);
     expect(await getConversation(poster, conversationId)).toMatchObject({

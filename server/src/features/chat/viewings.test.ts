@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@quadlet/core/dates';
-import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
+import { blockUser } from '@quadlet/dev/testing/fixtures/safety';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 
 const server = setUpTestServer();
@@ -88,7 +88,7 @@ describe('the reminder', () => {
   it('is not sent after a block', async () => {
     const { seeker, poster, getReminderTitles } = await createAcceptedViewing();
 
-    await seeker.api.request(safetyEndpoints.blockUser, { params: { id: poster.id } });
+    await blockUser(seeker, poster);
     await server.advanceTime(23 * HOUR_MS);
 
     expect(await getReminderTitles()).toEqual([]);

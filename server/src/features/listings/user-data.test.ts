@@ -1,7 +1,7 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import { runDuringTransaction } from '@quadlet/dev/testing/concurrent-transaction';
-import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
+import { createStudent, deleteAccount } from '@quadlet/dev/testing/fixtures/accounts';
 import { publishListing } from '@quadlet/dev/testing/fixtures/listings';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
@@ -11,7 +11,7 @@ const server = setUpTestServer();
 async function publishAndDeleteAccount() {
   const owner = await createStudent(server);
   const listing = await publishListing(server, owner);
-  await owner.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+  await deleteAccount(owner);
   await server.waitForJobs();
   return listing;
 }

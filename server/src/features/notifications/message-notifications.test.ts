@@ -1,11 +1,11 @@
 import { chatEndpoints } from '@quadlet/core/chat/endpoints';
 import { MINUTE_MS } from '@quadlet/core/dates';
 import { notificationEndpoints } from '@quadlet/core/notifications/endpoints';
-import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import type { TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { connectChat } from '@quadlet/dev/testing/fixtures/chat-socket';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
+import { blockUser } from '@quadlet/dev/testing/fixtures/safety';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
 import { banUser } from '../safety/sanctions';
@@ -127,7 +127,7 @@ describe('message push', () => {
 
   test('is skipped when the recipient has since blocked the sender', async () => {
     await sendToPoster();
-    await poster.api.request(safetyEndpoints.blockUser, { params: { id: seeker.id } });
+    await blockUser(poster, seeker);
     await advanceToPushTime();
 
     expect(await device.getPushes()).toEqual([]);

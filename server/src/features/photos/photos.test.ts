@@ -10,7 +10,7 @@ import {
   publishListing,
   updateListing,
 } from '@quadlet/dev/testing/fixtures/listings';
-import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
+import { createTestPhoto, createTestPhotos } from '@quadlet/dev/testing/fixtures/photos';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rmdir } from 'node:fs/promises';
@@ -24,7 +24,7 @@ const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 
 async function createListingWithPhotos(photoCount = 1) {
   const owner = await createStudent(server);
-  const photos = await Promise.all(Array.from({ length: photoCount }, () => createTestPhoto()));
+  const photos = await createTestPhotos(photoCount);
   const listing = await publishListing(server, owner, {}, photos);
   return {
     owner,

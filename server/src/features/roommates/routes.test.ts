@@ -1,8 +1,7 @@
-import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { roommateEndpoints } from '@quadlet/core/roommates/endpoints';
 import {
   createStudent,
-  TEST_PASSWORD,
+  deleteAccount,
   type TestStudent,
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { createRoommateProfile } from '@quadlet/dev/testing/fixtures/roommates';
@@ -42,7 +41,7 @@ describe('own profile', () => {
   it('is erased with the account', async () => {
     const { owner } = await createOwnerAndViewer();
 
-    await owner.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+    await deleteAccount(owner);
 
     expect(await findRoommateProfile(server.db, owner.id)).toBeNull();
   });

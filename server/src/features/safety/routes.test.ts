@@ -1,20 +1,19 @@
-import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import { MAX_BLOCKED_USERS } from '@quadlet/core/safety/errors';
-import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import {
   createStudent,
-  TEST_PASSWORD,
+  deleteAccount,
   type TestStudent,
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
-import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
+import { createPosterAndSeeker, insertListing } from '@quadlet/dev/testing/fixtures/listings';
 import {
+  blockUser,
   createOperator,
-  createPosterAndSeeker,
   getCasePath,
   sendReport,
 } from '@quadlet/dev/testing/fixtures/safety';
+import { searchListingIds } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { sql } from 'kysely';
 
@@ -24,17 +23,8 @@ const server = setUpTestServer({
 });
 const notFound = { problem: { status: 404 } };
 
-function blockUser({ api }: TestStudent, { id }: TestStudent) {
-  return api.request(safetyEndpoints.blockUser, { params: { id } });
-}
-
 function unblockUser({ api }: TestStudent, { id }: TestStudent) {
   return api.request(safetyEndpoints.unblockUser, { params: { id } });
-}
-
-async function listVisibleIds({ api }: TestStudent) {
-  const { items } = await api.request(searchEndpoints.searchListings, { query: {} });
-  return items.map(({ id }) => id);
 }
 
 function listReportsBy({ id }: TestStudent) {
@@ -48,8 +38,8 @@ describe('blocking', () => {
 
     await blockUser(seeker, poster);
 
-    expect(await listVisibleIds(seeker)).toEqual([seekerListing.id]);
-    expect(await listVisibleIds(poster)).toEqual([listing.id]);
+    expect(await searchListingIds(seeker)).toEqual([seekerListing.id]);
+    expect(await searchListingIds(poster)).toEqual([listing.id]);
   });
 
   it('shows the listings again after an unblock', async () => {
@@ -58,7 +48,7 @@ describe('blocking', () => {
 
     await unblockUser(seeker, poster);
 
-    expect(await listVisibleIds(seeker)).toEqual([listing.id]);
+    expect(await searchListingIds(seeker)).toEqual([listing.id]);
   });
 
   it('cannot be undone by the blocked student', async () => {
@@ -67,7 +57,7 @@ describe('blocking', () => {
 
     await unblockUser(seeker, poster);
 
-    expect(await listVisibleIds(seeker)).toEqual([]);
+    expect(await searchListingIds(seeker)).toEqual([]);
   });
 
   it('lists a student who was blocked twice once', async () => {
@@ -84,7 +74,7 @@ describe('blocking', () => {
     const { poster, seeker } = await createPosterAndSeeker(server);
     await blockUser(seeker, poster);
 
-    await poster.api.request(accountEndpoints.deleteAccount, { body: { password: TEST_PASSWORD } });
+    await deleteAccount(poster);
 
     expect(await seeker.api.request(safetyEndpoints.listBlockedUsers)).toEqual({ items: [] });
   });

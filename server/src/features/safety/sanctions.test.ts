@@ -1,6 +1,5 @@
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { DAY_MS } from '@quadlet/core/dates';
-import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import { signUpAndVerify } from '@quadlet/dev/sign-up';
 import {
   createStudent,
@@ -8,14 +7,18 @@ import {
   type TestStudent,
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { connectChat } from '@quadlet/dev/testing/fixtures/chat-socket';
-import { updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import {
   createPosterAndSeeker,
+  getListing,
+  updateListing,
+} from '@quadlet/dev/testing/fixtures/listings';
+import {
   createReportedListing,
   getCasePath,
   sendReport,
   signInOperator,
 } from '@quadlet/dev/testing/fixtures/safety';
+import { signIn } from '@quadlet/dev/testing/fixtures/sign-ups';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { CLOSED_CASE_RETENTION_DAYS } from './sweep-job';
 
@@ -29,17 +32,7 @@ async function runAction(casePath: string, action: string) {
   expect(response.status).toBe(303);
 }
 
-function getListing({ api }: TestStudent, id: string) {
-  return api.request(listingEndpoints.getListing, { params: { id } });
-}
-
-function signIn({ email }: TestStudent) {
-  return server
-    .createClient()
-    .request(accountEndpoints.signIn, { body: { email, password: TEST_PASSWORD } });
-}
-
-async function deleteAccount({ email }: TestStudent) {
+async function submitDeletionForm({ email }: TestStudent) {
   const body = new URLSearchParams({ email, password: TEST_PASSWORD });
   const response = await fetch(`${server.url}/delete-account`, { method: 'POST', body });
   expect(response.status).toBe(200);
@@ -110,7 +103,7 @@ describe('a ban', () => {
     await expect(poster.api.request(accountEndpoints.getProfile)).rejects.toMatchObject({
       problem: { status: 401 },
     });
-    await expect(signIn(poster)).rejects.toMatchObject(banned);
+    await expect(signIn(server, poster.email)).rejects.toMatchObject(banned);
   });
 
   it('closes the open sockets', async () => {
@@ -156,7 +149,7 @@ describe('a ban', () => {
 
     await runAction(casePath, 'unban_user');
 
-    expect(await signIn(poster)).toMatchObject({ profile: { uid: poster.id } });
+    expect(await signIn(server, poster.email)).toMatchObject({ profile: { uid: poster.id } });
     expect(await getListing(seeker, listing.id)).toMatchObject({ status: 'active' });
   });
 });
@@ -166,7 +159,7 @@ describe('after account deletion', () => {
     const { poster, casePath } = await createReportedListing(server);
     await runAction(casePath, 'ban_user');
 
-    await deleteAccount(poster);
+    await submitDeletionForm(poster);
 
     await expect(signUpAgain(poster.email.replace('@', '+2@'))).rejects.toMatchObject(banned);
   });
@@ -174,17 +167,17 @@ describe('after account deletion', () => {
   it('a ban survives a second deletion', async () => {
     const { poster, casePath } = await createReportedListing(server);
     await runAction(casePath, 'ban_user');
-    await deleteAccount(poster);
+    await submitDeletionForm(poster);
     await expect(signUpAgain(poster.email)).rejects.toMatchObject(banned);
 
-    await deleteAccount(poster);
+    await submitDeletionForm(poster);
 
     await expect(signUpAgain(poster.email)).rejects.toMatchObject(banned);
   });
 
   it('an open case can still lead to a ban', async () => {
     const { poster, casePath } = await createReportedListing(server);
-    await deleteAccount(poster);
+    await submitDeletionForm(poster);
 
     await runAction(casePath, 'ban_user');
     await server.runScheduledJob('sweep_moderation');
@@ -194,17 +187,17 @@ describe('after account deletion', () => {
 
   it('an open case moves to the new account', async () => {
     const { poster, casePath } = await createReportedListing(server);
-    await deleteAccount(poster);
+    await submitDeletionForm(poster);
     await signUpAgain(poster.email);
 
     await runAction(casePath, 'ban_user');
 
-    await expect(signIn(poster)).rejects.toMatchObject(banned);
+    await expect(signIn(server, poster.email)).rejects.toMatchObject(banned);
   });
 
   it('a ban is refused when the first report came later', async () => {
     const { poster, seeker, listing } = await createPosterAndSeeker(server);
-    await deleteAccount(poster);
+    await submitDeletionForm(poster);
     await sendReport(seeker, 'listing', listing.id);
     const casePath = await getCasePath(server, listing.id);
     const operator = await signInOperator(server);
@@ -217,14 +210,14 @@ describe('after account deletion', () => {
   it('no hash is stored without a ban or an open case', async () => {
     const student = await createStudent(server);
 
-    await deleteAccount(student);
+    await submitDeletionForm(student);
 
     expect(await listEmailHashes(student)).toEqual([]);
   });
 
   it('the hash is deleted once the case is dismissed', async () => {
     const { poster, casePath } = await createReportedListing(server);
-    await deleteAccount(poster);
+    await submitDeletionForm(poster);
     expect(await listEmailHashes(poster)).toHaveLength(1);
 
     await runAction(casePath, 'dismiss_case');

@@ -1,8 +1,8 @@
-import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import { savedEndpoints } from '@quadlet/core/saved/endpoints';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
+import { blockUser } from '@quadlet/dev/testing/fixtures/safety';
 import { insertListings, searchAllPages } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { savedUserData } from './user-data';
@@ -99,7 +99,7 @@ describe('an unavailable favorite', () => {
   });
 
   it('shows nothing of an owner who blocked the student', async () => {
-    await owner.api.request(safetyEndpoints.blockUser, { params: { id: seeker.id } });
+    await blockUser(owner, seeker);
 
     expect((await listFavorites(seeker)).items).toEqual([
       { listingId, listing: null, summary: null },

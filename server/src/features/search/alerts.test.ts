@@ -1,5 +1,4 @@
 import { amenities, listingTypes, spaceKinds } from '@quadlet/core/listings/attributes';
-import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import type { ListingFilter } from '@quadlet/core/search/filter';
 import { MAX_SAVED_SEARCHES } from '@quadlet/core/search/saved-search';
@@ -10,9 +9,10 @@ import {
   updateListing,
 } from '@quadlet/dev/testing/fixtures/listings';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
+import { blockUser } from '@quadlet/dev/testing/fixtures/safety';
 import {
   getNextYearDate,
-  roomSeekerColumns,
+  roomRequestColumns,
   saveSearch,
   searchListingIds,
   type ListingColumns,
@@ -158,7 +158,7 @@ describe('alerts', () => {
   });
 
   it("does not push a blocked owner's listing", async () => {
-    await subscriber.api.request(safetyEndpoints.blockUser, { params: { id: owner.id } });
+    await blockUser(subscriber, owner);
 
     await publishListing(server, owner);
     await endGroupingWindow();
@@ -224,7 +224,7 @@ describe('alerts and Browse', () => {
     approxLat: fc.constantFrom(43.05, 43.15),
   });
   const listingArbitrary: fc.Arbitrary<ListingColumns> = fc
-    .tuple(placeArbitrary, makeRare(fc.constant(roomSeekerColumns)))
+    .tuple(placeArbitrary, makeRare(fc.constant(roomRequestColumns)))
     .map(([place, roomSeeker]) => ({ ...place, ...roomSeeker }));
 
   it('alerts a student exactly when Browse shows the listing for the saved filter', async () => {

@@ -1,15 +1,15 @@
 import { addDays, getDateInTimeZone } from '@quadlet/core/dates';
 import { getBoundingBox, movePoint } from '@quadlet/core/geo';
-import { safetyEndpoints } from '@quadlet/core/safety/endpoints';
 import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import type { ListingFilter } from '@quadlet/core/search/filter';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
+import { blockUser } from '@quadlet/dev/testing/fixtures/safety';
 import {
   buildAvailability,
   buildStay,
   getNextYearDate,
-  roomSeekerColumns,
+  roomRequestColumns,
   searchListingIds,
   type ListingColumns,
 } from '@quadlet/dev/testing/fixtures/search';
@@ -65,12 +65,12 @@ it.each<[filter: ListingFilter, matching: ListingColumns, other: ListingColumns]
     buildAvailability('06-01', '07-01'),
     buildAvailability('06-02', '07-01'),
   ],
-  [{}, { type: 'roommate' }, roomSeekerColumns],
-  [{ types: ['roommate'] }, roomSeekerColumns, { type: 'rental' }],
+  [{}, { type: 'roommate' }, roomRequestColumns],
+  [{ types: ['roommate'] }, roomRequestColumns, { type: 'rental' }],
   [
     { types: ['roommate'], spaces: ['private_room'] },
     { type: 'roommate', space: 'private_room' },
-    roomSeekerColumns,
+    roomRequestColumns,
   ],
 ])('applies %j to the list, the map and the count', async (filter, matching, other) => {
   const student = await createStudent(server);
@@ -152,7 +152,7 @@ describe('visibility', () => {
     const seeker = await createStudent(server, { campus: owner.campus });
     await insertListing(server, owner);
 
-    await owner.api.request(safetyEndpoints.blockUser, { params: { id: seeker.id } });
+    await blockUser(owner, seeker);
 
     expect(await countMatches(seeker, {})).toEqual(noMatches);
   });

@@ -6,7 +6,7 @@ import {
   buildAvailability,
   buildStay,
   insertListings,
-  roomSeekerColumns,
+  roomRequestColumns,
   type ListingColumns,
 } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
@@ -80,7 +80,7 @@ describe('price histogram', () => {
   });
 
   it('leaves out the budgets of "need a room" posts', async () => {
-    const { counts } = await getHistogram([roomSeekerColumns], { types: ['roommate'] });
+    const { counts } = await getHistogram([roomRequestColumns], { types: ['roommate'] });
 
     expect(Math.max(...counts)).toBe(0);
   });
@@ -166,7 +166,7 @@ describe('comparable prices', () => {
 
   it.each([
     ['another kind of space', room, { space: 'shared_room' }],
-    ['a "need a room" post', room, roomSeekerColumns],
+    ['a "need a room" post', room, roomRequestColumns],
     ['a hidden listing', room, { ...room, hiddenReason: 'Under review' }],
     ['a whole place of another size', wholePlace, { ...wholePlace, bedrooms: 3 }],
   ] as const)('does not count %s as the fifth comparable', async (_description, query, other) => {

@@ -3,7 +3,7 @@ import { closeCodes } from '@quadlet/core/chat/frames';
 import {
   createSession,
   createStudent,
-  TEST_PASSWORD,
+  deleteAccount,
 } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation } from '@quadlet/dev/testing/fixtures/chat';
 import { connectChat, openSocket } from '@quadlet/dev/testing/fixtures/chat-socket';
@@ -62,9 +62,7 @@ describe('closing', () => {
     const student = await createStudent(server);
     const tablet = await connectChat(server, await createSession(server, student.id));
 
-    await student.api.request(accountEndpoints.deleteAccount, {
-      body: { password: TEST_PASSWORD },
-    });
+    await deleteAccount(student);
 
     expect(await tablet.closeCode).toBe(closeCodes.unauthenticated);
   });

@@ -183,7 +183,7 @@ describe('bundled places', () => {
     expect(await getFirstName(text)).toBe(expectedName);
   });
 
-  it('picks the namesake town that has the ZIP codes', async () => {
+  it('of two towns with one name, picks the one that has the ZIP codes', async () => {
     expect(Number((await getFirstResult('Burbank, CA'))?.lat)).toBeCloseTo(34.18, 1);
   });
 });
