@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { claimDatabase, createScratchDatabase, dropDisposableDatabase } from './databases';
 
 describe('a database that has tables and no marker', () => {
-  let databaseUrl;
-  const runStatement = (statement) =>
+  let databaseUrl: string;
+  const runStatement = (statement: string) =>
     withDatabase(databaseUrl, (db) => sql.raw(statement).execute(db));
 
   beforeAll(async () => {

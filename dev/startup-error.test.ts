@@ -22,9 +22,9 @@ it('gives the command that creates a missing role', async () => {
 });
 
 it('names a port that is in use', async () => {
-  const listener = createServer().listen(0, '127.0.0.1').unref();
+  const port = await getPort({ host: '127.0.0.1' });
+  const listener = createServer().listen(port, '127.0.0.1').unref();
   await once(listener, 'listening');
-  const { port } = listener.address();
 
   const [error] = await once(createServer().listen(port, '127.0.0.1'), 'error');
 

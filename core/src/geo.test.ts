@@ -6,7 +6,7 @@ it('measures one degree of latitude as 111.2 km', () => {
 });
 
 it('moves a point by the requested distance', () => {
-  const createRange = (min, max) => fc.double({ min, max, noNaN: true });
+  const createRange = (min: number, max: number) => fc.double({ min, max, noNaN: true });
   const point = fc.record({ lat: createRange(-80, 80), lon: createRange(-180, 180) });
   fc.assert(
     fc.property(point, createRange(1, 50_000), createRange(0, 360), (origin, meters, bearing) => {

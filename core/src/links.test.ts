@@ -1,6 +1,6 @@
 import { buildSchemeLink, buildWebLink, parseAppLink } from './links';
 
-const link = { screen: 'verify', id: 'aB3_-x' };
+const link = { screen: 'verify', id: 'aB3_-x' } as const;
 
 it('parses a web link', () => {
   expect(parseAppLink(buildWebLink('https://quadlet.example', link))).toEqual(link);

@@ -1,10 +1,9 @@
 import type { Endpoint, EndpointInput } from '@quadlet/core/contract/endpoint';
 import { endpoints } from '@quadlet/core/endpoints';
 import { randomUUID } from 'node:crypto';
-import { TEST_PASSWORD } from './fixtures/accounts';
+import { type FixtureServer, TEST_PASSWORD } from './fixtures/accounts';
 import { createConversation, sendMessage } from './fixtures/chat';
 import { saveSearch } from './fixtures/search';
-import type { TestServer } from './test-server';
 
 export interface ResourceIds {
   userId: string;
@@ -15,7 +14,7 @@ export interface ResourceIds {
 }
 
 /** Creates one resource of each kind, all belonging to `poster`. */
-export async function createSampleResources(server: TestServer) {
+export async function createSampleResources(server: FixtureServer) {
   const { poster, seeker, listing, conversationId } = await createConversation(server);
   await sendMessage(server, seeker, conversationId, 'Is it free?');
   const savedSearch = await saveSearch(poster, { maxPrice: 900 });
@@ -30,7 +29,11 @@ export async function createSampleResources(server: TestServer) {
 }
 
 type Endpoints = typeof endpoints;
-type SampleRequests = { [Name in keyof Endpoints]: EndpointInput<Endpoints[Name]> };
+export type OperationName = keyof Endpoints;
+// `Object.keys` widens its result to `string[]`.
+export const operationNames = Object.keys(endpoints) as OperationName[];
+
+type SampleRequests = { [Name in OperationName]: EndpointInput<Endpoints[Name]> };
 
 /** A valid input for every endpoint. The type makes a new endpoint add its own. */
 export function buildSampleRequests(ids: ResourceIds): SampleRequests {
@@ -122,10 +125,10 @@ export function buildSampleRequests(ids: ResourceIds): SampleRequests {
   };
 }
 
-interface RawRequest {
+export interface RawRequest {
   token?: string;
   params?: Record<string, string>;
-  query?: Record<string, string>;
+  query?: object;
   body?: unknown;
 }
 
@@ -133,12 +136,13 @@ interface RawRequest {
 export async function sendRawRequest(
   serverUrl: string,
   endpoint: Endpoint,
-  { token, params, query, body }: RawRequest,
+  { token, params, query = {}, body }: RawRequest,
 ) {
   const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(params?.[name] ?? ''),
   );
-  const response = await fetch(`${serverUrl}${path}?${new URLSearchParams(query).toString()}`, {
+  const queryString = new URLSearchParams(Object.entries(query)).toString();
+  const response = await fetch(`${serverUrl}${path}?${queryString}`, {
     method: endpoint.method,
     headers: {
       ...(token && { authorization: `Bearer ${token}` }),

@@ -15,6 +15,7 @@ import { createPushRecorder, type PushRecorder } from './push-recorder';
 const CLIENT_TIMEOUT_MS = 50_000;
 
 export interface TestServer extends LocalServer {
+  mediaDirectory: string;
   mailbox: Mailbox;
   push: PushRecorder;
   /** Returns the app's own HTTP client. */
@@ -32,6 +33,7 @@ export interface TestServer extends LocalServer {
 export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise<TestServer> {
   const databaseUrl = await createScratchDatabase(process.env.TEMPLATE_DATABASE_URL);
   const directory = await mkdtemp(path.join(tmpdir(), 'quadlet-test-'));
+  const mediaDirectory = path.join(directory, 'media');
   const mailbox = await startMailbox({
     host: '127.0.0.1',
     port: 0,
@@ -48,7 +50,7 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise
       PUBLIC_URL: `http://127.0.0.1:${port}`,
       SESSION_SECRET: randomBytes(32).toString('hex'),
       SMTP_URL: mailbox.smtpUrl,
-      MEDIA_DIR: path.join(directory, 'media'),
+      MEDIA_DIR: mediaDirectory,
       ...settings,
     },
     { push, clock: { now: () => new Date(Date.now() + clockOffsetMs) } },
@@ -56,6 +58,7 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise
 
   return {
     ...server,
+    mediaDirectory,
     mailbox,
     push,
     createClient: (token) =>

@@ -1,21 +1,24 @@
 import { chatEndpoints } from '@quadlet/core/chat/endpoints';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
+import type { Photo } from '@quadlet/core/photos/photo';
 import { searchEndpoints } from '@quadlet/core/search/endpoints';
+import type { TestSession } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { publishListing } from '@quadlet/dev/testing/fixtures/listings';
 import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
 import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { setUpDeployment } from './deployment';
+import { type Deployment, setUpDeployment } from './deployment';
 
 const original = setUpDeployment();
 const restored = setUpDeployment({ isDatabaseEmpty: true });
 
 /** Runs the shell block that follows `heading` in the operations manual. */
-async function runDocumentedCommands(heading, deployment) {
+async function runDocumentedCommands(heading: string, deployment: Deployment) {
   const manual = await readFile(new URL('../../docs/operations.md', import.meta.url), 'utf8');
-  const [, script] = /```sh\n(.*?)```/s.exec(manual.split(`### ${heading}\n`)[1]);
+  const script = /```sh\n(.*?)```/s.exec(manual.split(`### ${heading}\n`)[1])?.[1];
+  if (!script) throw new Error(`operations.md has no sh block under "${heading}"`);
   await promisify(execFile)('sh', ['-ec', script], {
     cwd: original.directory,
     env: {
@@ -26,13 +29,13 @@ async function runDocumentedCommands(heading, deployment) {
   });
 }
 
-async function downloadPhoto({ url }) {
+async function downloadPhoto({ url }: Photo) {
   const response = await fetch(url);
   expect(response.status).toBe(200);
   return Buffer.from(await response.arrayBuffer()).toString('base64');
 }
 
-async function readMarketplace({ api }, conversationId) {
+async function readMarketplace({ api }: TestSession, conversationId: string) {
   const { items } = await api.request(searchEndpoints.searchListings, { query: {} });
   const listings = await Promise.all(
     items.map(({ id }) => api.request(listingEndpoints.getListing, { params: { id } })),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { z } from 'zod';
 
-const encodeCursor = (key) => Buffer.from(JSON.stringify(key)).toString('base64url');
+const encodeCursor = (key: unknown) => Buffer.from(JSON.stringify(key)).toString('base64url');
 
 const boundaryValue = fc.constantFrom(
   ...[null, true, false, [], {}, [[]], [null], { length: 1e9 }],
@@ -55,9 +55,10 @@ const anyValue = fc.oneof(
 const anyCursor = fc.array(boundaryValue, { minLength: 2, maxLength: 3 }).map(encodeCursor);
 
 /** Generates `sample` with one or two of the fields of `schema` replaced, or something else entirely. */
-export function mutateInput(schema: z.ZodType, sample: object) {
-  const { properties } = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
-  const entries = Object.entries(properties).map(([name, { enum: options }]) => {
+export function mutateInput(schema: z.ZodType, sample: unknown) {
+  const { properties = {} } = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
+  const entries = Object.entries(properties).map(([name, property]) => {
+    const options = typeof property === 'object' && property.enum;
     if (name === 'cursor') return fc.tuple(fc.constant(name), fc.oneof(anyValue, anyCursor));
     return fc.tuple(
       fc.constant(name),
@@ -66,14 +67,14 @@ export function mutateInput(schema: z.ZodType, sample: object) {
   });
   const mutatedSample = fc
     .array(fc.oneof(...entries), { minLength: 1, maxLength: 2 })
-    .map((replacements) => ({ ...sample, ...Object.fromEntries(replacements) }));
+    .map((replacements) => Object.assign({}, sample, Object.fromEntries(replacements)));
   return fc.oneof({ arbitrary: mutatedSample, weight: 12 }, { arbitrary: anyValue, weight: 1 });
 }
 
 /** A URL carries only text, and cannot carry a lone surrogate. */
 export function convertToUrlParameters(input: unknown): Record<string, string> {
   if (typeof input !== 'object' || input === null) return {};
-  const convertToText = (value) =>
+  const convertToText = (value: unknown) =>
     typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value);
   return Object.fromEntries(
     Object.entries(input).map(([name, value]) => [name, convertToText(value)]),

@@ -1,12 +1,15 @@
 import { createApiClient } from '@quadlet/app/client/api-client';
 import { createChatClient } from '@quadlet/app/features/chat/client/chat-client';
 import { chatEndpoints } from '@quadlet/core/chat/endpoints';
+import type { Message } from '@quadlet/core/chat/message';
+import type { TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation } from '@quadlet/dev/testing/fixtures/chat';
 import { createMemoryStorage } from '@quadlet/dev/testing/memory-storage';
+import type { ServerProcess } from '@quadlet/dev/testing/server-process';
 import { randomUUID } from 'node:crypto';
 import waitFor from 'p-wait-for';
 import { WebSocket } from 'ws';
-import { startDeployment } from './deployment';
+import { type Deployment, startDeployment } from './deployment';
 
 const CONVERSATION_COUNT = 50;
 const MESSAGES_PER_DEVICE = 100;
@@ -16,12 +19,16 @@ const MAX_UNACKNOWLEDGED_PER_DEVICE = 3;
 const READ_SEQUENCE = 60;
 const TIMEOUT_MS = 300_000;
 
-let deployment, nodes, storedMessages;
-const devices = [];
-const acknowledgedSequenceById = new Map();
+type Device = ReturnType<typeof connectDevice>;
+
+let deployment: Deployment;
+let nodes: ServerProcess[];
+let storedMessages: Message[];
+const devices: Device[] = [];
+const acknowledgedSequenceById = new Map<string, number>();
 let retryCount = 0;
 
-function connectDevice(student, conversationId, { url }) {
+function connectDevice(student: TestStudent, conversationId: string, { url }: ServerProcess) {
   const client = createChatClient({
     WebSocket,
     serverUrl: url,
@@ -30,20 +37,24 @@ function connectDevice(student, conversationId, { url }) {
     api: createApiClient({ serverUrl: url, token: student.token }),
     storage: createMemoryStorage(),
     createId: randomUUID,
-    onFrame({ type, message }) {
-      if (type === 'message' && !acknowledgedSequenceById.has(message.id)) {
-        acknowledgedSequenceById.set(message.id, message.sequence);
-      }
+    onFrame(frame) {
+      if (frame.type !== 'message') return;
+      const { id, sequence } = frame.message;
+      if (!acknowledgedSequenceById.has(id)) acknowledgedSequenceById.set(id, sequence);
     },
   });
   client.connect();
   client.watchThread(conversationId);
   const getMessages = () => client.store.getState().threads[conversationId]?.messages ?? [];
-  return { student, conversationId, client, getMessages, sentIds: [] };
+  const sentIds: string[] = [];
+  return { student, conversationId, client, getMessages, sentIds };
 }
 
 /** Acts as the student: retries what failed, sends the next message and reads. */
-function driveDevice({ client, conversationId, getMessages, sentIds }, maxSentCount) {
+function driveDevice(
+  { client, conversationId, getMessages, sentIds }: Device,
+  maxSentCount: number,
+) {
   const { outbox, isConnected } = client.store.getState();
   if (!isConnected) return;
   for (const { id } of outbox.filter(({ status }) => status === 'failed')) {
@@ -58,7 +69,7 @@ function driveDevice({ client, conversationId, getMessages, sentIds }, maxSentCo
   if (getMessages().length >= READ_SEQUENCE) client.markRead(conversationId, READ_SEQUENCE);
 }
 
-function driveDevicesUntil(isFinished, maxSentCount = MESSAGES_PER_DEVICE) {
+function driveDevicesUntil(isFinished: () => boolean, maxSentCount = MESSAGES_PER_DEVICE) {
   return waitFor(
     () => {
       for (const device of devices) driveDevice(device, maxSentCount);
@@ -68,7 +79,7 @@ function driveDevicesUntil(isFinished, maxSentCount = MESSAGES_PER_DEVICE) {
   );
 }
 
-async function restartNode(index) {
+async function restartNode(index: number) {
   await nodes[index].stop('SIGKILL');
   nodes[index] = await deployment.startNode({ PORT: new URL(nodes[index].url).port });
 }
@@ -83,12 +94,12 @@ async function exchangeMessagesThroughFaults() {
     () => Promise.all([restartNode(0), restartNode(1)]),
     dropConnections,
   ];
-  const countSent = () => devices.reduce((sum, { sentIds }) => sum + sentIds.length, 0);
+  const countSentMessages = () => devices.reduce((sum, { sentIds }) => sum + sentIds.length, 0);
   for (const [index, injectFault] of faults.entries()) {
     const sentRatio = (index + 1) / (faults.length + 1);
     // The cap is above the threshold, so messages are in flight when the fault is injected.
     await driveDevicesUntil(
-      () => countSent() >= sentRatio * MESSAGE_COUNT,
+      () => countSentMessages() >= sentRatio * MESSAGE_COUNT,
       sentRatio * MESSAGES_PER_DEVICE + 5,
     );
     await injectFault();
@@ -121,11 +132,11 @@ afterAll(async () => {
   await deployment.stop();
 });
 
-const getIds = (messages) => messages.map(({ id }) => id);
-const getStoredThread = (conversationId) =>
+const getIds = (messages: Message[]) => messages.map(({ id }) => id);
+const getStoredThread = (conversationId: string) =>
   storedMessages.filter((message) => message.conversationId === conversationId);
 
-describe('10,000 messages across two nodes, with SIGKILL and cut database connections', () => {
+describe('10,000 messages across two nodes, with SIGKILL and dropped database connections', () => {
   it('interrupts messages that are in flight', () => {
     expect(retryCount).toBeGreaterThan(0);
   });

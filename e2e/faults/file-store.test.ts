@@ -21,7 +21,7 @@ describe.each(stores)('the $name file store', ({ store }) => {
 
     await store.writeFile(key, content);
 
-    expect(content.equals(await store.readFile(key))).toBe(true);
+    expect((await store.readFile(key))?.equals(content)).toBe(true);
   });
 
   it('returns null for a missing key', async () => {

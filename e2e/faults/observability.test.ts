@@ -51,7 +51,7 @@ it('logs no token, password, address or message text', async () => {
 });
 
 describe('metrics', () => {
-  let metricsUrl;
+  let metricsUrl: string;
   beforeEach(async () => {
     const metricsPort = await getPort({ host: '127.0.0.1' });
     metricsUrl = `http://127.0.0.1:${metricsPort}/metrics`;

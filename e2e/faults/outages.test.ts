@@ -5,20 +5,22 @@ import { signUpAndVerify } from '@quadlet/dev/sign-up';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { connectChat } from '@quadlet/dev/testing/fixtures/chat-socket';
+import type { ServerProcess } from '@quadlet/dev/testing/server-process';
 import waitFor from 'p-wait-for';
 import { setUpDeployment } from './deployment';
 
 const deployment = setUpDeployment();
 const signUpBody = { email: 'ana@nyu.edu', password: TEST_PASSWORD, displayName: 'Ana' };
 
-let node;
+let node: ServerProcess;
 beforeEach(async () => {
   node = await deployment.startNode();
 });
 
-const waitUntil = (condition) => waitFor(condition, { timeout: 45_000 });
+const waitUntil = (condition: () => boolean | Promise<boolean>) =>
+  waitFor(condition, { timeout: 45_000 });
 
-async function getStatus(path, token = '') {
+async function getStatus(path: string, token = '') {
   const response = await fetch(node.url + path, { headers: { authorization: `Bearer ${token}` } });
   return response.status;
 }

@@ -3,6 +3,7 @@ import { photoEndpoints } from '@quadlet/core/photos/endpoints';
 import { putPhoto } from '@quadlet/dev/publish-listing';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
+import type { ServerProcess } from '@quadlet/dev/testing/server-process';
 import { getStorageKey } from '@quadlet/server/features/photos/photo-url';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -13,7 +14,10 @@ import { setUpDeployment } from './deployment';
 
 const deployment = setUpDeployment();
 
-let node, photo, uploadUrl, cardFilePath;
+let node: ServerProcess;
+let photo: Buffer;
+let uploadUrl: string;
+let cardFilePath: string;
 beforeEach(async () => {
   node = await deployment.startNode();
   photo = await createTestPhoto();
@@ -50,7 +54,7 @@ it('stores nothing of an upload that is cut off', async () => {
 });
 
 describe('when one of the two files of a photo cannot be written', () => {
-  let failedResponse;
+  let failedResponse: Response;
   beforeEach(async () => {
     await mkdir(cardFilePath, { recursive: true });
     failedResponse = await putPhoto(uploadUrl, photo);

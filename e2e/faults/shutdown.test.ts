@@ -3,18 +3,19 @@ import { closeCodes } from '@quadlet/core/chat/frames';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation } from '@quadlet/dev/testing/fixtures/chat';
 import { connectChat } from '@quadlet/dev/testing/fixtures/chat-socket';
+import type { ServerProcess } from '@quadlet/dev/testing/server-process';
 import { sql } from 'kysely';
 import waitFor from 'p-wait-for';
 import { setUpDeployment } from './deployment';
 
 const deployment = setUpDeployment();
 
-let node;
+let node: ServerProcess;
 beforeEach(async () => {
   node = await deployment.startNode();
 });
 
-async function isWaitingForLock(table) {
+async function isWaitingForLock(table: string) {
   const { rows } =
     await sql`select from pg_locks where not granted and relation = ${table}::regclass`.execute(
       deployment.db,
@@ -23,7 +24,7 @@ async function isWaitingForLock(table) {
 }
 
 /** Holds `startOperation` on a table lock, sends SIGTERM, and releases it once the node is stopping. */
-async function stopDuringOperation(table, startOperation) {
+async function stopDuringOperation(table: string, startOperation: () => Promise<unknown>) {
   const transaction = await deployment.db.startTransaction().execute();
   await sql`lock table ${sql.id(table)}`.execute(transaction);
   const operation = startOperation();

@@ -10,7 +10,7 @@ import { setUpDeployment } from './deployment';
 const deployment = setUpDeployment({ isDatabaseEmpty: true });
 
 /** Copies the build and the packages that `npm ci --omit dev --workspace server` would install. */
-function copyRelease(outputDirectory) {
+function copyRelease(outputDirectory: string) {
   const rootDirectory = path.dirname(serverDirectory);
   const packageDirectories = execFileSync(
     'npm',

@@ -36,7 +36,7 @@ test.describe('axe finds no serious violation', { tag: '@a11y' }, () => {
   for (const [stage, buttonName] of [
     ['unverified', "I've verified"],
     ['verified', 'Confirm Campus'],
-  ]) {
+  ] as const) {
     test(`for a student who is ${stage}`, async ({ server, openDevice }) => {
       const page = await openDevice(await createStudent(server, { stage }));
       await expectAccessibleScreen(getButton(page, buttonName));

@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { lightColors } from '@quadlet/core/palette';
 import { DEMO_PASSWORD, DEMO_STUDENT_EMAILS } from '@quadlet/dev/demo/accounts';
@@ -12,7 +13,7 @@ import { expect, test } from '../support/test';
 const OUTPUT_PATH = path.join(import.meta.dirname, '../../docs/screenshots.webp');
 const GAP_PIXELS = 32;
 
-async function writeStrip(screenshots) {
+async function writeStrip(screenshots: Buffer[]) {
   const background = lightColors.border;
   const join = { across: screenshots.length, shim: GAP_PIXELS, background };
   await sharp(screenshots, { join })
@@ -36,9 +37,9 @@ test("captures the README's screenshots from the demo campus", async ({ server, 
     { deviceScaleFactor: 2 },
   );
   await updateDeviceSettings(page, { notifications: 'denied' });
-  const screenshots = [];
+  const screenshots: Buffer[] = [];
 
-  async function captureScreen(landmark) {
+  async function captureScreen(landmark: Locator) {
     await expect(landmark.first()).toBeVisible();
     // Pictures and secondary queries load after the landmark.
     await page.waitForTimeout(1500);

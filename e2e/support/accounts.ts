@@ -1,9 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 import { TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { getButton, getField } from './device';
 
 /** Starts on Welcome. */
-export async function submitSignUp(page: Page, email: string, displayName = 'Ana') {
+export async function submitSignUp(page: Page | FrameLocator, email: string, displayName = 'Ana') {
   await getButton(page, 'Sign Up').click();
   await getField(page, 'College email').fill(email);
   await getField(page, 'Password').fill(TEST_PASSWORD);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 import type { DeviceCommand, DeviceSettings } from '@quadlet/dev/web/device-state';
 
 function sendCommand(page: Page, command: DeviceCommand) {
@@ -14,7 +14,7 @@ export function updateDeviceSettings(page: Page, settings: Partial<DeviceSetting
   return sendCommand(page, { type: 'update-settings', settings });
 }
 
-export function getButton(page: Page, name: string | RegExp) {
+export function getButton(page: Page | FrameLocator, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
@@ -38,7 +38,7 @@ export function goBack(page: Page) {
     .click();
 }
 
-export function getField(page: Page, name: string) {
+export function getField(page: Page | FrameLocator, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 

@@ -16,6 +16,8 @@ const DEVICE_NAME = 'phone';
 /** Chromium's own report of a 4xx or of a dropped connection, both of which journeys cause. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection to/;
 
+type DeviceSession = Pick<TestSession, 'api' | 'token'>;
+
 interface DeviceOptions extends BrowserContextOptions {
   /** A link that launches the app. */
   launchUrl?: string;
@@ -23,10 +25,10 @@ interface DeviceOptions extends BrowserContextOptions {
 
 interface TestFixtures {
   /** Opens the app on a new phone, signed in when `session` is given. */
-  openDevice: (session?: TestSession, options?: DeviceOptions) => Promise<Page>;
+  openDevice: (session?: DeviceSession, options?: DeviceOptions) => Promise<Page>;
 }
 
-async function createStorageState(origin: string, { api, token }: TestSession) {
+async function createStorageState(origin: string, { api, token }: DeviceSession) {
   const value = JSON.stringify({ token, profile: await api.request(accountEndpoints.getProfile) });
   const localStorage = [{ name: `${DEVICE_NAME}/secure-storage/session`, value }];
   return { cookies: [], origins: [{ origin, localStorage }] };

@@ -1,18 +1,21 @@
-import { clientFrameSchema, closeCodes } from '@quadlet/core/chat/frames';
+import { type ClientFrame, clientFrameSchema, closeCodes } from '@quadlet/core/chat/frames';
 import { endpoints } from '@quadlet/core/endpoints';
-import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
+import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { connectChat, openSocket } from '@quadlet/dev/testing/fixtures/chat-socket';
 import {
   buildSampleRequests,
   createSampleResources,
+  type OperationName,
+  operationNames,
+  type ResourceIds,
   sendRawRequest,
 } from '@quadlet/dev/testing/sample-requests';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
 
 // The exceptions are listed here, so that a new endpoint gets the strictest rule unless it is added.
-const publicOperations = ['signUp', 'signIn', 'requestResetCode', 'resetPassword'];
-const unverifiedOperations = [
+const publicOperations: OperationName[] = ['signUp', 'signIn', 'requestResetCode', 'resetPassword'];
+const unverifiedOperations: OperationName[] = [
   ...publicOperations,
   'resendVerificationMail',
   'correctEmail',
@@ -20,7 +23,7 @@ const unverifiedOperations = [
   'signOut',
   'getProfile',
 ];
-const campuslessOperations = [
+const campuslessOperations: OperationName[] = [
   ...unverifiedOperations,
   'changePassword',
   'changeName',
@@ -31,7 +34,7 @@ const campuslessOperations = [
   'createCampus',
   'geocode',
 ];
-const nonOwnerOperations = [
+const nonOwnerOperations: OperationName[] = [
   'confirmCampus',
   'getListing',
   'addFavorite',
@@ -41,7 +44,7 @@ const nonOwnerOperations = [
   'getRoommateProfile',
 ];
 /** These take an id that the client makes, so an unknown id succeeds. */
-const creatingOperations = ['createListing', 'createUploadUrl'];
+const creatingOperations: OperationName[] = ['createListing', 'createUploadUrl'];
 
 const unknownId = randomUUID();
 const unknownIds = {
@@ -51,27 +54,29 @@ const unknownIds = {
   savedSearchId: unknownId,
   universityId: unknownId,
 };
-const allOperations = Object.keys(endpoints);
-const resourceOperations = allOperations.filter((name) =>
+const resourceOperations = operationNames.filter((name) =>
   JSON.stringify(buildSampleRequests(unknownIds)[name]).includes(unknownId),
 );
-const subtractNames = (names, excludedNames) =>
+const subtractNames = (names: OperationName[], excludedNames: OperationName[]) =>
   names.filter((name) => !excludedNames.includes(name));
 
 const server = setUpTestServer();
-let poster, ids;
-const studentByRole = {};
+let ids: ResourceIds;
+let studentByRole: Record<string, TestStudent>;
 
 beforeAll(async () => {
-  ({ poster, ids } = await createSampleResources(server));
-  const { campus } = poster;
-  studentByRole.unverified = await createStudent(server, { campus, stage: 'unverified' });
-  studentByRole.campusless = await createStudent(server, { campus, stage: 'verified' });
-  studentByRole.nonOwner = await createStudent(server, { campus });
-  studentByRole.otherCampus = await createStudent(server);
+  const resources = await createSampleResources(server);
+  const { campus } = resources.poster;
+  ids = resources.ids;
+  studentByRole = {
+    unverified: await createStudent(server, { campus, stage: 'unverified' }),
+    campusless: await createStudent(server, { campus, stage: 'verified' }),
+    nonOwner: await createStudent(server, { campus }),
+    otherCampus: await createStudent(server),
+  };
 });
 
-function callOperation(name, student, resourceIds = ids) {
+function callOperation(name: OperationName, student?: TestStudent, resourceIds = ids) {
   const input = buildSampleRequests(resourceIds)[name];
   return sendRawRequest(server.url, endpoints[name], { ...input, token: student?.token });
 }
@@ -87,14 +92,14 @@ function readResourceTables() {
     'messages',
     'blocks',
     'reports',
-  ];
+  ] as const;
   return Promise.all(tables.map((table) => server.db.selectFrom(table).selectAll().execute()));
 }
 
 it('mounts exactly the endpoints of the contract', async () => {
   const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
 
-  const mountedRoutes = Object.entries(paths).flatMap(([path, operations]) =>
+  const mountedRoutes = Object.entries<object>(paths).flatMap(([path, operations]) =>
     Object.keys(operations).map(
       (method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
     ),
@@ -103,14 +108,14 @@ it('mounts exactly the endpoints of the contract', async () => {
   expect(mountedRoutes.sort()).toEqual([...declaredRoutes, 'GET /health', 'GET /ready'].sort());
 });
 
-it.each(subtractNames(allOperations, publicOperations))(
+it.each(subtractNames(operationNames, publicOperations))(
   '%s refuses a request with no token',
   async (name) => {
     expect(await callOperation(name)).toMatchObject({ status: 401 });
   },
 );
 
-it.each(subtractNames(allOperations, unverifiedOperations))(
+it.each(subtractNames(operationNames, unverifiedOperations))(
   '%s refuses an unverified student',
   async (name) => {
     expect(await callOperation(name, studentByRole.unverified)).toEqual({
@@ -120,7 +125,7 @@ it.each(subtractNames(allOperations, unverifiedOperations))(
   },
 );
 
-it.each(subtractNames(allOperations, campuslessOperations))(
+it.each(subtractNames(operationNames, campuslessOperations))(
   '%s refuses a student with no campus',
   async (name) => {
     expect(await callOperation(name, studentByRole.campusless)).toEqual({
@@ -158,7 +163,11 @@ describe.each([
 });
 
 describe('socket frames', () => {
-  const buildFrameByType = {
+  const frameTypes = clientFrameSchema.options
+    .map(({ shape }) => shape.type.value)
+    .filter((type) => type !== 'authenticate');
+  type FrameType = (typeof frameTypes)[number];
+  const buildFrameByType: Record<FrameType, (conversationId: string) => ClientFrame> = {
     send: (conversationId) => ({
       type: 'send',
       id: unknownId,
@@ -168,13 +177,9 @@ describe('socket frames', () => {
     read: (conversationId) => ({ type: 'read', conversationId, sequence: 1 }),
     ping: () => ({ type: 'ping' }),
   };
-  const frameTypes = subtractNames(
-    clientFrameSchema.options.map(({ shape }) => shape.type.value),
-    ['authenticate'],
-  );
 
   /** Writes are processed in order, so the reply to a later one marks the end of the replies. */
-  async function getReplies(student, frame) {
+  async function getReplies(student: TestStudent, frame: ClientFrame) {
     const chat = await connectChat(server, student);
     chat.sendFrame(frame);
     await expect(chat.sendMessage(unknownId, 'End')).rejects.toMatchObject({

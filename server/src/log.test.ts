@@ -12,5 +12,8 @@ it('omits the row data of a database error', () => {
 it('masks email addresses in the cause of an error', () => {
   const error = new Error('Send failed', { cause: new Error('550 <ana+2@nyu.edu> unknown') });
 
-  expect(serializeError(error).cause.stack).toContain('550 <<email>> unknown');
+  expect(serializeError(error)).toHaveProperty(
+    'cause.stack',
+    expect.stringContaining('550 <<email>> unknown'),
+  );
 });

@@ -14,7 +14,7 @@ describe('createTextSchema', () => {
     ['a NUL byte', 'An\0a', "Name has a character that can't be saved"],
     ['a lone surrogate', 'An\ud83da', "Name has a character that can't be saved"],
   ])('rejects %s', (_description, name, expectedMessage) => {
-    expect(nameSchema.safeParse(name).error.issues[0].message).toBe(expectedMessage);
+    expect(nameSchema.safeParse(name).error?.issues[0].message).toBe(expectedMessage);
   });
 });
 

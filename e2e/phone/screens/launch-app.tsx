@@ -46,6 +46,8 @@ export async function confirmDialog(confirmLabel: string) {
 /** A browser renders a string outside a `Text` component. A phone does not. */
 export function findStringsOutsideText(): string[] {
   return screen.root
-    .findAll(({ type }) => typeof type === 'string' && String(type) !== 'Text')
-    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+    .findAll(({ type }: { type: unknown }) => typeof type === 'string' && String(type) !== 'Text')
+    .flatMap(({ children }: { children: unknown[] }) =>
+      children.filter((child) => typeof child === 'string'),
+    );
 }

@@ -10,6 +10,7 @@ import {
   updateListing,
 } from '@quadlet/dev/testing/fixtures/listings';
 import { registerDevice } from '@quadlet/dev/testing/fixtures/notifications';
+import { buildAvailability } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
 
@@ -166,9 +167,10 @@ describe('editing a published listing', () => {
   });
 
   test('a start date after the stored end date is refused', async () => {
-    const { id, availableTo } = await publishListing(server, owner);
+    const dates = buildAvailability('06-01', '08-15');
+    const { id } = await publishListing(server, owner, dates);
     await expect(
-      updateListing(owner, id, { availableFrom: addDays(availableTo, 1) }),
+      updateListing(owner, id, { availableFrom: addDays(dates.availableTo, 1) }),
     ).rejects.toMatchObject({
       problem: { fields: { availableTo: 'The end date must be after the start date' } },
     });

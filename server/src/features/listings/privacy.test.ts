@@ -1,4 +1,4 @@
-import { getDistanceMeters, movePoint } from '@quadlet/core/geo';
+import { getDistanceMeters, movePoint, pointSchema } from '@quadlet/core/geo';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import type { OwnListing } from '@quadlet/core/listings/own-listing';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
@@ -21,10 +21,8 @@ beforeEach(async () => {
   seeker = await createStudent(server, { campus: owner.campus });
 });
 
-const getPublicPoint = ({ approxLat, approxLon }: OwnListing) => ({
-  lat: approxLat,
-  lon: approxLon,
-});
+const getPublicPoint = ({ approxLat, approxLon }: OwnListing) =>
+  pointSchema.parse({ lat: approxLat, lon: approxLon });
 
 describe('access', () => {
   test('the detail has neither the address nor the true point', async () => {

@@ -30,7 +30,7 @@ async function createListingWithPhotos(photoCount = 1) {
     owner,
     listing,
     photoIds: listing.photos.map(({ id }) => id),
-    listFiles: () => readdir(path.join(server.config.MEDIA_DIR, 'listings', listing.id)),
+    listFiles: () => readdir(path.join(server.mediaDirectory, 'listings', listing.id)),
     async createUploadUrl(photoId: string = randomUUID()) {
       const params = { id: listing.id, photoId };
       return (await owner.api.request(photoEndpoints.createUploadUrl, { params })).uploadUrl;
@@ -95,7 +95,7 @@ describe('uploads', () => {
     const photoId = randomUUID();
     // A directory at the path of the card copy makes the second of the two writes fail.
     const cardKey = getStorageKey({ listingId: listing.id, photoId }, 'card');
-    const cardPath = path.join(server.config.MEDIA_DIR, cardKey);
+    const cardPath = path.join(server.mediaDirectory, cardKey);
     await mkdir(cardPath);
     await putPhoto(await createUploadUrl(photoId), await createTestPhoto());
     await rmdir(cardPath);
