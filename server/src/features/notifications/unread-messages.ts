@@ -26,10 +26,15 @@ function selectUnreadMessages(db: Database, messages: MessageReference[]) {
         .onRef('member.conversationId', '=', 'batch.conversationId')
         .onRef('member.userId', '=', 'batch.recipientId'),
     )
-    .innerJoin('messages', (join) =>
-      join
-        .onRef('messages.conversationId', '=', 'batch.conversationId')
-        .onRef('messages.sequence', '=', 'batch.sequence'),
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('messages')
+        .select(['senderId', 'text'])
+        .whereRef('messages.conversationId', '=', 'batch.conversationId')
+        .whereRef('messages.sequence', '=', 'batch.sequence')
+        // In a plain join, PostgreSQL can choose to read the whole conversation for each message.
+        .limit(1)
+        .as('messages'),
     )
     .innerJoin('users as sender', 'sender.id', 'messages.senderId')
     .select(['batch.conversationId', 'batch.recipientId', 'batch.sequence'])

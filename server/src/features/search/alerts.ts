@@ -32,14 +32,22 @@ async function matchListing(transaction: Database, listingId: string, now: Date)
   const campus = await findListingCampus(transaction, listingId, now);
   if (!campus || !(await markListingMatched(transaction, listingId))) return;
 
-  const matches = transaction
+  const campusSearches = transaction
     .selectFrom('saved_searches')
     .innerJoin('users', 'users.id', 'saved_searches.userId')
+    .selectAll('saved_searches')
+    .where('users.universityId', '=', campus.universityId);
+  const matches = transaction
+    // Unless materialized, PostgreSQL evaluates the searches of every campus first.
+    .with(
+      (cte) => cte('campus_searches').materialized(),
+      () => campusSearches,
+    )
+    .selectFrom('campus_searches as saved_searches')
     .innerJoin('listings', (join) => join.on('listings.id', '=', listingId))
     .select(['saved_searches.id as savedSearchId', 'listings.id as listingId'])
-    .where('users.universityId', '=', campus.universityId)
-    .whereRef('users.id', '<>', 'listings.ownerId')
-    .where(isVisibleTo({ ...campus, userId: sql.ref('users.id') }))
+    .whereRef('saved_searches.userId', '<>', 'listings.ownerId')
+    .where(isVisibleTo({ ...campus, userId: sql.ref('saved_searches.userId') }))
     .where(matchesSavedSearch());
   const { numInsertedOrUpdatedRows } = await transaction
     .insertInto('pending_search_alerts')
