@@ -5,18 +5,25 @@ const CONNECTION_TIMEOUT_MS = 5000;
 // Recycling connections bounds the memory that their prepared statements hold.
 const CONNECTION_LIFETIME_SECONDS = 1800;
 
-// Compiling a query, or starting workers for it, takes longer than any request's query runs.
-const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
+// JIT compilation and parallel workers take longer to start than a request's query takes to run.
+const SESSION_SETTINGS = `set jit = off; set max_parallel_workers_per_gather = 0;
+  set timezone = 'UTC'; set datestyle = 'ISO'`;
 
 // pg falls back to $USER, which can be unset. psql uses the operating system's user name.
 pg.defaults.user ??= userInfo().username;
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
+/** `2027-06-01 17:30:00.5+00` becomes `2027-06-01T17:30:00.500Z`, without the cost of a `Date`. */
+function convertToIsoTimestamp(timestamp: string): string {
+  const milliseconds = timestamp.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${timestamp.slice(0, 10)}T${timestamp.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Rows come back in the contract's types, so handlers convert nothing.
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, (date) => date);
-types.setTypeParser(TIMESTAMPTZ, (timestamp) => new Date(timestamp).toISOString());
+types.setTypeParser(TIMESTAMPTZ, convertToIsoTimestamp);
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
@@ -40,7 +47,8 @@ export function createPool(
     maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     query_timeout: queryTimeoutMs,
     keepAlive: true,
-    options: PLANNER_OPTIONS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, which its types omit.
+    onConnect: (client) => client.query(SESSION_SETTINGS),
     types,
   });
   pool.on('error', ignoreConnectionError);

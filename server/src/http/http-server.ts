@@ -11,7 +11,7 @@ import { APP_NAME } from '@quadlet/core/links';
 import { fastify, LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../context';
 import { API_DESCRIPTION } from './api-description';
 import { allowEmptyJsonBody, parseQueryString } from './empty-input';
@@ -44,11 +44,10 @@ export async function createHttpServer({ config, db, log }: Context): Promise<Fa
       ? { value: result.data }
       : { error: createFieldError(getFieldErrors(result.error)) };
   });
-  http.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (output) =>
-        JSON.stringify(schema.parse(output)),
-  );
+  http.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (output) => JSON.stringify(compiledSchema.parse(output));
+  });
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler((request, reply) => {
     const detail = 'No endpoint has this method and path. See /openapi.json';

@@ -36,8 +36,16 @@ function buildUrl(context: SigningContext, purpose: UrlPurpose, key: string, exp
   return `${context.config.PUBLIC_URL}/media/${key}?expires=${expires}&signature=${signature}`;
 }
 
-/** Signing a page's 20 URLs anew would cost about as much as the query that finds them. */
-const downloadUrlCache = new LRUCache<string, string>({ max: 10_000 });
+/** A download URL, with each input that it depends on. */
+interface CachedUrl extends Pick<Context, 'config'> {
+  url: string;
+  listingId: string;
+  size: PhotoSize;
+  expires: number;
+}
+
+/** Every student of a campus sees the same photos, and a page of cards needs 20 signatures. */
+const lastUrlByPhotoId = new LRUCache<string, CachedUrl>({ max: 10_000 });
 
 export function buildPhotoUrl(
   context: SigningContext,
@@ -46,14 +54,14 @@ export function buildPhotoUrl(
 ): string {
   const period = Math.floor(context.clock.now().getTime() / ROTATION_PERIOD_MS);
   const expires = (period + VALID_PERIOD_COUNT) * ROTATION_PERIOD_MS;
-  const key = getStorageKey(photo, size);
-  const { PUBLIC_URL, SESSION_SECRET } = context.config;
-  const cacheKey = `${key} ${expires} ${PUBLIC_URL} ${SESSION_SECRET}`;
-  let url = downloadUrlCache.get(cacheKey);
-  if (!url) {
-    url = buildUrl(context, 'photo-download', key, expires);
-    downloadUrlCache.set(cacheKey, url);
-  }
+  const cached = lastUrlByPhotoId.get(photo.photoId);
+  const isSameFile = cached?.listingId === photo.listingId && cached.size === size;
+  if (isSameFile && cached.expires === expires && cached.config === context.config)
+    return cached.url;
+
+  const url = buildUrl(context, 'photo-download', getStorageKey(photo, size), expires);
+  const { listingId, photoId } = photo;
+  lastUrlByPhotoId.set(photoId, { url, listingId, size, expires, config: context.config });
   return url;
 }
 
