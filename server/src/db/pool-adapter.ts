@@ -25,14 +25,7 @@ function adaptClient(client: pg.PoolClient): PostgresPoolClient {
     // The rollback that follows a timeout would otherwise wait for a second one.
     if (outageError) throw outageError;
     try {
-      const { command, rowCount, rows } = await client.query({
-        name: getStatementName(text),
-        text,
-        values,
-      });
-      // Under load V8 allocates pg's array in the old generation, where it would keep its rows
-      // alive until a full collection. `splice` moves them to a short-lived array.
-      return { command, rowCount, rows: rows.splice(0) };
+      return await client.query({ name: getStatementName(text), text, values });
     } catch (error) {
       if (!isOutage(error)) throw error;
       outageError = new DatabaseUnavailableError(error);
