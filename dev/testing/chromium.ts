@@ -2,6 +2,23 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each window would preload the address bar's pages, which cost as much CPU as the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so its entries for stable input and no background traffic follow.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -17,6 +34,7 @@ export const chromiumLaunchOptions = {
   args: [
     '--disable-gpu',
     '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ],
 };
