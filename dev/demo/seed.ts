@@ -49,6 +49,7 @@ export async function seedDemoCampus(server: LocalServer, mailbox: Mailbox): Pro
   const campus = await seedCampus(server.db);
   const today = getDateInTimeZone(server.clock.now(), campus.timeZone);
   const getSession = await seedStudents(server, mailbox, campus.id);
+  await mailbox.deleteMails();
   const getListingId = await seedListings(getSession, today);
   await seedFavorites(getSession, getListingId);
   await seedChats(server, getSession, getListingId);

@@ -1,7 +1,7 @@
 import getPort from 'get-port';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
@@ -20,6 +20,7 @@ export interface SmtpInbox {
   smtpUrl: string;
   /** Oldest first. */
   mails: ReceivedMail[];
+  deleteMails: () => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -73,6 +74,11 @@ export async function startSmtpInbox(storageDirectory: string): Promise<SmtpInbo
   return {
     smtpUrl: `smtp://127.0.0.1:${port}`,
     mails,
+    async deleteMails() {
+      mails.length = 0;
+      for (const fileName of await readdir(storageDirectory))
+        await rm(path.join(storageDirectory, fileName));
+    },
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

@@ -2,7 +2,8 @@ import type { FrameLocator, Page } from '@playwright/test';
 import type { DeviceCommand, DeviceSettings } from '@quadlet/dev/web/device-state';
 
 function sendCommand(page: Page, command: DeviceCommand) {
-  return page.evaluate((message) => postMessage(message), command);
+  // Unlike `postMessage`, this delivers the command before it resolves.
+  return page.evaluate((data) => dispatchEvent(new MessageEvent('message', { data })), command);
 }
 
 /** Hands `url` to the running app, as a phone does when a link is tapped. */
