@@ -78,6 +78,30 @@ describe('scam', () => {
   ])('does not warn about "%s"', (text) => {
     expect(getFlags(text, 'message')).toEqual([]);
   });
+
+  it.each([
+    'I need $300.',
+    'I need $300. Three others are interested.',
+    "I need $300. I'm deployed.",
+  ])('does not warn about a request for money with fewer than two cues: "%s"', (text) => {
+    expect(getFlags(text, 'message')).toEqual([]);
+  });
+
+  it('warns about a request for money with two cues', () => {
+    const text = "I need $300. I'm deployed. Three others are interested.";
+
+    expect(getFlags(text, 'message')).toEqual(['scam']);
+  });
+
+  it('ignores the cues when someone can show the place', () => {
+    const text = "I need $300. I'm deployed, and others are interested. My sister can show it.";
+
+    expect(getFlags(text, 'message')).toEqual([]);
+  });
+
+  it('reports a reason once when several of its rules match', () => {
+    expect(screenText('Wire the rent by Western Union.', 'message')).toHaveLength(1);
+  });
 });
 
 describe('discrimination', () => {
@@ -90,6 +114,9 @@ describe('discrimination', () => {
     ['Sorry, no service animals.', 'no service animals', 'by disability'],
     ['No pets or children.', 'No pets or children', 'with children'],
     ['Children are not allowed.', 'Children are not allowed', 'with children'],
+    ['No kids allowed.', 'No kids', 'with children'],
+    ['No mental health issues.', 'No mental health issues', 'by disability'],
+    ['If you have a baby, look elsewhere.', 'baby, look elsewhere', 'with children'],
   ])('points out the phrase in "%s"', (text, phrase, expectedReason) => {
     expect(screenText(text, 'listing')).toEqual([
       { flag: 'discrimination', phrase, reason: expect.stringContaining(expectedReason) },
@@ -107,6 +134,8 @@ describe('discrimination', () => {
     'Third floor, not wheelchair accessible.',
     'Only a block from the International Student Center.',
     'Looking for someone who likes Korean food.',
+    'Smoking is not allowed, because the owner has a baby.',
+    "Don't hesitate to reach out if you have kids.",
   ])('accepts "%s"', (text) => {
     expect(getFlags(text)).toEqual([]);
   });
@@ -138,6 +167,7 @@ describe('contact details', () => {
     'Open house @ noon, @TheHub',
     'Floor plans at example.com',
     'Cleaning is a snap',
+    'Saw it on Facebook: great views',
     "José O'Brien 李明",
   ])('accepts "%s"', (text) => {
     expect(getFlags(text)).toEqual([]);
@@ -170,6 +200,7 @@ describe('offensive text', () => {
     'Spic and span',
     'Van Dyke Ave, Coon Rapids',
     'Kike Hernández',
+    'Use the white trash bin',
   ])('accepts "%s"', (text) => {
     expect(getFlags(text)).toEqual([]);
   });
@@ -179,7 +210,9 @@ it('has no unbounded repetition in any pattern, so matching is linear in the tex
   const patterns = [scamRules, discriminationRules, contactRules, offensiveRules].flatMap(
     ({ lookAlikes, rules }) => [
       lookAlikes,
-      ...rules.flatMap(({ signals, exception }) => signals.concat(exception ?? [])),
+      ...rules.flatMap(({ signals, topics = [], cues, exception = [] }) =>
+        signals.concat(topics, cues?.signals ?? [], exception),
+      ),
     ],
   );
   const escapesAndCharacterClasses = /\\.|\[(?:\\.|[^\]])*\]/g;

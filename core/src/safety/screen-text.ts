@@ -1,10 +1,11 @@
 import type { Finding, TextKind } from './finding';
 import { contactRules } from './rules/contact';
 import { discriminationRules } from './rules/discrimination';
-import { isNegatedAt } from './rules/negation';
+import { applyRuleSet } from './rules/matcher';
 import { offensiveRules } from './rules/offensive';
 import type { RuleSet } from './rules/rule';
 import { scamRules } from './rules/scam';
+import { normalizeText } from './rules/segments';
 
 const refusalRuleSets = [contactRules, offensiveRules];
 
@@ -14,64 +15,12 @@ const ruleSetsByKind: Record<TextKind, RuleSet[]> = {
   message: [scamRules, offensiveRules],
 };
 
-const MASK = '[...]';
-
-const expansionByShorthand: Record<string, string> = {
-  b4: 'before',
-  lmk: 'let me know',
-  pls: 'please',
-  plz: 'please',
-  ppl: 'people',
-  rn: 'now',
-  tmrw: 'tomorrow',
-  u: 'you',
-  ur: 'your',
-};
-/** A following dot or @ marks an abbreviation or an email address, as in "u.s." and "rn@". */
-const shorthandPattern = new RegExp(
-  `\\b(?:${Object.keys(expansionByShorthand).join('|')})\\b(?![.@]\\w)`,
-  'g',
-);
-
-/** Also folds full-width letters, invisible characters, curly apostrophes and texting shorthand. */
-function splitSentences(text: string): string[] {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(shorthandPattern, (shorthand) => expansionByShorthand[shorthand] ?? shorthand)
-    .replace(/[^\S\n]+/g, ' ')
-    .split(/(?<=\S[.!?]) |\n/);
-}
-
-function findPhrase(sentences: string[], signal: RegExp, isNegatable: boolean): string | undefined {
-  for (const sentence of sentences) {
-    for (const match of sentence.matchAll(signal)) {
-      if (!isNegatable || !isNegatedAt(sentence, match.index)) return match[0];
-    }
-  }
-  return undefined;
-}
-
-function applyRuleSet(sentences: string[], ruleSet: RuleSet): Finding[] {
-  const { flag, lookAlikes, isNegatable, rules } = ruleSet;
-  const maskedSentences = sentences.map((sentence) => sentence.replace(lookAlikes, MASK));
-  const findSignal = (signal: RegExp) => findPhrase(maskedSentences, signal, isNegatable);
-
-  return rules.flatMap(({ topic, signals: [firstSignal, ...otherSignals], exception, reason }) => {
-    if (topic && !findPhrase(maskedSentences, topic, false)) return [];
-    const phrase = firstSignal && findSignal(firstSignal);
-    if (!phrase || !otherSignals.every(findSignal)) return [];
-    return exception && findSignal(exception) ? [] : [{ flag, phrase, reason }];
-  });
-}
-
 function applyRuleSets(text: string, ruleSets: RuleSet[]): Finding[] {
-  const sentences = splitSentences(text);
-  return ruleSets.flatMap((ruleSet) => applyRuleSet(sentences, ruleSet));
+  const normalizedText = normalizeText(text);
+  return ruleSets.flatMap((ruleSet) => applyRuleSet(normalizedText, ruleSet));
 }
 
-/** Returns one finding for each rule that `text` matches, the most specific of a flag first. */
+/** Returns one finding for each reason that applies to `text`, the most specific of a flag first. */
 export function screenText(text: string, kind: TextKind): Finding[] {
   return applyRuleSets(text, ruleSetsByKind[kind]);
 }

@@ -1,4 +1,5 @@
-import { compileSignal, type RuleSet } from './rule';
+import { compileSignal } from './pattern';
+import type { RuleSet } from './rule';
 
 const MAILBOX = '[\\w.+-]{1,64}';
 const DOMAIN_LABEL = '[a-z][a-z\\d-]{0,40}';
@@ -11,8 +12,9 @@ const emailAddress = compileSignal(
   `${MAILBOX}@([a-z\\d-]{1,40}\\.){1,4}[a-z]{2,12}`,
   `${MAILBOX}${AT_SYMBOL}(${DOMAIN_LABEL}(\\.| \\. |${DOT_WORD})){1,3}${TOP_LEVEL_DOMAIN}`,
   `${MAILBOX} at (${DOMAIN_LABEL}${DOT_WORD}){1,3}${TOP_LEVEL_DOMAIN}`,
+  '([a-z\\d] ){3,30}@( [a-z.]){5,40}',
   `${MAILBOX}(${AT_SYMBOL}| at | on )${MAIL_PROVIDER}`,
-  `e-?mail ~3 ${MAILBOX} at (${DOMAIN_LABEL}\\.){1,3}${TOP_LEVEL_DOMAIN}`,
+  `(e-?mail|write to) ~3 ${MAILBOX} at (${DOMAIN_LABEL}[. ]){1,2}(com|edu|net|org)`,
 );
 
 const SEPARATOR = '[ ._*/|~•·‐-―\\(\\)-]';
@@ -24,7 +26,7 @@ const phoneNumber = compileSignal(
   `\\d(${SEPARATOR}{1,3}\\d){9,10}`,
   // No number starts with "oh", but "OH 43210-1234" is in Ohio.
   `(?!oh)(?=[\\d ,.-]{0,20}${DIGIT_WORD})(\\d|${DIGIT_WORD})([ ,.-]{0,2}(\\d|${DIGIT_WORD})){9,10}`,
-  `(call|text|txt|phone|cell|tel|whatsapp|my number) ~2 \\d([ .-]?\\d){6,12}`,
+  `(call|text|txt|phone|cell|tel|whatsapp|my number)( ~2 |me|at)?\\d([ .-]?\\d){6,12}[a-z]{0,20}`,
 );
 
 const PLATFORM =
@@ -36,9 +38,9 @@ const DISTINCT_HANDLE = '[a-z]{1,30}([._#][a-z\\d]|\\d)[\\w.]{0,30}';
 const socialHandle = compileSignal(
   `(${PLATFORM}|dm|follow|add|find|message|contact|reach) ~3 \\(?@${HANDLE}`,
   `@${HANDLE} on ${PLATFORM}|@${DISTINCT_HANDLE}`,
-  `${PLATFORM}( (id|handle|username)( is|:)?| ?:) ?${HANDLE}`,
-  `my ${PLATFORM} is ${HANDLE}`,
-  `${PLATFORM},?( me)?( at| is| -)? ${DISTINCT_HANDLE}|${DISTINCT_HANDLE} on ${PLATFORM}`,
+  `(?<!(it|this|posted|listed|also) on )${PLATFORM}(,? (id|handle|username)( is|:)?| ?:) ?${HANDLE}`,
+  `(my ${PLATFORM} is|${PLATFORM} me at|me (up )?on ${PLATFORM},? (as|at|under)) ${HANDLE}`,
+  `(${PLATFORM}|my sc),?( me)?( at| is| -)? ${DISTINCT_HANDLE}|${DISTINCT_HANDLE} on ${PLATFORM}`,
   `((wa|t|m)\\.me|discord\\.gg|${PLATFORM}\\.com)/[\\w.+@-]{1,40}`,
 );
 

@@ -1,77 +1,123 @@
 import { NOT } from './negation';
-import { IDENTITY, PERSON, protectedGroups } from './protected-groups';
-import { compileSignal, joinAlternatives, type RuleSet } from './rule';
+import { compileSignal, joinAlternatives, joinNearby, listVerbs, listWords } from './pattern';
+import { CHILD, IDENTITY, PERSON, protectedGroups, SERVICE_ANIMAL } from './protected-groups';
+import type { Rule, RuleSet } from './rule';
 
-/** Words that can stand between a refusal and its object: "no [one who uses a] wheelchair". */
+/** Words that can stand between "no" and its object: "no [one who uses a] wheelchair". */
 const LINKING_WORD = joinAlternatives(
   PERSON,
-  'any(one|body)?|some(one|body)|one|those|applications?|inquiries|it|this|the|room|place|unit|out',
-  "an?|to|for|with|from|in|on|of|if|me|us|you('re)?|who('s)?|that|is|are|be|has|have|having|uses?|using|needs?|wears?",
-  'small|young|little|more|other|history|kind|serious|physical|mental|heavy|strong|thick',
+  listWords(`one, anyone, those, application, inquiries, a, an, the, with, from, in, on, of, who,
+    that, is, are, has, have, use, using, need, wear, small, young, little, loud, noisy, crying,
+    screaming, more, other, history, serious, physical, mental, heavy, strong, thick, foreign,
+    psych, practicing, devout, orthodox, w/, room for`),
 );
-const EARLIER_LIST_ITEMS = '(([\\w-]{1,15}( \\w{1,15})?(, |/)){0,3}[\\w-]{1,15}(,? n?or |/))';
+const EARLIER_LIST_ITEMS = '([\\w-]{1,15}( \\w{1,15})?(,? n?or |, |/)){0,4}';
+const NONE =
+  '(no|zero|0|nobody|without|(any|every)(one|body) ~1 but|(any|every|all)(one|body)? ~4 except)';
 
-const RESPOND = '(apply|bother|messag|contact|inquir|ask|reply|respond|reach)(e|ing)?';
+const ACCEPT = joinAlternatives(
+  listVerbs(`rent, lease, sublease, sublet, accept, allow, permit, take, consider, want, welcome,
+    host, accommodate, prefer, live here, live with, like having, share with, room with, deal with,
+    handle, tolerate, trust, suit, do, look for`),
+  listWords(`open, available, eligible, suitable, suited, appropriate, ideal, interested,
+    comfortable, ok, okay, keen, fan, set up, equipped, meant`),
+);
+const REFUSAL = joinAlternatives(
+  `(${NOT}|unable|no longer) ~3 ${ACCEPT}|${NOT} for|(must not|cannot|can't|shouldn't) (be|have)`,
+  listVerbs(`refuse, reject, decline, denied, ignore, prohibit, ban, exclude, avoid, turn away,
+    turn down`),
+  listWords(`rather not, prefer not, decided against, off limits, unsuitable, unwelcome, ineligible,
+    closed to, tired of, sick of, done with, bad experience, had problems, had issues, deal breaker,
+    no go, hard no, is a no, are a no, surcharge, charged double, charged extra, pay extra,
+    pay more, in the trash`),
+);
+const RESPOND = listVerbs(`apply, bother, message, contact, inquire, reply, respond, reach out,
+  work out`);
+/** Sends the reader away, so it applies to a group named anywhere in its sentence. */
+const dismissal = compileSignal(
+  `${NOT} ~2 ${RESPOND}`,
+  `${NOT} ~4 (fit|match|for you|(place|house|home|room) for)`,
+  listWords(`elsewhere, somewhere else, another place, something else, stay away, stay out,
+    skip this, move along, keep looking, keep scrolling, scroll past, no thanks`),
+);
 
-const REFUSAL_BEFORE = joinAlternatives(
-  "no|nobody|not for|isn't for|without|(any|every)(one|body) ~1 (but|except)|off limits|unsuitable|closed to|avoid(ing)?|(tired|sick) of|bad experiences? with",
-  `(${NOT}|unable|refuse) ~3 (rent|leas|subleas|sublet|accept|allow|tak|consider|want|liv|shar|room|accommodat|permit|host|deal)(e|t?ing)?`,
-  `${NOT} ${RESPOND}( ${RESPOND})?`,
-  `${NOT} ~3 (open|available|suitable|suited|appropriate|ideal|fit|place|interested|looking|comfortable)`,
-  "(must not|should not|shouldn't|cannot|can't|rather not|prefer not to) (be|have)",
+const PREFERENCE = joinAlternatives(
+  listVerbs(`prefer, look for, search for, seek, want, hope, require, reserve for, restrict to,
+    limit to`),
+  listWords(`only, exclusively, strictly, preferably, preference, priority, ideal, ideally, rather,
+    must, please be, should, need, has to, have to, would like, would love, perfect for, best for,
+    suited, proof of, available to a, available for a, room for a`),
 );
-const REFUSAL_AFTER = joinAlternatives(
-  `${NOT} (be )?(allowed|welcome|accepted|permitted|considered|wanted|preferred|eligible|a (good )?fit)`,
-  `${NOT} (${RESPOND}|(the place )?for you)`,
-  '(look|go|apply) (elsewhere|somewhere else)|stay away|skip this|move along|keep (looking|scrolling)',
-  '(be|are) (rejected|ignored|declined|denied|turned away|prohibited|banned)|deal[ -]?breakers?|a (hard )?no(-go)?(?! \\w)',
+const PREFERRED = joinAlternatives(
+  'only(?! \\d| an? )',
+  listWords(`exclusively, preferred, wanted, needed, required, a must, priority, preference,
+    first pick, first dibs`),
 );
-const PREFERENCE_BEFORE = joinAlternatives(
-  '(prefer(s|red|ably|ence)?|ideally|looking for|seek(s|ing)?|wants?|wanted|priority|hoping|rather) ~5 ',
-  '(only|exclusively|strictly|(must|needs? to|ha(s|ve) to|should)( be)?|(reserved|restricted|limited) (for|to)) ~3 ',
-  "((would|i'd|we'd) (like|love)|need|(room|available|space) for) (an?|another|fellow) ~2 ",
-  `(ideal|perfect|right) (${PERSON}|candidate|match|fit)(:| is| are| (would|will|should) be) ~3 `,
-  `(only|more) ~2 comfortable ~2 with ~2 `,
-  '(ideal|perfect|best|suited) for (?!brown students)(an? ~2 )?',
-);
-const PREFERENCE_AFTER = `( ${PERSON})?[ -]((is|are) )?(strongly |highly )?(only(?! \\d| an? )|exclusively|preferred|wanted|needed|required|(get|given) (priority|preference))`;
-
 const SAME_GROUP_REQUEST = joinAlternatives(
-  'keep it that way|(for|want|seeking|expect|prefer) (the )?same',
-  'shares? (those|these|that|our) (values|beliefs|background|culture)',
+  '(keep|keeping|stay) ~2 (that|this) way|(for|want|seeking|expect|prefer|be) (the )?same',
+  'shares? (those|these|that|our) (values|beliefs|background|culture)|(should|must|to) be,? (one )?too',
 );
 
-function compileExclusion(excluded: string, preferred: string): RegExp {
-  return compileSignal(
-    `${REFUSAL_BEFORE} (${LINKING_WORD} ){0,6}${EARLIER_LIST_ITEMS}?(${LINKING_WORD} ){0,3}${excluded}`,
-    `${excluded} ~3 ${REFUSAL_AFTER}`,
-    `${excluded}[ -]free (building|home|house(hold)?|community|complex|property)`,
-    `${PREFERENCE_BEFORE}${preferred}`,
-    `${preferred}${PREFERENCE_AFTER}`,
-    `${preferred} ~8 ${SAME_GROUP_REQUEST}`,
-    `(extra|surcharge|additional|higher (rent|deposit)) ~5 (per|for each) ${excluded}`,
+const RESIDENTS = "(i'm|i am|we're|we are|join|be living with|be sharing with)";
+const COUNT = '(an?|two|three|four|both|all|\\d)';
+const GROUP = `(${CHILD}|${SERVICE_ANIMAL}|families|${IDENTITY}( ${PERSON})?)`;
+const WELCOME = listWords(`welcome, welcomed, ok, okay, fine, allowed, accepted, exempt,
+  encouraged`);
+const OBJECTION = listVerbs(`mind, care, matter, discriminate, problem, issue, preference,
+  restriction, need to, have to, require, just, only, limit, turn away, refuse, hesitate, wait,
+  considered pets`);
+const NUISANCE = listWords('pet, dog, cat, smoking, smoker, parties, noise');
+const FACILITY = listWords(`access, accessible, accessibility, friendly, ramp, lift, parking, proof,
+  proofed, care, gate, lock, pool, food, cooking, cuisine, restaurant, grocer, grocery, groceries,
+  market, student center, student association, student union, student office, student services`);
+
+const lookAlikes = compileSignal(
+  // The writers describe themselves or their neighbors.
+  `${RESIDENTS} (${COUNT} ~2 )?${IDENTITY}(?! ~9 ${SAME_GROUP_REQUEST})|(i|we) speak`,
+  `((i|we|neighbors) (have|don't have)|there are|${RESIDENTS} ${COUNT} ~3 with) (no |an? )?(pets or )?${CHILD}`,
+  `${CHILD} (live|living|next door|upstairs|downstairs|in the (neighbor\\w{1,4}|building so))`,
+  // The group is welcome, unlike in "no kids allowed".
+  `${GROUP}(?<!\\b(no|only|n?or) ([\\w/]{1,15} ){0,3}[\\w/]{1,15})( (are|is|always|very|all|totally|of course)){0,3} ${WELCOME}`,
+  `(except|excluding|exception|other than|aside from|besides|unless|apply to) ~4 ${SERVICE_ANIMAL}`,
+  `(${NOT}|no)( (have|an?|any|really|be)){0,2} ${OBJECTION}`,
+  // The words describe a place or a thing.
+  `${NOT} (allow|accept|want|take) ${NUISANCE}(?! ?[,/]| n?or| and)`,
+  `(wheelchair|handicap(ped)?|disability|disabled|${CHILD}|(${IDENTITY} ~3 )?${IDENTITY})[ -]${FACILITY}`,
+  "(children|kid)[']s|kids[']|senior citizens?|brown students|black and white",
+  '((walls?|paint|painted|curtains|furniture|sheets|wash|load) ~3 |available in )(white|black|brown)s?',
+  `(?<!adults )only (a |a few |\\w{1,5} )?${listWords('minute, min, block, mile, step')}`,
+  `${NOT} (allowed|permitted) (in|on|to use) the (pool|gym|hot tub|roof|sauna)`,
+);
+
+const sameGroupRequest = compileSignal(SAME_GROUP_REQUEST);
+
+const rules = protectedGroups.flatMap(({ label, excluded, preferred }): Rule[] => {
+  const reason = `Fair housing law doesn't allow an ad that excludes people ${label}.`;
+  const prohibition = compileSignal(
+    `${NONE} ${EARLIER_LIST_ITEMS}(${LINKING_WORD} ){0,6}${excluded}`,
+    `(extra|additional|higher) ~5 (per|for each) ${excluded}`,
+    `no ~5 (includes|including|even|goes for) ~1 ${excluded}`,
+    `${excluded}[ -]free ${listWords('building, home, house, household, community, complex, property, zone')}`,
   );
-}
+  const refusal = compileSignal(joinNearby(REFUSAL, excluded, 7));
+  const preference = compileSignal(
+    `${PREFERENCE} ~6 ${preferred}`,
+    `${preferred}(-| ~2 )${PREFERRED}`,
+  );
+  const group = compileSignal(excluded, preferred);
+  const topics = [group];
+  return [
+    { topics, signals: [prohibition], reason },
+    { topics, signals: [refusal], scope: 'clause', reason },
+    { topics, signals: [preference], scope: 'clause', reason },
+    { topics, signals: [group, dismissal], scope: 'sentence', reason },
+    { topics, signals: [group, sameGroupRequest], scope: 'sentence', reason },
+  ];
+});
 
 export const discriminationRules: RuleSet = {
   flag: 'discrimination',
-  isNegatable: true,
-  lookAlikes: compileSignal(
-    // The writers describe themselves, or say that anyone is welcome.
-    `(i'm|i am|we're|we are) ((an?|two|three|four|both|all|\\d) ~2 )?${IDENTITY}(?! ~9 ${SAME_GROUP_REQUEST})`,
-    "((i|we) (have|don't have)|there are|(i'm|i am|we're|we are) (an?|two|\\d{1,2}) ~3 with) (no )?(pets or )?(kids|children)",
-    `${NOT} (mind|care|discriminate|have (a|any) (problem|issue)s?)`,
-    // The words describe a place or a thing.
-    '(wheelchair|handicap(ped)?|disability|disabled|kid|child|baby)[ -](access\\w{0,7}|friendly|ramps?|lift|parking|proof\\w{0,3}|care|gates?|locks?)',
-    `(children|kid)[']s|kids[']|${IDENTITY} students? (center|association|union|office|services)`,
-    '(walls?|paint\\w{0,3}|curtains|furniture|sheets|wash|load) ~3 (white|black|brown)s?|black and white',
-    `(${IDENTITY},? ~3 )?${IDENTITY} (food|cooking|cuisine|restaurants?|grocer\\w{0,3}|markets?)`,
-    'no (kids|children) (live|living|next door|upstairs|in the building so)',
-    `${NOT} (allowed|permitted) (in|on|to use) the (pool|gym|hot tub|roof|sauna)`,
-  ),
-  rules: protectedGroups.map(({ label, excluded, preferred }) => ({
-    topic: compileSignal(excluded, preferred),
-    signals: [compileExclusion(excluded, preferred)],
-    reason: `Fair housing law doesn't allow an ad that excludes people ${label}.`,
-  })),
+  isNegatable: false,
+  lookAlikes,
+  rules,
 };

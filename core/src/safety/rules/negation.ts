@@ -1,4 +1,5 @@
-import { compileSignal } from './rule';
+import { compileSignal } from './pattern';
+import { listCommaPattern } from './segments';
 
 export const NOT = "(not|never|cannot|(do|does|did|wo|would|should|ca|could|is|are)n't)";
 
@@ -10,18 +11,16 @@ const idiomPattern = compileSignal(
   `(if|why) ~1 ${NOT}|no[ -]shows?`,
   `${NOT} (an? )?((ro)?bot|scam(mer)?|fake|spam(mer)?)`,
 );
-const clauseBoundaryPattern =
-  /[,;:(–—]| - |\b(?:and|but|so|then|just|please|kindly|unless|until|except|because)\b/i;
-/** A comma inside "wires, crypto or gift cards", which does not end the clause. */
-const listCommaPattern = /,(?=(?: [\w-]{1,20},?){0,5} n?or )/gi;
+const scopeEndPattern =
+  /[,;:(–—\n]| - |\b(?:and|but|so|then|just|please|kindly|unless|until|except|because)\b/i;
 
-/** Whether the clause of `sentence` that reaches `index` has a negation before that index. */
-export function isNegatedAt(sentence: string, index: number): boolean {
+/** Whether the clause of `text` that reaches `index` has a negation before that index. */
+export function isNegatedAt(text: string, index: number): boolean {
   const start = Math.max(0, index - MAX_SCOPE_LENGTH);
-  const precedingText = sentence
+  const precedingText = text
     .slice(start, index + MAX_SCOPE_LENGTH)
     .replace(listCommaPattern, ' ')
     .slice(0, index - start);
-  const clause = precedingText.split(clauseBoundaryPattern).pop() ?? '';
+  const clause = precedingText.split(scopeEndPattern).pop() ?? '';
   return clause.replace(idiomPattern, '').search(negationPattern) >= 0;
 }

@@ -1,4 +1,5 @@
-import { compileSignal, type RuleSet } from './rule';
+import { compileSignal, listVerbs, listWords } from './pattern';
+import type { RuleSet } from './rule';
 
 const substitutesByLetter: Record<string, string> = {
   a: '[a4@*]',
@@ -26,26 +27,43 @@ const SLUR = allowObfuscation(
 const AMBIGUOUS_SLUR = allowObfuscation(
   'dyke|coon|kike|gook|paki|jap|wop|homo|cripple|gypsy|gypsie',
 );
-const INSULT = "(no|you|you're a|is a|dirty|filthy|stupid|damn|fucking|those|these|bunch of)";
+const INSULT =
+  "(no|you|you're a|is a|dirty|filthy|stupid|damn|fucking|those|these|two|bunch of|full of)";
+
+const PROFANITY = listWords(`bitch, asshole, bastard, prick, twat, dickhead, motherfucker,
+  piece of shit, piece of trash, piece of garbage, skank, scum, moron, idiot, loser, pig`);
 
 const abuse = compileSignal(
-  "f[u*]ck (you|off)|kill yourself|kys|(you|you're an?) ((stupid|dumb|fucking|little) )?(bitch|asshole)",
-  "(i'll|i will|i'm (going to|gonna)) (kill|hurt|rape|stab) you",
+  `(you|you're|you are)( (such|an?|stupid|dumb|fucking|little|ugly|fat|worthless|pathetic)){1,4} ${PROFANITY}`,
+  "(i'll|i will|i'm (going to|gonna)) (find you and )?(kill|hurt|rape|stab) you|f[u*]ck (you|off|yourself)",
+  'you (bitch|asshole)|kill yourself|kys|go die|hope you die',
+);
+const hateSpeech = compileSignal(
+  '(white|trailer|ghetto) trash(?! (bin|can|bag|included|pick))',
+  'go back to (your (own )?country|where you came from)',
+  'heil hitler|sieg heil',
 );
 const sexualAct = compileSignal(
-  'sexual (favou?rs?|services|acts?)|sleep(s|ing)? with me|nudes|(for|have|with) sex|share my bed(?! ?room)',
+  listWords(`sexual favor, sexual favour, sexual service, sexual act, nudes, for sex, have sex,
+    with sex`),
+  `${listVerbs('sleep, hook up, cuddle, shower')} with me|share my bed(?! ?room)`,
 );
 const exchange = compileSignal('rent|free|discount(ed)?|exchange|return|negotiable|pay|stay');
 
 export const offensiveRules: RuleSet = {
   flag: 'offensive',
   isNegatable: false,
-  lookAlikes: compileSignal('spic[ -](and|n|&)[ -]span', 'chinks? (in the|of light)'),
+  lookAlikes: compileSignal(
+    'spic[ -](and|n|&)[ -]span',
+    'chinks? (in the|of light)',
+    'coon (rapids|hounds?|cats?)|cripple creek',
+  ),
   rules: [
     {
       signals: [compileSignal(`${SLUR}[sz]?`, `${INSULT} ${AMBIGUOUS_SLUR}s?`)],
       reason: "Slurs aren't allowed.",
     },
+    { signals: [hateSpeech], reason: "Slurs aren't allowed." },
     { signals: [abuse], reason: "Insults and threats aren't allowed." },
     { signals: [sexualAct, exchange], reason: "Housing can't be offered in exchange for sex." },
   ],

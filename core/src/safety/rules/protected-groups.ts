@@ -1,40 +1,43 @@
-import { joinAlternatives } from './rule';
+import { joinAlternatives, listWords } from './pattern';
 
-export const PERSON = joinAlternatives(
-  '(person|student|tenant|renter|(room|house|flat)mate|roomie|applicant|subletter|resident|individual)s?',
-  '(girl|guy|boy|sister|brother|male|female|couple|professional|national|household|home|undergrad|grad)s?',
-  'people|folks|(wo)?m[ae]n|lad(y|ies)|famil(y|ies)|descent|background|origin|heritage|faith',
-);
+export const PERSON = listWords(`person, people, folk, student, undergrad, grad, tenant, renter,
+  roommate, housemate, flatmate, roomie, applicant, candidate, subletter, subtenant, resident,
+  individual, professional, national, girl, gal, guy, boy, kid, man, men, woman, women, lady,
+  ladies, gentleman, male, female, sister, brother, couple, family, families, household, descent,
+  background, origin, heritage, faith, type`);
 
-const RACE = joinAlternatives(
-  'white|black|brown|colored|caucasian|((south|east) )?asian|oriental|hispanic|latin[oax]',
-  'african([ -]american)?|native american|arab',
-);
-const RELIGION = joinAlternatives(
-  'christian|catholic|protestant|baptist|evangelical|mormon|lds|muslim|islamic|jew|jewish',
-  'hindu|sikh|buddhist|jain|atheist|religious|believer|church-?go(er|ing)|god-fearing',
-);
-const NATIONALITY = joinAlternatives(
-  'american|european|middle eastern(er)?|chinese|indian|desi|korean|japanese|vietnamese|filipino',
-  'pakistani|bangladeshi|nepali|taiwanese|mexican|brazilian|colombian|venezuelan|cuban|haitian',
-  'puerto rican|nigerian|somali|ethiopian|iranian|iraqi|saudi|syrian|afghan|turkish|israeli',
-  'palestinian|russian|ukrainian|polish|german|french|italian|irish|british|canadian',
-  'telugu|tamil|gujarati|punjabi|bengali|marathi|malayali|thai|indonesian|malaysian|persian|egyptian|kenyan|ghanaian|jamaican|dominican',
-);
-const REGION = joinAlternatives(
-  'china|india|korea|japan|vietnam|pakistan|mexico|nigeria|iran|russia|israel|africa|asia|europe',
-  '(latin|south|central) america|the middle east|abroad|overseas|(an)?other countr(y|ies)',
-  'outside (of )?the (usa?|country|states)',
-);
-const LANGUAGE = '(english|spanish|chinese|mandarin|cantonese|hindi|telugu|tamil|korean|arabic)';
+const RACE = listWords(`white, black, brown, colored, caucasian, asian, south asian, east asian,
+  oriental, hispanic, latino, latina, latinx, african american, african, native american,
+  indigenous, arab, dark skinned, light skinned, fair skinned, mixed race, interracial, ethnic,
+  minority, poc`);
+const RELIGION = listWords(`christian, catholic, protestant, baptist, evangelical, born again,
+  mormon, lds, jehovah's witnesses, muslim, islamic, jew, jewish, orthodox, hindu, sikh, buddhist,
+  jain, pagan, wiccan, atheist, agnostic, religious, believer, unbeliever, baptized, church goer,
+  church going, god fearing`);
+const NATIONALITY = listWords(`american, european, middle eastern, middle easterner, chinese,
+  indian, desi, korean, japanese, vietnamese, filipino, pakistani, bangladeshi, nepali, sri lankan,
+  taiwanese, thai, indonesian, malaysian, mexican, brazilian, colombian, venezuelan, guatemalan,
+  salvadoran, cuban, haitian, jamaican, dominican, puerto rican, nigerian, somali, ethiopian,
+  egyptian, kenyan, ghanaian, iranian, persian, iraqi, saudi, syrian, lebanese, afghan, turkish,
+  israeli, palestinian, russian, ukrainian, polish, german, french, italian, irish, british,
+  canadian, telugu, tamil, gujarati, punjabi, bengali, marathi, malayali, brahmin`);
+const REGION = listWords(`china, india, korea, japan, vietnam, pakistan, bangladesh, mexico,
+  nigeria, iran, russia, israel, africa, asia, europe, america, middle east, abroad, overseas,
+  country, countries, the us, usa, the states, united states`);
+const LANGUAGE = `(${NATIONALITY}|english|spanish|mandarin|cantonese|hindi|urdu|farsi|arabic)`;
 
 export const IDENTITY = joinAlternatives(RACE, RELIGION, NATIONALITY, 'international');
+export const CHILD = listWords(`kid, kiddo, child, children, baby, babies, toddler, infant, newborn,
+  teen, teenager, minors, little one, dependents`);
+export const SERVICE_ANIMAL = `((service|guide|seeing[ -]eye|assistance|therapy|(emotional )?support) (animal|dog)s?|esas?)`;
 
 /** An adjective names people in "Indian students", "Indians" or "must be Indian", not "Indian food". */
 function buildPeoplePattern(adjective: string): string {
-  const phraseEnd =
-    '(?= ?($|[,.;!/\\)–—-])| (only|preferred|please|pls|like|too|to|and|or|as|since|because)\\b)';
-  return `(non-?)?${adjective}(( (grad|graduate|college|male|female|vegetarian|veg|international))? ${PERSON}|s|${phraseEnd})`;
+  const modifier = '(grad|graduate|phd|college|male|female|vegetarian|veg|international)';
+  const functionWord =
+    '(only|preferred|please|like|too|to|and|or|as|since|because|who|need|this|sorry)';
+  const phraseEnd = `(?= ?($|[,.;!?/\\)–—-])| ${functionWord}\\b)`;
+  return `(non[ -]?)?${adjective}((?<=all[ -]\\w{1,12}) (house|home|building)|( ${modifier}){0,2} ${PERSON}|(?<=[^u]s|hindus)|${phraseEnd})`;
 }
 
 interface ProtectedGroup {
@@ -49,50 +52,69 @@ interface ProtectedGroup {
 export const protectedGroups: ProtectedGroup[] = [
   {
     label: 'by race',
-    excluded: `(${buildPeoplePattern(RACE)}|minorities|(people|persons?) of colou?r|other races)`,
-    preferred: `(${buildPeoplePattern(RACE)}|(same|own) (race|ethnicity))`,
+    excluded: joinAlternatives(
+      buildPeoplePattern(RACE),
+      listWords('minorities, of color, of colour, other race, dark skin'),
+    ),
+    preferred: joinAlternatives(buildPeoplePattern(RACE), '(same|own|my|our) (race|ethnicity)'),
   },
   {
     label: 'by religion',
-    excluded: `(${buildPeoplePattern(RELIGION)}|hijabi?s?|head ?scar(f|ves)|turbans?|other (religions|faiths))`,
+    excluded: joinAlternatives(
+      buildPeoplePattern(RELIGION),
+      listWords(`islam, judaism, hinduism, hijab, hijabi, burqa, head scarf, head scarves, turban,
+        yarmulke, other religion, other faith, ramadan, shabbat`),
+    ),
     preferred: joinAlternatives(
       buildPeoplePattern(RELIGION),
-      '(shares? (our|my)|same) ~1 (faith|religion)|(attends?|go(es)? to) (church|mass|mosque|temple)',
-      'believes? in (god|jesus)',
+      `${RELIGION} (home|house|values|members)|christ[ -]centered|(our|my|same|of) ~1 (faith|religion)`,
+      '(attends?|go(es)? to|members? of) ~2 (church|mass|mosque|temple|synagogue|bible study)',
+      '(believes? in|follow(er)?s?( of)?|loves?|accepted) (god|jesus|christ|the lord)',
     ),
   },
   {
     label: 'by national origin',
     excluded: joinAlternatives(
-      buildPeoplePattern(`(${NATIONALITY}|international|foreign|overseas|exchange)`),
-      `(foreigner|immigrant|refugee|non-?(us )?citizen|visa holder|accent)s?|(${PERSON}|one|anyone|nobody) from ${REGION}`,
-      `on (an? )?(student |f-?1 )?visas?|f-?1 students|non[ -](native|english)[ -](english )?speak(ers|ing)|from ${REGION}|${LANGUAGE} speakers`,
+      buildPeoplePattern(`(${NATIONALITY}|internationals?|foreign|overseas|exchange)`),
+      listWords(`foreigner, foreign born, immigrant, migrant, illegals, refugee, asylum seeker,
+        non citizen, non us citizen, accent, a visa, student visa, visa holder, visas, f 1, j 1,
+        h 1b, esl, non native`),
+      `(from|born in|born outside) ~2 ${REGION}|(non[ -])?${LANGUAGE}[ -]speak(ers|ing)`,
     ),
     preferred: joinAlternatives(
       buildPeoplePattern(`(${NATIONALITY}|domestic)`),
-      `${LANGUAGE} as ~1 (first|native) language|your (first|native) language`,
-      `(?<!senior )citizens?|(us|u\\.s\\.|american|native)[ -]born|born (and raised )?(here|in (the usa?|the united states|america|this country))`,
-      `${LANGUAGE}[ -]speak(ers?|ing)|speak ~1 ${LANGUAGE}|(${PERSON}|someone) from ${REGION}`,
+      listWords('citizen, citizenship, first language, native language, native speaker'),
+      `(us|u\\.s\\.|american|native)[ -]born|born ~3 (here|${REGION})`,
+      `${LANGUAGE}[ -]speak(ers?|ing)|speaks? ~1 ${LANGUAGE}|(${PERSON}|someone|be) from ~1 ${REGION}`,
     ),
   },
   {
     label: 'by disability',
     excluded: joinAlternatives(
-      buildPeoplePattern('(disabled|handicapped|deaf|blind(?!s)|autistic|bipolar|mentally ill)'),
-      'disabilit(y|ies)|handicaps|wheelchairs?( users?)?|autism|depression|anxiety|ptsd|adhd|schizophrenia|hiv|(psych\\w{0,6} )(meds|medications?)|antidepressants|special needs',
-      '(mental|psychiatric|medical|mobility|chronic|health)( health)? (illness(es)?|(issue|problem|condition|disorder|aid|impairment)s?)',
-      '(service|guide|assistance|(emotional )?support) (animal|dog)s?|esas?',
+      SERVICE_ANIMAL,
+      buildPeoplePattern('(blind|handicaps?)'),
+      listWords(`disabled, disability, disabilities, handicapped, impaired, impairment,
+        wheel chair user, wheel chair, crutches, cane, deaf, hard of hearing, autistic, autism,
+        on the spectrum, neurodivergent, bipolar, mentally ill, depression, anxiety, ptsd, adhd,
+        ocd, schizophrenia, schizophrenic, epilepsy, seizure, hiv, disorder, illness, illnesses,
+        meds, medication, antidepressant, in therapy, special needs, ssi, ssdi`),
+      '(mental|psych|psychiatric|medical|mobility|chronic|health) (issue|problem|condition|aid|need|history)s?',
     ),
-    preferred:
-      '(able[ -]bodied|neurotypical|non-?disabled|(mentally|physically) (stable|healthy|sound|fit|able))',
+    preferred: joinAlternatives(
+      listWords('able bodied, neurotypical, non disabled, fully mobile, sound mind'),
+      '(mentally|physically) (stable|healthy|sound|fit|able)',
+    ),
   },
   {
     label: 'with children',
     excluded: joinAlternatives(
-      '(kid|toddler|infant|newborn|teenager|little one)s?|child(ren)?|bab(y|ies)|minors|families',
-      'single (mom|mother|dad|father|parent)s?|student parents|pregnan(t|cy)|expecting mothers|under (18|eighteen)',
+      CHILD,
+      listWords(`families, single mom, single mother, single dad, single father, single parent,
+        student parent, pregnant, pregnancy, expecting mother, under 18, under eighteen`),
     ),
-    preferred:
-      '(adults(?= only)|adult(?=[ -]only)|(?<=only )adults|child-?less|(child|kid)[ -]?free|empty nesters|(no|without) (kids|children))',
+    preferred: joinAlternatives(
+      'adults?(?=[ -]only)|(?<=only (for )?)adults',
+      listWords('child less, child free, kid free, empty nester'),
+    ),
   },
 ];

@@ -1,12 +1,18 @@
 import type { TextFlag } from '../finding';
 
+export type Scope = 'text' | 'sentence' | 'clause';
+
 export interface Rule {
-  /** A small pattern that every match contains. It spares most texts the large signals. */
-  topic?: RegExp;
-  /** Each must match somewhere in the text. The first supplies the phrase that is reported. */
+  /** Small patterns that every matching text contains. They spare most texts the large signals. */
+  topics?: RegExp[];
+  /** All must match within one segment of the text. */
   signals: RegExp[];
-  /** A match anywhere in the text cancels the rule. */
+  /** Weak evidence, of which at least `minCount` signals must match in that segment too. */
+  cues?: { signals: RegExp[]; minCount: number };
+  /** A match in that segment cancels the rule. */
   exception?: RegExp;
+  /** The size of a segment. Defaults to 'text'. */
+  scope?: Scope;
   reason: string;
 }
 
@@ -17,27 +23,4 @@ export interface RuleSet {
   /** Whether a negation earlier in the clause cancels a signal, as in "never wire money". */
   isNegatable: boolean;
   rules: Rule[];
-}
-
-export function joinAlternatives(...patterns: string[]): string {
-  return `(?:${patterns.join('|')})`;
-}
-
-/** Matches `first` and `second` in either order, at most `maxWordCount` words apart. */
-export function joinNearby(first: string, second: string, maxWordCount: number): string {
-  return `(?:${first} ~${maxWordCount} ${second}|${second} ~${maxWordCount} ${first})`;
-}
-
-/**
- * Compiles alternatives that match whole words, in any case. They are regular expressions with
- * three additions: ` ~3 ` skips up to three words, an apostrophe is optional, and no group
- * captures. Every repetition must have an upper bound, which keeps matching linear in the text.
- */
-export function compileSignal(...patterns: string[]): RegExp {
-  const source = joinAlternatives(...patterns)
-    // In a case-insensitive pattern, V8 compiles `[^ ]` several times faster than `\S`.
-    .replace(/ ~(\d+) /g, '[,:]? (?:[^ ]{1,24} ){0,$1}?')
-    .replace(/(?<=[a-z)(|])'/g, "'?")
-    .replace(/(?<!\\)\((?!\?)/g, '(?:');
-  return new RegExp(`(?<!\\w)${source}(?!\\w)`, 'gi');
 }

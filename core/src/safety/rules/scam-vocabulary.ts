@@ -1,43 +1,59 @@
-import { joinAlternatives } from './rule';
+import { joinAlternatives, listVerbs, listWords } from './pattern';
 
-export const AMOUNT = '(\\$ ?\\d[\\d,]{0,6}|\\d[\\d,]{1,6} ?(\\$|dollars|bucks|usd))';
+export const AMOUNT = joinAlternatives(
+  '\\$ ?\\d{1,5}(,\\d{3}|k)?(?!,\\d)',
+  '\\d{1,5} ?(\\$|dollars|bucks|usd)|hundred(?! feet)',
+  // A round number with no currency sign, as in "300 today".
+  '(?<!(at|from|around|until|unit|room) |[:,$-])([2-9]|\\d{1,2}[05])0(?= (to [a-z]|today|tonight|now|first|up|down|via|has))',
+);
 /** Money that changes hands before a tenancy starts. */
-export const ADVANCE = `(deposits?|fees?|money|funds|payments?|(first|1st)( month('s)?|( and|,| &) last)|months?(?= up[ -]?front| in advance)|${AMOUNT})`;
-export const MONEY = `(${ADVANCE}|rent|amount|cash|balance|half)`;
-export const REMAINDER = joinAlternatives(
-  'rest|difference|extra|excess|remainder|remaining|balance|overage|overpayment|surplus|change',
-  "left ?over|what(ever)?(('s| is) left| remains)",
-);
+export const ADVANCE = listWords(`deposit, fee, money, funds, payment, prepayment, retainer,
+  first month's, first month, 1st month, first two months, first and last, month's rent,
+  half the rent, months up front, months in advance, something down, rent first, the transfer,
+  your transfer, the zelle, the venmo`);
+const OTHER_MONEY = '(rent|amount|cash|balance|half)';
+export const MONEY = joinAlternatives(ADVANCE, AMOUNT, OTHER_MONEY);
+export const REMAINDER = listWords(`rest, difference, extra, excess, remainder, remaining, remains,
+  balance, overage, overpayment, surplus, change, left over, is left, what's left, whatever's left,
+  everything else`);
 
-export const PAYMENT_APP = '(zelle|venmo|cash ?app|paypal|apple (pay|cash)|chime|e-?transfer)';
-export const SEND = `(send(s|ing)?|sent|transfer(s|red|ring)?|wire|forward|remit|${PAYMENT_APP}(s|'?e?d)?)`;
-export const TRANSFER = joinAlternatives(
-  `(${SEND}|put(s|ting)?|make|submit|drop) ~3 ${MONEY}`,
-  `${PAYMENT_APP} (me|us|it|\\d{2,4})|send (me |us )?\\d{3,4}|(shoot|toss|throw|slide) (me|over) ~2 ${MONEY}`,
-  `${ADVANCE} ~3 (by|via|through|on|over|to my) ${PAYMENT_APP}`,
+export const PAYMENT_APP = listWords(`zelle, zelled, venmo, venmoed, cash app, paypal, apple pay,
+  apple cash, google pay, chime, revolut, e transfer, bank transfer`);
+export const SEND = joinAlternatives(
+  listVerbs('send, sent, transfer, wire, forward, remit, shoot, toss, slide'),
+  PAYMENT_APP,
 );
-export const PAY = `((pre)?(pay(?! (stubs|(for |your own )?(electric|utilities|gas|water|internet|parking)))|pays|paying|paid)|${TRANSFER})`;
-export const DEMAND = joinAlternatives(
-  PAY,
-  `((need|requir|collect|charg|tak|want|expect|request)(e|e?s|ing)?|ask(s|ing)? for|insists? on|proof of|there('s| is)) ((an?|the|your) ~2 )?${ADVANCE}`,
-  `${ADVANCE} ~3 (required|due|needed|must|(has|needs) to|first(?! month| and)|now|today)`,
-  `${MONEY} ~2 (up[ -]?front|in advance)|(secure|reserve|hold|commit|lock|book|claim) ~3 with ~2 ${ADVANCE}`,
+/** Any mention of paying, or of what is paid. */
+export const PAYMENT = joinAlternatives(
+  listVerbs('pay, paid, prepay, prepaid, put down'),
+  ADVANCE,
+  AMOUNT,
+  `${SEND}( ~3 ${OTHER_MONEY}| ~1 \\d{2,4})`,
+  `${PAYMENT_APP} (me|us|it)`,
 );
+export const REQUIRE = listVerbs(`need, require, collect, charge, ask for, expect, request,
+  insist on`);
+export const RESERVE = listVerbs(`hold, held, reserve, reservation, claim, lock in, lock it,
+  save it, save your, keep it for, keep the room, to secure, secure it, secure the, secure your`);
 
-const PROPERTY =
-  '(it|inside|(the|my|this) ~1 (place|room|apartment|apt|flat|condo|unit|house|home|property|studio|inside))';
-export const SHOW = `(show(ing)?( you| anyone)? (${PROPERTY}|around)|show you(?! (how|where|what|the))|let (you|anyone) in|unlock the door)`;
+export const MONEY_TRANSMITTER = listWords(`western union, money gram, world remit, remitly, xoom,
+  ria money, walmart to walmart, walmart 2 walmart, iban, swift code, swift transfer,
+  telegraphic transfer, cash pick up`);
+
+const PROPERTY = listWords(`place, room, apartment, apt, flat, condo, unit, house, home, property,
+  studio, space, inside, interior`);
 export const VIEWING = joinAlternatives(
-  '(viewing|showing|tour|open house|walk[ -]?through|visit|appointment)s?|touring|visiting|(?<=(you|to|can|and) )view',
-  `(see|seeing|view|look(ing)? at|inspect|check(ing)? out) ${PROPERTY}`,
-  `${SHOW}|come (by|over|see|look)|(stop|drop|swing) by|check it out|take a look|meet(ing)? (you|up)|we (can )?meet|(go|get|come|step|look) inside`,
+  listWords(`viewing, viewed, showing, shown, open house, walk through, walk you through,
+    appointment, inspection, time slot, book a time, check it out, scope it out, a look, set foot,
+    make the drive, lock box, unlock it, unlock the door, open up, open it up, open the door,
+    open the place, gets in`),
+  listVerbs('tour, visit, meet, inspect'),
+  `${listVerbs('come, stop, drop, swing')} by|comes? (over|out|see|look)|(?<=before you )come|look around`,
+  '(let|get) (you|anyone) in|(go|get|step) inside|go in',
+  `${listVerbs('see, seeing, seen, saw, view, show, look at, check out')} (it|inside|anything|(the|my|this) ~1 ${PROPERTY})`,
+  'show (you|anyone|people|to)(?! (how|where|what|are)|.?re)|(?<=(you|to|can|and) )view|(?<=can )show',
 );
+export const KEYS = '(keys|(the|your|a|spare|apartment|house) (key|fob|keycard))';
 
-export const GIFT_CARD = joinAlternatives(
-  '(e-?)?(gift|prepaid( visa| debit)?|itunes|steam|google play|amazon|ebay|vanilla|razer gold)[ -]?(card|voucher|certificate)s?',
-  '(apple|target|walmart|best buy|sephora|xbox|store) cards|e-?gifts?|green ?dot|moneypak|vanilla visas?|(reload|recharge|scratch) (card|pack)s?',
-);
-export const CRYPTO =
-  '(bitcoins?|btc|crypto(currency)?|ethereum|eth|usdt|usdc|tether|litecoin|dogecoin|monero|coinbase|binance)';
-export const MONEY_TRANSMITTER =
-  '(western union|money ?gram|world ?remit|remitly|walmart[ -]?(2|to)[ -]?walmart|iban|swift (code|transfer))';
+export const DAY = listWords(`today, tonight, tomorrow, week, weekend, morning, noon, afternoon,
+  evening, midnight, monday, tuesday, wednesday, thursday, friday, saturday, sunday`);

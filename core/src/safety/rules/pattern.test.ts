@@ -1,0 +1,25 @@
+import { compileSignal, compileWords, listVerbs } from './pattern';
+
+it.each(['gift card', 'Gift Cards', 'gift-card', 'giftcard'])(
+  'a word list matches "%s"',
+  (text) => {
+    expect(text.match(compileWords('voucher, gift card'))).toEqual([text]);
+  },
+);
+
+it('a word list matches whole words only', () => {
+  expect('coffee feed'.match(compileWords('fee'))).toBeNull();
+});
+
+it.each(['ships', 'shipped', 'shared with', 'sharing with'])('a verb list matches "%s"', (text) => {
+  expect(text.match(compileSignal(listVerbs('ship, share with')))).toEqual([text]);
+});
+
+it.each([
+  ['send money', true],
+  ['send me the money', true],
+  ['send me all the money', false],
+  ['send photos.\nThe money', false],
+])('a gap skips at most its word count, within one sentence: %j', (text, isMatchExpected) => {
+  expect(compileSignal('send ~2 money').test(text)).toBe(isMatchExpected);
+});

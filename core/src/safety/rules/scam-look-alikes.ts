@@ -1,0 +1,43 @@
+import { compileSignal, listWords } from './pattern';
+import { ADVANCE, AMOUNT, MONEY, MONEY_TRANSMITTER, REMAINDER, SEND } from './scam-vocabulary';
+
+const VERDICT = listWords('scam, scammer, red flag, fraud, sketchy');
+const WARNING = listWords(`beware, watch out, be careful, be wary, scammers will, scammers often,
+  scammers usually, scammers ask`);
+const STRANGER = listWords(`someone, somebody, anyone, anybody, guy, other listing, another listing,
+  other poster, another poster, other landlord, another landlord, last landlord`);
+const WRITER = "((i|we)('ll|'d|'ve| will| can| could| already| just| get){0,2}|had to)";
+const BILL = listWords(`utilities, utility, electric, electricity, gas, water, internet, wi fi,
+  bill, parking, groceries, stub`);
+const HARDWARE = listWords(`shelving, shelf, shelves, rack, basket, fence, hanger, internet,
+  ethernet, connection`);
+const LOCK = listWords(`door, gate, entry, entrance, building, lobby, garage, lock box, lock,
+  keypad, buzzer, call box, elevator, locker, package, laundry, gym, alarm, wi fi, router,
+  parking`);
+
+export const scamLookAlikes = compileSignal(
+  // Advice about scams, and accounts of one.
+  `^.{0,160}(is|it's|that's|was|like|probably|total|obvious|classic|so|seems) (an? )?${VERDICT}`,
+  `${WARNING}.{0,160}`,
+  `${STRANGER} ~2 ((asks|asked|asking|wanted)(?! about| it| to)|tried|told me|tells you).{0,160}`,
+  '(they|he|she) (wanted|tried to|kept asking|asked me).{0,160}',
+  // The writer asks about a payment, or someone other than the reader makes it.
+  `(do|should|can|could|would|before|will) (i|we) ((have|need) to )?((pay|put|mail|${SEND}) ~3 ${MONEY}|pay|mail)`,
+  `(when is|how much is|is there) (an?|any|the) ~1 ${ADVANCE}`,
+  `${WRITER} ((refund|return|give|${SEND}) ~3 ${REMAINDER}|(pay|paid|${SEND}) ~2 (deposit|rent|fee)|pay|paid)`,
+  `(someone|somebody|another \\w{1,12})( else| already| just){0,2} (paid|sent|put down) ~2 ${ADVANCE}`,
+  `(parents?|mom|dad) ~2 ${SEND} (me|my)`,
+  // The ordinary terms of a tenancy.
+  `(rent's|rent is|asking|asking for) ${AMOUNT}|${AMOUNT}( a | per | ?/ ?)mo(nth)?|rent(al)? (payments?|paid)`,
+  `${ADVANCE} (back after|info|receipt|policy|terms)|${ADVANCE} ~2 (at|on|upon) move[ -]?in`,
+  'before (move-?in|moving in|you move in|the 1st|the first)|available (now|today|immediately)',
+  `(pays?|paying|paid|${AMOUNT}) ((for|your|own|half|share|of|the) ){0,5}${BILL}`,
+  // Other meanings of the same words.
+  `(near|next to|close to|across from|above|behind) ~4 ${MONEY_TRANSMITTER}`,
+  `${MONEY_TRANSMITTER} ~8 (nearby|corner|next door|downstairs|street|block)`,
+  `wired? ${HARDWARE}|wired for|(chicken|barbed|loose|speaker|charger) wire`,
+  `(${LOCK}|zip|area|promo|qr|course|dress|map|drop a|up to|you the) (access |security )?(code|passcode|password|pin)`,
+  `(code|password) ((for|to) (the|get|open) ~1 (${LOCK}|room|in)|is \\d{3,8})`,
+  'mail ?(slot|room|box|keys?)|(your|my|and|any|this) (mail|post)(?! (you|the|them|it))',
+  "post office|(i|you) posted|keys? back|(i'll|me|to) check|check (with|in|on)",
+);

@@ -1,0 +1,61 @@
+import { NOT } from './negation';
+import { compileSignal, joinAlternatives, joinNearby, listWords } from './pattern';
+import { ADVANCE, AMOUNT, DAY, KEYS, PAYMENT, SEND, VIEWING } from './scam-vocabulary';
+
+const BEFORE = '(before|prior to|ahead of|in advance of)';
+const THEN = '(then|after that|afterwards?)';
+const AFTER = "(after(?! that| which)|once|when|as soon as|the (moment|minute)|upon|who('ve)?)";
+
+/** Matches the ways to say that the event `earlier` comes before the event `later`. */
+function joinInTimeOrder(earlier: string, later: string): string {
+  return joinAlternatives(
+    `(${earlier} ~9 (${BEFORE}|${THEN}) ~8 |${AFTER} ~5 ${earlier} ~9 )${later}`,
+    `(${later} ~6 ${AFTER} ~6 |${BEFORE} ~5 ${later} ~9 )${earlier}`,
+    `${later} ~9 ${earlier} ~3 (first(?! month| and last)|beforehand)`,
+    `(no|nobody|${NOT}) ~5 ${later} ~6 (until|unless|without|before) ~5 ${earlier}`,
+  );
+}
+
+const ADDRESS = listWords(`the address, exact address, full address, address is given,
+  address is sent, exact location, which building, unit number, access to the apartment,
+  access to the unit`);
+const ACCESS = joinAlternatives(VIEWING, ADDRESS, '^address');
+
+export const mention = compileSignal(ACCESS, KEYS);
+export const afterPayment = compileSignal(joinInTimeOrder(PAYMENT, ACCESS));
+export const inExchangeForPayment = compileSignal(
+  `${PAYMENT}( ~2 (to (\\w{1,9} ~4 )?|for ~3 |(gets|buys|unlocks|secures|books) ~6 )| ~5 without ~2 )${ACCESS}`,
+  `(pay|put down|${SEND} ~3 (${ADVANCE}|${AMOUNT}|\\d{2,4})) ~7 (and|so|so that) (i|we|you|my \\w{1,12})('ll| will| can) ~6 ${ACCESS}`,
+  `(^to|(want|like|order) to|if you want) ~4 ${ACCESS} ~7 ${PAYMENT}`,
+  joinNearby(`if you (pay|put down|${SEND} ~2 (${ADVANCE}|${AMOUNT}))`, ACCESS, 6),
+  `${VIEWING}( (fee|deposit|charge)| ~1 ((costs?|requires?|needs) ~3 ${PAYMENT}|(is|are) ${AMOUNT}))`,
+  `no ${ADVANCE},? no (showing|tour|viewing)`,
+);
+
+/** Makes a refusal temporary, as in "I can't show it today". */
+const TIME_LIMIT = `((on |this )?${DAY}|then|until|before|after|at \\d{1,2})\\b`;
+export const refusal = compileSignal(
+  `((${NOT}|unable|nobody|no (one|way|need|time)|skip) ~4 |no ~1 )(${VIEWING}|be there)(?<!appointment)(?! fee| ~3 ${TIME_LIMIT})`,
+  `${VIEWING} ~2 (${NOT} ~1 (possible|available|necessary|option|allowed)|impossible|unavailable|paused|suspended)`,
+  '(at|around|from) (the )?outside|(through|in) the windows?|everything ~3 (online|by email)',
+  listWords('unseen, exterior viewing, drive by, drive past, based on the pictures'),
+);
+
+const BEFORE_PAYMENT = joinAlternatives(
+  `(?<!(half|rest|balance|back|refunded|refundable|returned) )(${AFTER}|now that|since) ~3 (${VIEWING}|seen|sign|signed|signing)`,
+  `${VIEWING}( ~2 first| ~6 (${BEFORE}|then) ~6 ${PAYMENT})`,
+  '(at|upon|lease) signing',
+);
+export const beforePayment = compileSignal(BEFORE_PAYMENT);
+
+const HOST = listWords('roommate, housemate, friend, neighbor, sister, brother, manager, landlord');
+/** Signs that the reader has seen the place or can, or pays under a lease. */
+export const safeguard = compileSignal(
+  BEFORE_PAYMENT,
+  '(come|can tour)[\\s\\S]{1,50}if you (like|want|take) it',
+  `(thanks for|glad you|was (great|nice|good)) ~2 (${VIEWING}|coming|came|liked)`,
+  `${HOST} ~5 (show|let you in|give you a tour)`,
+  listWords(`video tour, virtual tour, video call, facetime, how about, already toured, we can sign,
+    we signed, is signed, approved you, the office, leasing office, rental office, management,
+    portal, rent's due, rent is due, your share, your half, each month, every month`),
+);
