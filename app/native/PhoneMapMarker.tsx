@@ -4,7 +4,7 @@ import { Marker } from 'react-native-maps';
 import type { MapMarker } from '../src/ports';
 import { convertToLatLng, convertToPoint } from './map-geometry';
 
-/** For Google Maps. Apple Maps centres a marker by default. */
+/** For Google Maps. Apple Maps centers a marker by default. */
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export function PhoneMapMarker({ point, label, content, zIndex, onPress, onDragEnd }: MapMarker) {

@@ -16,7 +16,7 @@ export interface MapMarker {
   point: Point;
   /** Read by screen readers. */
   label: string;
-  /** Centred on `point`. */
+  /** Centered on `point`. */
   content: ReactNode;
   zIndex?: number;
   onPress?: () => void;

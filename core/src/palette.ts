@@ -1,4 +1,4 @@
-/** The colour tokens. They are in core because the server's pages and mail use them too. */
+/** The color tokens. They are in core because the server's pages and mail use them too. */
 export const lightColors = {
   background: '#FAF8F4',
   surface: '#FFFFFF',

@@ -37,7 +37,7 @@ test('a student chooses another campus of the same domain', async ({ server, ope
 
   await openTab(page, 'Profile');
   await getButton(page, 'My campus').click();
-  await getButton(page, 'Choose my campus again').click();
+  await getButton(page, /^Choose my campus again/).click();
   await getButton(page, 'Choose Again').click();
   await page.getByRole('radio', { name: branch.name }).click();
   await getButton(page, 'Confirm Campus').click();
@@ -52,7 +52,7 @@ test('a student reports a wrong pin', async ({ server, openDevice }) => {
 
   await openTab(page, 'Profile');
   await getButton(page, 'My campus').click();
-  await getButton(page, 'Report a mistake').click();
+  await getButton(page, /^Report a mistake/).click();
   await page.getByRole('radio', { name: 'Wrong pin' }).click();
   await getField(page, 'What should it be?').fill('By the library');
   await getButton(page, 'Send Report').click();

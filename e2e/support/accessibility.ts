@@ -9,7 +9,7 @@ export async function expectAccessibleScreen(landmark: Locator) {
 
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    // A fade or a colour transition that is still running would be measured as low contrast.
+    // A fade or a color transition that is still running would be measured as low contrast.
     await page.evaluate(async () => {
       await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
       await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));

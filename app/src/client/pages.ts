@@ -3,6 +3,12 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 
 export type Pages<Item> = InfiniteData<Page<Item>>;
 
+/** Spread into the options of an infinite query whose endpoint returns a `Page`. */
+export const pagedQueryOptions = {
+  initialPageParam: '',
+  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+};
+
 export function flattenPages<Item>({ pages }: Pages<Item>): Item[] {
   return pages.flatMap((page) => page.items);
 }

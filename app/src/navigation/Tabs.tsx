@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { ProfileScreen } from '../features/accounts/ProfileScreen';
 import { ChatsScreen } from '../features/chat/ChatsScreen';
-import { useUnreadCount } from '../features/chat/use-unread-count';
+import { useUnreadCount } from '../features/chat/queries';
 import { SavedScreen } from '../features/saved/SavedScreen';
 import { BrowseScreen } from '../features/search/BrowseScreen';
 import { MapScreen } from '../features/search/map/MapScreen';

@@ -1,3 +1,4 @@
+import type { ReportTarget } from '@quadlet/core/safety/report';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -24,7 +25,7 @@ export type StackParams = {
   ClosingMessage: { listingId: string };
   RoommateProfile: { userId: string };
   RoommateProfileEditor: undefined;
-  Report: { targetKind: 'listing' | 'user' | 'message'; targetId: string };
+  Report: ReportTarget;
   BlockedUsers: undefined;
   NotificationSettings: undefined;
   CampusSettings: undefined;

@@ -16,7 +16,8 @@ interface QueryViewProps<Data> {
     refetch: () => Promise<unknown>;
   };
   skeleton?: ReactNode;
-  children: (data: Data) => ReactNode;
+  /** Omitted when the caller renders the data outside this component. */
+  children?: (data: Data) => ReactNode;
 }
 
 const defaultSkeleton = (
@@ -48,7 +49,7 @@ export function QueryView<Data>({
             action={retryAction}
           />
         )}
-        {children(query.data)}
+        {children?.(query.data)}
       </>
     );
   }

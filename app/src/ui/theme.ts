@@ -61,7 +61,7 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 
 export type Tone = 'neutral' | 'accent' | 'warning' | 'danger' | 'rental' | 'sublet' | 'roommate';
 
-/** Returns the names of a text colour and of the tint that it is legible on. */
+/** Returns the names of a text color and of the tint that it is legible on. */
 export function getToneColors(tone: Tone) {
   return tone === 'neutral'
     ? ({ foreground: 'text', background: 'surfaceMuted' } as const)

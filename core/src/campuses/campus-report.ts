@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createTextSchema } from '../contract/fields';
 
-export const CAMPUS_REPORT_REASONS = ['wrong_name', 'wrong_pin', 'missing_campus'] as const;
-export type CampusReportReason = (typeof CAMPUS_REPORT_REASONS)[number];
+export const campusReportReasons = ['wrong_name', 'wrong_pin', 'missing_campus'] as const;
+export type CampusReportReason = (typeof campusReportReasons)[number];
 
 export const campusReportReasonLabels: Record<CampusReportReason, string> = {
   wrong_name: 'Wrong name',
@@ -11,7 +11,7 @@ export const campusReportReasonLabels: Record<CampusReportReason, string> = {
 };
 
 export const campusReportSchema = z.object({
-  reason: z.enum(CAMPUS_REPORT_REASONS, "Choose what's wrong"),
+  reason: z.enum(campusReportReasons, "Choose what's wrong"),
   note: createTextSchema({ label: 'The correction', min: 1, max: 500 }),
 });
 export type CampusReport = z.infer<typeof campusReportSchema>;

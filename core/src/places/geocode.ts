@@ -19,7 +19,7 @@ export const geocodeResultSchema = z.object({
   lat: z.string(),
   lon: z.string(),
   display_name: z.string(),
-  /** `address` is a house number. `place` is a town, ZIP code, neighbourhood or campus. */
+  /** `address` is a house number. `place` is a town, ZIP code, neighborhood or campus. */
   precision: z.enum(['address', 'street', 'place']),
 });
 export type GeocodeResult = z.infer<typeof geocodeResultSchema>;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { sizes, useColors, useIsDarkTheme } from '../../ui/theme';
 
-// Each shape is drawn upward from the origin, which lies on the ground under its centre.
+// Each shape is drawn upward from the origin, which lies on the ground under its center.
 
 function Windows({ xs, ys, color }: { xs: number[]; ys: number[]; color: ColorName }) {
   const fill = useColors()[color];

@@ -2,11 +2,13 @@ import type { AccountStorage } from '../../client/account-storage';
 import { useAccountStorage } from '../../services';
 import { useDialogs } from '../../ui/DialogProvider';
 import { useShowError } from '../../ui/ToastProvider';
+import { OUTBOX_KEY } from '../chat/client/outbox-storage';
+import { DRAFT_KEY_PREFIX } from '../listings/local-drafts';
 import { useEraseLocalAccount } from './use-erase-local-account';
 
 const unsavedWorkKinds = [
-  { keyPrefix: 'draft/', description: 'unsaved listing changes' },
-  { keyPrefix: 'outbox/', description: 'unsent messages' },
+  { keyPrefix: DRAFT_KEY_PREFIX, description: 'unsaved listing changes' },
+  { keyPrefix: OUTBOX_KEY, description: 'unsent messages' },
 ];
 
 async function listUnsavedWork(storage: AccountStorage): Promise<string[]> {

@@ -6,7 +6,7 @@ import { SignOutButton } from '../accounts/SignOutButton';
 import { CAMPUS_MAP_HEIGHT } from './CampusCard';
 import { ChooseCampusForm } from './ChooseCampusForm';
 import { NewCampusForm } from './NewCampusForm';
-import { useCampusOptionsQuery } from './queries';
+import { useCampusOptions } from './queries';
 
 const skeleton = (
   <>
@@ -18,13 +18,11 @@ const skeleton = (
 );
 
 export function CampusConfirmScreen() {
-  const query = useCampusOptionsQuery();
+  const query = useCampusOptions();
   if (!query.data) {
     return (
       <Screen>
-        <QueryView query={query} skeleton={skeleton}>
-          {() => null}
-        </QueryView>
+        <QueryView query={query} skeleton={skeleton} />
         {!query.isFetching && <SignOutButton />}
       </Screen>
     );

@@ -1,5 +1,5 @@
 import {
-  CAMPUS_REPORT_REASONS,
+  campusReportReasons,
   campusReportReasonLabels,
   campusReportSchema,
   type CampusReportReason,
@@ -49,7 +49,7 @@ export function CampusReportSheet({ isOpen, onClose }: CampusReportSheetProps) {
     >
       <SingleChoice
         label="What's wrong?"
-        options={CAMPUS_REPORT_REASONS}
+        options={campusReportReasons}
         getLabel={(reason) => campusReportReasonLabels[reason]}
         value={form.values.reason}
         error={form.getError('reason')}

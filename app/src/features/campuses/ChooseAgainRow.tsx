@@ -4,14 +4,14 @@ import { useIsOnline } from '../../services';
 import { useDialogs } from '../../ui/DialogProvider';
 import { ListRow } from '../../ui/ListRow';
 import { useShowError, useShowToast } from '../../ui/ToastProvider';
-import { useCampusOptionsQuery, useLeaveCampus } from './queries';
+import { useCampusOptions, useLeaveCampus } from './queries';
 
 export function ChooseAgainRow() {
   const isOnline = useIsOnline();
   const { askToConfirm } = useDialogs();
   const showToast = useShowToast();
   const showError = useShowError();
-  const options = useCampusOptionsQuery().data;
+  const options = useCampusOptions().data;
   const { mutate: leaveCampus, isPending } = useLeaveCampus();
 
   async function confirmAndLeaveCampus() {

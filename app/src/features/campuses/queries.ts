@@ -7,7 +7,7 @@ import { useSessionActions } from '../accounts/session';
 
 const campusOptionsKey = ['campus-options'];
 
-export function useCampusOptionsQuery() {
+export function useCampusOptions() {
   const api = useApi();
   return useQuery({
     queryKey: campusOptionsKey,

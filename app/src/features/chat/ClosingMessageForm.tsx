@@ -3,10 +3,10 @@ import type { ListingType } from '@quadlet/core/listings/attributes';
 import { formatCount } from '@quadlet/core/text';
 import { useNavigation } from '@react-navigation/native';
 import { useApi, useIsOnline } from '../../services';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Field } from '../../ui/form/Field';
+import { SubmitButton } from '../../ui/form/SubmitButton';
 import { SwitchRow } from '../../ui/form/SwitchRow';
 import { TextField } from '../../ui/form/TextField';
 import { useDiscardGuard } from '../../ui/form/use-discard-guard';
@@ -56,12 +56,10 @@ export function ClosingMessageForm({ listingId, listingType, enquiries }: Closin
 
   const footer = (
     <>
-      <Banner tone="danger" message={form.formError} />
-      <Button
+      <SubmitButton
         label={`Send to ${formatPeopleCount(conversationIds.length)}`}
         isDisabled={!isOnline}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
+        form={form}
       />
       <Button label="Not now" variant="plain" onPress={() => navigation.goBack()} />
     </>

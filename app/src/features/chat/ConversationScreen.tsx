@@ -14,9 +14,7 @@ export function ConversationScreen({ route, navigation }: ScreenProps<'Conversat
   if (query.data) return <ConversationView conversation={query.data} />;
   return (
     <Screen isScrollable={false}>
-      <QueryView query={query} skeleton={<ThreadSkeleton />}>
-        {() => null}
-      </QueryView>
+      <QueryView query={query} skeleton={<ThreadSkeleton />} />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
-import { flattenPages } from '../../client/pages';
+import { flattenPages, pagedQueryOptions } from '../../client/pages';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useApi } from '../../services';
 import { useShowError } from '../../ui/ToastProvider';
@@ -50,11 +50,10 @@ export function useConversations(filter: ChatsFilter) {
   const api = useApi();
   return useInfiniteQuery({
     ...persistedQueryOptions,
+    ...pagedQueryOptions,
     queryKey: [...chatKeys.conversations, filter],
     queryFn: ({ pageParam }) =>
       api.request(chatEndpoints.listConversations, { query: { ...filter, cursor: pageParam } }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
   });
 }
@@ -100,4 +99,14 @@ export function createWaitingEnquiriesQuery(api: ApiClient, listingId: string) {
     queryFn: () => api.request(chatEndpoints.listWaitingEnquiries, { params: { id: listingId } }),
     staleTime: 0,
   });
+}
+
+export function useUnreadCount(): number {
+  const api = useApi();
+  const { data } = useQuery({
+    ...persistedQueryOptions,
+    queryKey: chatKeys.unreadCount,
+    queryFn: () => api.request(chatEndpoints.getUnreadCount),
+  });
+  return data?.unreadCount ?? 0;
 }

@@ -1,10 +1,11 @@
-import { listingTypeLabels, type ListingType } from '@quadlet/core/listings/attributes';
+import type { ListingType } from '@quadlet/core/listings/attributes';
+import { formatListingType } from '@quadlet/core/listings/format';
 import { Badge } from '../../ui/Badge';
 
 interface ListingTypeBadgeProps {
   listing: { type: ListingType; needsRoom?: boolean };
 }
 
-export function ListingTypeBadge({ listing: { type, needsRoom } }: ListingTypeBadgeProps) {
-  return <Badge tone={type} label={needsRoom ? 'Needs a room' : listingTypeLabels[type]} />;
+export function ListingTypeBadge({ listing }: ListingTypeBadgeProps) {
+  return <Badge tone={listing.type} label={formatListingType(listing)} />;
 }

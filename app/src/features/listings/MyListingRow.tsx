@@ -1,6 +1,7 @@
 import { formatMonthlyPrice } from '@quadlet/core/listings/format';
 import type { OwnListingSummary } from '@quadlet/core/listings/own-listing';
 import { hasEnded } from '@quadlet/core/listings/status';
+import { formatCount } from '@quadlet/core/text';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -23,8 +24,7 @@ import { useListingActions } from './use-listing-actions';
 
 function formatActivity({ status, saveCount, enquiryCount }: OwnListingSummary): string {
   if (status === 'draft') return 'Not published yet';
-  const saves = `${saveCount} ${saveCount === 1 ? 'save' : 'saves'}`;
-  return `${saves} · ${enquiryCount} ${enquiryCount === 1 ? 'enquiry' : 'enquiries'}`;
+  return `${formatCount(saveCount, 'save')} · ${formatCount(enquiryCount, 'enquiry', 'enquiries')}`;
 }
 
 export const MyListingRow = memo(function MyListingRow({

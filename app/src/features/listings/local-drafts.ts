@@ -3,7 +3,7 @@ import type { AccountStorage } from '../../client/account-storage';
 import type { PhotoPicker } from '../../ports';
 import { editorValuesSchema } from './editor/editor-values';
 
-const KEY_PREFIX = 'draft/';
+export const DRAFT_KEY_PREFIX = 'draft/';
 
 /** The editor's unsaved work on this device. */
 const localDraftSchema = z.object({
@@ -16,7 +16,7 @@ export type LocalDraft = z.infer<typeof localDraftSchema>;
 
 /** Without `listingId`, returns the key of the one new listing that was never saved. */
 export function getDraftKey(listingId = 'new'): string {
-  return KEY_PREFIX + listingId;
+  return DRAFT_KEY_PREFIX + listingId;
 }
 
 export async function readLocalDraft(
@@ -33,7 +33,7 @@ export async function readLocalDraft(
 }
 
 async function listDraftKeys(storage: AccountStorage): Promise<string[]> {
-  return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(DRAFT_KEY_PREFIX));
 }
 
 /** Returns the title of each draft, and the `listingId` that `getDraftKey` takes for it. */
@@ -41,7 +41,7 @@ export async function listLocalDrafts(storage: AccountStorage) {
   const summaries: { listingId: string | undefined; title: string }[] = [];
   for (const key of await listDraftKeys(storage)) {
     const draft = await readLocalDraft(storage, key);
-    const listingId = key === getDraftKey() ? undefined : key.slice(KEY_PREFIX.length);
+    const listingId = key === getDraftKey() ? undefined : key.slice(DRAFT_KEY_PREFIX.length);
     if (draft) summaries.push({ listingId, title: draft.values.title });
   }
   return summaries;

@@ -9,6 +9,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
+import { flattenPages, pagedQueryOptions } from '../../client/pages';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useAccountStorage, useApi } from '../../services';
 import { listLocalDrafts } from './local-drafts';
@@ -37,7 +38,7 @@ export function useOpenedCard(listingId: string): ListingCard | undefined {
   return useQuery<ListingCard>({ queryKey: getOpenedCardKey(listingId), queryFn: skipToken }).data;
 }
 
-/** Updates the heart on Listing Detail, whether it shows the listing or still the card. */
+/** Updates `isSaved` on Listing Detail, whether it shows the listing or still the card. */
 export function setDetailSaved(queryClient: QueryClient, listingId: string, isSaved: boolean) {
   for (const queryKey of [getListingKey(listingId), getOpenedCardKey(listingId)]) {
     queryClient.setQueryData<ListingCard | null>(
@@ -66,12 +67,11 @@ export function useOwnListings() {
   const api = useApi();
   return useInfiniteQuery({
     ...persistedQueryOptions,
+    ...pagedQueryOptions,
     queryKey: ['own-listings'],
     queryFn: ({ pageParam: cursor }) =>
       api.request(listingEndpoints.listOwnListings, { query: { cursor } }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

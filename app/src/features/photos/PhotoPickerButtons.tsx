@@ -43,8 +43,7 @@ export function PhotoPickerButtons({ photoCount, onPick }: PhotoPickerButtonsPro
     async onSuccess(result) {
       if (result.status !== 'picked') return;
       onPick(result.uris.slice(0, maxCount));
-      for (const surplusUri of result.uris.slice(maxCount))
-        await photoPicker.deletePhoto(surplusUri);
+      for (const excessUri of result.uris.slice(maxCount)) await photoPicker.deletePhoto(excessUri);
     },
     onError: useShowError(),
   });

@@ -11,7 +11,7 @@ import { TextField } from '../../ui/form/TextField';
 import { spacing } from '../../ui/theme';
 import { AddressSuggestions } from './AddressSuggestions';
 import { PinMap } from './PinMap';
-import { useGeocodeQuery } from './queries';
+import { useGeocodeResults } from './queries';
 import { useAddressPin, type AddressValue } from './use-address-pin';
 
 const MIN_QUERY_LENGTH = 3;
@@ -29,7 +29,7 @@ export function AddressField({ value, onChange, center, label, hint, error }: Ad
   const [isEditing, setIsEditing] = useState(false);
   const queryText = value.addressText.trim();
   const isSearching = isEditing && queryText.length >= MIN_QUERY_LENGTH;
-  const query = useGeocodeQuery(isSearching ? queryText : null);
+  const query = useGeocodeResults(isSearching ? queryText : null);
   const { point, unappliedResult, ...pin } = useAddressPin(value, onChange);
   const needsConfirmation = point !== undefined && value.point === null;
 

@@ -11,7 +11,7 @@ const waitForDelay = (delayMs: number) =>
   new Promise<void>((resolve) => setTimeout(resolve, delayMs));
 
 /** Searches as `text` changes, with at most one request a second. Null searches for nothing. */
-export function useGeocodeQuery(text: string | null) {
+export function useGeocodeResults(text: string | null) {
   const api = useApi();
   const nextRequestTimeRef = useRef(0);
 

@@ -8,7 +8,7 @@ export function RoommateProfileEditorScreen() {
   if (query.data) return <RoommateProfileForm profile={query.data.profile} />;
   return (
     <Screen>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} />
     </Screen>
   );
 }

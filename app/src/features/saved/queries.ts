@@ -10,7 +10,7 @@ import {
 } from '@tanstack/react-query';
 import type { ApiClient } from '../../client/api-client';
 import { getErrorMessage } from '../../client/errors';
-import { flattenPages, mapPageItems, type Pages } from '../../client/pages';
+import { flattenPages, mapPageItems, pagedQueryOptions, type Pages } from '../../client/pages';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useApi } from '../../services';
 import { useShowToast } from '../../ui/ToastProvider';
@@ -27,11 +27,10 @@ const favoritesKey = ['favorites'];
 function createFavoritesQuery(api: ApiClient) {
   return infiniteQueryOptions({
     ...persistedQueryOptions,
+    ...pagedQueryOptions,
     queryKey: favoritesKey,
     queryFn: ({ pageParam: cursor }) =>
       api.request(savedEndpoints.listFavorites, { query: { cursor } }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
     // Availability can change at any time, so each visit to the tab refetches.
     staleTime: 0,

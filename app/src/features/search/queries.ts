@@ -15,7 +15,7 @@ import {
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
-import { flattenPages, mapPageItems, type Pages } from '../../client/pages';
+import { flattenPages, mapPageItems, pagedQueryOptions, type Pages } from '../../client/pages';
 import { persistedQueryOptions } from '../../client/query-cache';
 import { useRefetchOnFocus } from '../../client/use-refetch-on-focus';
 import { useApi, useIsOnline } from '../../services';
@@ -48,13 +48,12 @@ export function useSearchResults(
   const queryKey = isDefault ? [DEFAULT_RESULTS_KIND] : [SEARCH_RESULTS_KIND, filter, sort];
   const query = useInfiniteQuery({
     ...persistedQueryOptions,
+    ...pagedQueryOptions,
     ...usePreviousDataOptions(),
     ...(isScrolled && scrolledListOptions),
     queryKey,
     queryFn: ({ pageParam: cursor }) =>
       api.request(searchEndpoints.searchListings, { query: { ...filter, sort, cursor } }),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
   });
 

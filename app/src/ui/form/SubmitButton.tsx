@@ -2,7 +2,10 @@ import type { ComponentProps } from 'react';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
-interface SubmitButtonProps extends Pick<ComponentProps<typeof Button>, 'label' | 'variant'> {
+interface SubmitButtonProps extends Pick<
+  ComponentProps<typeof Button>,
+  'label' | 'variant' | 'isDisabled'
+> {
   /** From `useForm`. */
   form: { formError: string | undefined; isSubmitting: boolean; submit: () => void };
 }

@@ -6,7 +6,7 @@ import type { ChatStore } from './chat-store';
 import { coalesceCalls } from './coalesce-calls';
 
 /** Exists only while there are unsent messages, which is how Sign Out knows to ask first. */
-const OUTBOX_KEY = 'outbox/messages';
+export const OUTBOX_KEY = 'outbox/messages';
 
 const entriesSchema = z
   .array(z.object({ id: z.string(), conversationId: z.string(), content: messageContentSchema }))

@@ -24,7 +24,7 @@ function isSameGroup(earlier: Message | undefined, later: Message | undefined): 
   );
 }
 
-/** Looks only at the two neighbours, so its cost does not grow with the thread. */
+/** Looks only at the two neighbors, so its cost does not grow with the thread. */
 export function getMessageLayout(
   previous: Message | undefined,
   message: Message,

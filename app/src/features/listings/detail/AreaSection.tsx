@@ -14,7 +14,7 @@ const MAX_CAMPUS_DISTANCE_METERS = 1200;
 const MIN_RADIUS_METERS = MAX_OFFSET_METERS * 2;
 /** Keeps the campus marker clear of the map's edge. */
 const CAMPUS_MARGIN_RATIO = 1.3;
-/** 20% opacity, as the last two digits of a hex colour. */
+/** 20% opacity, as the last two digits of a hex color. */
 const CIRCLE_ALPHA_HEX = '33';
 
 function getMapBounds(center: Point, campus: Point): BoundingBox {

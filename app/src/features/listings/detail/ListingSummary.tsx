@@ -1,8 +1,7 @@
 import { formatDateRange } from '@quadlet/core/dates';
 import { spaceKindLabels } from '@quadlet/core/listings/attributes';
 import type { ListingCard } from '@quadlet/core/listings/card';
-import { formatBathrooms, formatBedrooms, formatMiles } from '@quadlet/core/listings/format';
-import { formatWalkingTime } from '@quadlet/core/search/walking-time';
+import { formatBathrooms, formatBedrooms } from '@quadlet/core/listings/format';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -10,6 +9,7 @@ import { Badge } from '../../../ui/Badge';
 import { Column, Row } from '../../../ui/Layout';
 import { Heading } from '../../../ui/Text';
 import { useToday } from '../../accounts/session';
+import { formatDistance } from '../../search/format';
 import { ListingTypeBadge } from '../ListingTypeBadge';
 import { FactRow } from './FactRow';
 
@@ -22,12 +22,6 @@ function describeSpace({ space, bedrooms, bathrooms }: ListingCard) {
   return space === 'whole_place'
     ? { text: `${spaceLabel} · ${rooms}` }
     : { text: spaceLabel, detail: `Whole home: ${rooms}` };
-}
-
-function formatDistance(miles: number): string {
-  return [`${formatMiles(miles)} from campus`, formatWalkingTime(miles)]
-    .filter(Boolean)
-    .join(' · ');
 }
 
 /** The part of the screen that a card has the data for. */

@@ -14,7 +14,7 @@ function SavedListingEditor({ listingId }: { listingId: string }) {
   if (!hasRefreshed || query.data === undefined) {
     return (
       <Screen>
-        <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+        <QueryView query={{ ...query, data: undefined }} />
       </Screen>
     );
   }

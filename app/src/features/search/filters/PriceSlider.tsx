@@ -68,6 +68,6 @@ export function PriceSlider({
 
 const styles = StyleSheet.create({
   slider: { marginHorizontal: -spacing.sm },
-  // The track runs between the centres of the thumbs at its two ends.
+  // The track runs between the centers of the thumbs at its two ends.
   chart: { margin: sizes.touchTarget / 2, marginTop: spacing.none },
 });

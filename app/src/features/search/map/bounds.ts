@@ -24,7 +24,7 @@ export function getZoom([west, , east]: BoundingBox, mapWidth: number): number {
   return Math.log2((360 * mapWidth) / (TILE_SIZE * (east - west)));
 }
 
-/** Zooms in by `zoomDelta` levels, or out when it is negative, and centres on `center`. */
+/** Zooms in by `zoomDelta` levels, or out when it is negative, and centers on `center`. */
 export function zoomBounds(
   bounds: BoundingBox,
   zoomDelta: number,

@@ -12,7 +12,7 @@ const MAX_RANGES_PER_STREET = 16;
 
 const placeColumns = ['id', 'kind', 'name', 'city', 'state', 'lat', 'lon', 'zipCount'] as const;
 
-/** Finds the towns, neighbourhoods and ZIP codes that have one of `keys`. */
+/** Finds the towns, neighborhoods and ZIP codes that have one of `keys`. */
 export const findLocalities = prepareQuery<{ keys: string[] }, Place>((db, bind) =>
   db
     .selectFrom('places')

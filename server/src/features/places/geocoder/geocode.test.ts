@@ -101,7 +101,7 @@ describe('addresses as people type them', () => {
 });
 
 describe('house numbers', () => {
-  it('interpolates between close neighbours', async () => {
+  it('interpolates between close neighbors', async () => {
     expect(await getFirstResult('110 N Willson Ave')).toMatchObject({
       precision: 'address',
       lat: '45.680500',

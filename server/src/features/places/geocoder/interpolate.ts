@@ -1,7 +1,7 @@
 import { getDistanceMeters, movePoint, type Point } from '@quadlet/core/geo';
 import type { AddressRange } from './find-places';
 
-/** From a street's centre line to the houses on one side. */
+/** From a street's center line to the houses on one side. */
 const SETBACK_METERS = 10;
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {

@@ -8,7 +8,7 @@ import { getNameCost } from './name-cost';
 import { isInSearchRadius, type SearchArea } from './search-area';
 import type { Token } from './token';
 
-/** Postal towns and municipalities overlap, so a valid query can name a neighbouring town. */
+/** Postal towns and municipalities overlap, so a valid query can name a neighboring town. */
 const NEIGHBORING_TOWN_RADIUS_METERS = 25_000;
 
 /** A lone "St" or "N" belongs to the street. It is neither Street, Maryland nor half of "Newark". */

@@ -9,7 +9,7 @@ export interface HouseLocation {
   zip: string | null;
 }
 
-/** Between neighbours that are further apart, the street may bend or break off. */
+/** Between neighbors that are further apart, the street may bend or break off. */
 const MAX_NEIGHBOR_DISTANCE_METERS = 250;
 
 const getLowNumber = (range: AddressRange) => Math.min(range.fromNumber, range.toNumber);

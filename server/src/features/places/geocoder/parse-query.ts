@@ -32,7 +32,7 @@ function removeBuildingName(text: string): string {
   return isNumberedStreet ? remainder : remainder.replace(UNDELIMITED_BUILDING_NAME_PATTERN, '');
 }
 
-/** Extracts the parts of `text` that can be recognised without the gazetteer. */
+/** Extracts the parts of `text` that can be recognized without the gazetteer. */
 export function parseQuery(text: string): AddressQuery {
   const addressText = removeBuildingName(splitUnits(text.replace(REMARK_PATTERN, ' ')).remainder)
     .replace(UNSPACED_NUMBER_PATTERN, '$& ')

@@ -18,7 +18,7 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
-/** Unlike "Park" or "Heights", these do not occur in the names of neighbourhoods. */
+/** Unlike "Park" or "Heights", these do not occur in the names of neighborhoods. */
 const STREET_WORDS = new Set(
   'alley avenue boulevard broadway circle court drive highway lane parkway pike place road street terrace trail way'.split(
     ' ',

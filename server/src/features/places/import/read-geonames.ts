@@ -44,7 +44,7 @@ function getTownKey({ name, state }: Pick<Town, 'name' | 'state'>): string {
 
 const getPointKey = ({ lat, lon }: Point) => `${lat},${lon}`;
 
-/** GeoNames puts many campus and PO box codes at their county's centre, which towns then share. */
+/** GeoNames puts many campus and PO box codes at their county's center, which towns then share. */
 function findSharedPointKeys(zipCodes: ZipCode[]): Set<string> {
   const cityByPointKey = new Map(zipCodes.map((zipCode) => [getPointKey(zipCode), zipCode.city]));
   return new Set(

@@ -4,7 +4,7 @@ import { createNodeIndex, type NodeIndex } from './node-index';
 import { readOsmBlocks, type OsmTags } from './osm-elements';
 import { createPointRange, parseHouseNumber, type PlaceRecord } from './place-record';
 
-/** A building's centre is the mean of at most this many of its corners, which bounds the memory. */
+/** A building's center is the mean of at most this many of its corners, which bounds the memory. */
 const MAX_CORNER_COUNT = 16;
 const AREA_TYPES = new Set(['neighbourhood', 'quarter', 'suburb']);
 /** Separates "4802;4816" and "113-115", but not Queens's "35-12". */

@@ -1,6 +1,6 @@
 export const STYLESHEET_PATH = '/console/styles.css';
 
-/** Extends `pageStyles`, which declares the colours for both themes. */
+/** Extends `pageStyles`, which declares the colors for both themes. */
 export const consoleStyles = `
 body { max-width: 1080px; }
 header { padding-bottom: 16px; border-bottom: 1px solid var(--border); }
