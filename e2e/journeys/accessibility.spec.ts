@@ -35,7 +35,7 @@ test.describe('axe finds no serious violation', { tag: '@a11y' }, () => {
 
   for (const [stage, buttonName] of [
     ['unverified', "I've verified"],
-    ['verified', 'Confirm Campus'],
+    ['verified', 'Confirm campus'],
   ] as const) {
     test(`for a student who is ${stage}`, async ({ server, openDevice }) => {
       const page = await openDevice(await createStudent(server, { stage }));

@@ -17,7 +17,7 @@ test('the first student of an unknown domain adds the campus', async ({ server, 
     .first()
     .click();
   await getButton(page, 'Confirm pin').click();
-  await getButton(page, 'Add Campus').click();
+  await getButton(page, 'Add campus').click();
 
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
   expect((await getProfile(server.db, student.id)).university).toMatchObject({
@@ -38,9 +38,9 @@ test('a student chooses another campus of the same domain', async ({ server, ope
   await openTab(page, 'Profile');
   await getButton(page, 'My campus').click();
   await getButton(page, /^Choose my campus again/).click();
-  await getButton(page, 'Choose Again').click();
+  await getButton(page, 'Choose again').click();
   await page.getByRole('radio', { name: branch.name }).click();
-  await getButton(page, 'Confirm Campus').click();
+  await getButton(page, 'Confirm campus').click();
 
   await expect(page.getByRole('tab', { name: 'Browse' })).toBeVisible();
   expect((await getProfile(server.db, student.id)).university?.id).toBe(branch.id);
@@ -55,7 +55,7 @@ test('a student reports a wrong pin', async ({ server, openDevice }) => {
   await getButton(page, /^Report a mistake/).click();
   await page.getByRole('radio', { name: 'Wrong pin' }).click();
   await getField(page, 'What should it be?').fill('By the library');
-  await getButton(page, 'Send Report').click();
+  await getButton(page, 'Send report').click();
 
   await expect(getText(page, "Thanks. We'll look into it")).toBeVisible();
   const summary = await getCampusSummary(server.db, student.campus.id);

@@ -79,11 +79,11 @@ test('a conflicting edit keeps the typed text, which can still be saved', async 
   await getField(page, 'Title').fill('Typed on this phone');
   await updateListing(poster, listing.id, { title: 'Typed on the tablet' });
 
-  await getButton(page, 'Save Changes').click();
+  await getButton(page, 'Save changes').click();
   await getButton(page, 'Cancel').click();
   await expect(getField(page, 'Title')).toHaveValue('Typed on this phone');
 
-  await getButton(page, 'Save Changes').click();
+  await getButton(page, 'Save changes').click();
   await getButton(page, 'Save my version').click();
   await expect(getButton(page, 'Manage Typed on this phone')).toBeVisible();
 });
@@ -124,7 +124,7 @@ test('changes to a listing that another device deleted are saved as a new one', 
   await getField(page, 'Title').fill('Typed on this phone');
   await poster.api.request(listingEndpoints.deleteListing, { params: { id } });
 
-  await getButton(page, 'Save Changes').click();
+  await getButton(page, 'Save changes').click();
   await expect(getText(page, 'This listing was closed or deleted')).toBeVisible();
   await getButton(page, 'Save Draft').click();
 
@@ -159,7 +159,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo']) {
     await expect(getButton(page, `Available from: Jun 1, ${year}`)).toBeVisible();
 
     await chooseDateInNextMonth(page, 'Available to', 15);
-    await getButton(page, 'Save Changes').click();
+    await getButton(page, 'Save changes').click();
     await expect(getText(page, 'Changes saved')).toBeVisible();
 
     expect(await getOwnListing(poster, listing.id)).toMatchObject({

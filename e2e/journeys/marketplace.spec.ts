@@ -19,7 +19,7 @@ test('a new student verifies, publishes a sublet and answers an enquiry', async 
   await expect(getButton(posterPhone, "I've verified")).toBeVisible();
   const [verificationMail] = await server.getMails(email);
   await openLink(posterPhone, verificationMail.links[0]);
-  await getButton(posterPhone, 'Confirm Campus').click();
+  await getButton(posterPhone, 'Confirm campus').click();
   await postSublet(posterPhone, { title, price: '$1,200' });
   await goBack(posterPhone);
   await openTab(posterPhone, 'Chats');

@@ -87,7 +87,7 @@ test('a photo is made the cover with a button', async ({ server, openDevice }) =
 
   await getButton(page, 'Photo 3 options').click();
   await getButton(page, 'Make cover').click();
-  await getButton(page, 'Save Changes').click();
+  await getButton(page, 'Save changes').click();
 
   await expect(getText(page, 'Changes saved')).toBeVisible();
   const [first, second, third] = listing.photos.map(({ id }) => ({ id }));

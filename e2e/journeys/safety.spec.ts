@@ -81,7 +81,7 @@ test.describe('safety', { tag: '@safety' }, () => {
     await getButton(seekerPhone, 'Report this message').click();
     await seekerPhone.getByRole('radio', { name: /^Scam/ }).click();
     await seekerPhone.getByRole('textbox', { name: 'Note' }).fill('She refused a tour');
-    await getButton(seekerPhone, 'Send Report').click();
+    await getButton(seekerPhone, 'Send report').click();
     await expect(getText(seekerPhone, 'Thanks for your report')).toBeVisible();
 
     const mails = await server.getMails(operator.email);
@@ -102,11 +102,11 @@ test.describe('safety', { tag: '@safety' }, () => {
     const phone = await openDevice(seeker, { launchUrl });
 
     await getButton(phone, /^Report/).click();
-    await getButton(phone, 'Send Report').click();
+    await getButton(phone, 'Send report').click();
     await expect(getText(phone, 'Choose a reason')).toBeVisible();
 
     await phone.getByRole('radio', { name: /^Wrong information/ }).click();
-    await getButton(phone, 'Send Report').click();
+    await getButton(phone, 'Send report').click();
     await getButton(phone, 'Block Priya').click();
     await getButton(phone, 'Block').click();
 

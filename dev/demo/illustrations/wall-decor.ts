@@ -33,12 +33,7 @@ function buildPrints({ primary, secondary, tertiary }: Palette): string[] {
   ];
 }
 
-export function drawPicture(
-  scene: Scene,
-  [x, y]: [number, number],
-  width: number,
-  height: number,
-): void {
+function drawPicture(scene: Scene, [x, y]: [number, number], width: number, height: number): void {
   const { palette, random } = scene;
   const xRange: Range = [x - width / 2, x + width / 2];
   const yRange: Range = [y - height / 2, y + height / 2];

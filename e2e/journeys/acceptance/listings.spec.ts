@@ -50,7 +50,7 @@ test(
     await chooseListingAction(posterPage, listing.title, 'Edit');
     await posterPage.getByRole('switch', { name: "I'm posting on behalf of someone" }).click();
     await getField(posterPage, "Owner's first name").fill('Maria');
-    await getButton(posterPage, 'Save Changes').click();
+    await getButton(posterPage, 'Save changes').click();
     await expect(getText(posterPage, 'Changes saved')).toBeVisible();
 
     const seekerPage = await openDevice(await createStudent(server, { campus: poster.campus }), {

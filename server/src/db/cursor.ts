@@ -1,6 +1,10 @@
 import { createFieldError } from '@quadlet/core/contract/errors';
+import { idSchema, timestampSchema } from '@quadlet/core/contract/fields';
 import type { Page } from '@quadlet/core/contract/page';
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** The sort key of a list that is ordered by a timestamp, then by id. */
+export const timestampKeySchema = z.tuple([timestampSchema.max(30), idSchema]);
 
 /** Returns the sort key that `cursor` holds, or throws a field error when it is malformed. */
 export function decodeCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Key {

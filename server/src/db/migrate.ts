@@ -2,6 +2,7 @@ import { runMigrations } from 'graphile-worker';
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import { ifError } from 'node:assert';
 import { silentLogger } from '../jobs/runner';
+import { acquireAdvisoryLock } from './advisory-lock';
 import { withDatabase, type Database } from './database';
 import { initialMigration } from './migrations/001-initial/migration';
 import { createPool } from './pool';
@@ -39,11 +40,11 @@ async function migrateJobQueue(databaseUrl: string): Promise<void> {
   }
 }
 
-/** Nodes that start together take turns, under an advisory lock. */
+/** An advisory lock serializes the nodes that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await withDatabase(databaseUrl, (db) =>
     db.transaction().execute(async (lockTransaction) => {
-      await sql`select pg_advisory_xact_lock(hashtext('migrate'))`.execute(lockTransaction);
+      await acquireAdvisoryLock(lockTransaction, 'migrations');
       await migrateTables(db);
       await migrateJobQueue(databaseUrl);
     }),

@@ -32,7 +32,7 @@ export function createRoute<E extends Endpoint>(
   return { endpoint, handleRequest };
 }
 
-export function getBearerToken(request: FastifyRequest): string | undefined {
+function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 

@@ -38,7 +38,7 @@ export function CampusReportSheet({ isOpen, onClose }: CampusReportSheetProps) {
   });
   if (!isOpen) return null;
 
-  const footer = <SubmitButton form={form} label="Send Report" />;
+  const footer = <SubmitButton form={form} label="Send report" />;
 
   return (
     <Sheet

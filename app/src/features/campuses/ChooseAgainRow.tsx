@@ -22,7 +22,7 @@ export function ChooseAgainRow() {
     const isConfirmed = await askToConfirm({
       title: 'Choose your campus again?',
       message: 'Your saved listings and searches on this campus will be removed.',
-      confirmLabel: 'Choose Again',
+      confirmLabel: 'Choose again',
       isDestructive: true,
     });
     if (isConfirmed) leaveCampus(undefined, { onError: showError });

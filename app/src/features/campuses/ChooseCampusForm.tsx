@@ -38,7 +38,7 @@ export function ChooseCampusForm({ domain, campuses, defaultCampus }: ChooseCamp
     <>
       {confirmation.error && <Banner tone="danger" message={getErrorMessage(confirmation.error)} />}
       <Button
-        label="Confirm Campus"
+        label="Confirm campus"
         onPress={() => confirmation.mutate(campus.id)}
         isLoading={confirmation.isPending}
         isDisabled={!isOnline}

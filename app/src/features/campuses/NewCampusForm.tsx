@@ -26,7 +26,7 @@ export function NewCampusForm({ domain, suggestedName }: NewCampusFormProps) {
   const initialValues: NewCampusValues = { name: suggestedName ?? '', point: null };
   const form = useForm({ schema: newCampusSchema, initialValues, onSubmit: creation.mutateAsync });
 
-  const footer = <SubmitButton form={form} label="Add Campus" />;
+  const footer = <SubmitButton form={form} label="Add campus" />;
 
   return (
     <Screen footer={footer} submitCount={form.submitCount}>

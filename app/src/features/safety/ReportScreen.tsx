@@ -48,7 +48,7 @@ export function ReportScreen({ route: { params: target } }: ScreenProps<'Report'
   return (
     <Screen
       submitCount={form.submitCount}
-      footer={<SubmitButton label="Send Report" form={form} />}
+      footer={<SubmitButton label="Send report" form={form} />}
     >
       <Column gap="xs">
         <Heading>{question}</Heading>

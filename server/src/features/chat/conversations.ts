@@ -2,19 +2,16 @@ import type { Conversation } from '@quadlet/core/chat/conversation';
 import type { chatEndpoints } from '@quadlet/core/chat/endpoints';
 import type { ParsedInput } from '@quadlet/core/contract/endpoint';
 import { createNotFoundError } from '@quadlet/core/contract/errors';
-import { idSchema, timestampSchema } from '@quadlet/core/contract/fields';
 import { PAGE_SIZE, type Page } from '@quadlet/core/contract/page';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { buildPage, decodeCursor } from '../../db/cursor';
+import { buildPage, decodeCursor, timestampKeySchema } from '../../db/cursor';
 import type { Database } from '../../db/database';
 import { prepareQuery, type BindParameter } from '../../db/prepared-query';
 import type { Viewer } from '../../http/viewer';
 import { bindViewer } from '../listings/visibility';
 import { buildConversation, selectConversations } from './conversation-row';
 
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
 interface PageParameters extends Viewer {
@@ -55,7 +52,7 @@ export async function listConversations(
   viewer: Viewer,
   { cursor, view, listingId }: ParsedInput<typeof chatEndpoints.listConversations>['query'],
 ): Promise<Page<Conversation>> {
-  const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_KEY;
+  const [beforeTime, beforeId] = cursor ? decodeCursor(cursor, timestampKeySchema) : FIRST_PAGE_KEY;
   const parameters = { ...viewer, isArchived: view === 'archived', beforeTime, beforeId };
   const rows = listingId
     ? await selectListingPage(context.db, { ...parameters, listingId })

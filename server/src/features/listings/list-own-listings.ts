@@ -1,15 +1,11 @@
-import { idSchema, timestampSchema } from '@quadlet/core/contract/fields';
 import { PAGE_SIZE, type Page } from '@quadlet/core/contract/page';
 import { BLANK_DRAFT_VERSION, type OwnListingSummary } from '@quadlet/core/listings/own-listing';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { buildPage, decodeCursor } from '../../db/cursor';
+import { buildPage, decodeCursor, timestampKeySchema } from '../../db/cursor';
 import type { Viewer } from '../../http/viewer';
 import { buildPhotoUrl } from '../photos/photo-url';
 import { getOwnerStatus, type ListingRow } from './own-listing';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 const saveCount = sql<number>`(select count(*) from favorites where "listingId" = listings.id)`;
 /** A conversation with no message yet is hidden from the poster, so it is not an enquiry. */
@@ -38,7 +34,7 @@ export async function listOwnListings(
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1);
   if (cursor !== undefined) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+    const [createdAt, id] = decodeCursor(cursor, timestampKeySchema);
     query = query.where(sql<boolean>`("createdAt", id) < (${createdAt}, ${id})`);
   }
 

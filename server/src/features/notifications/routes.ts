@@ -1,10 +1,13 @@
 import { notificationEndpoints } from '@quadlet/core/notifications/endpoints';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
+import { withStudentLock } from '../accounts/student-lock';
 import { registerDeviceToken, unregisterDeviceToken } from './device-tokens';
 import { getSettings, updateSettings } from './settings';
 
-export function createNotificationRoutes({ db }: Context): Route[] {
+export function createNotificationRoutes(context: Context): Route[] {
+  const { db } = context;
+
   return [
     createRoute(notificationEndpoints.registerDeviceToken, ({ viewer, body }) =>
       db
@@ -21,7 +24,9 @@ export function createNotificationRoutes({ db }: Context): Route[] {
     ),
 
     createRoute(notificationEndpoints.updateNotificationSettings, ({ viewer, body }) =>
-      updateSettings(db, viewer.userId, body),
+      withStudentLock(context, viewer, (transaction, { userId }) =>
+        updateSettings(transaction, userId, body),
+      ),
     ),
   ];
 }

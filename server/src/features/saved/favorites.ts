@@ -1,18 +1,14 @@
 import { createNotFoundError } from '@quadlet/core/contract/errors';
-import { idSchema, timestampSchema } from '@quadlet/core/contract/fields';
 import { PAGE_SIZE, type Page } from '@quadlet/core/contract/page';
 import type { Favorite } from '@quadlet/core/saved/favorite';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../context';
-import { buildPage, decodeCursor } from '../../db/cursor';
+import { buildPage, decodeCursor, timestampKeySchema } from '../../db/cursor';
 import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
 import { buildListingCard, selectListingCards } from '../listings/card';
 import { isVisibleTo } from '../listings/visibility';
 import { isBlockedBetween } from '../safety/blocked-users';
-
-const cursorSchema = z.tuple([timestampSchema.max(30), idSchema]);
 
 export async function addFavorite(db: Database, viewer: Viewer, listingId: string, now: Date) {
   const { priceMonthly } = await db
@@ -51,7 +47,7 @@ function listFavoriteRows(db: Database, viewer: Viewer, cursor: string | undefin
     .orderBy('favorites.listingId', 'desc')
     .limit(PAGE_SIZE + 1);
   if (cursor) {
-    const [createdAt, listingId] = decodeCursor(cursor, cursorSchema);
+    const [createdAt, listingId] = decodeCursor(cursor, timestampKeySchema);
     query = query.where(
       sql<boolean>`(favorites."createdAt", favorites."listingId") < (${createdAt}, ${listingId})`,
     );

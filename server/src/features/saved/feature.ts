@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
-import { createPriceDropHandler } from './price-drop';
+import { createPriceDropHandler } from './price-drop-job';
 import { createSavedRoutes } from './routes';
 import { savedUserData } from './user-data';
 

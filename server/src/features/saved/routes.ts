@@ -1,6 +1,7 @@
 import { savedEndpoints } from '@quadlet/core/saved/endpoints';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
+import { withStudentLock } from '../accounts/student-lock';
 import { addFavorite, listFavorites, removeFavorite } from './favorites';
 
 export function createSavedRoutes(context: Context): Route[] {
@@ -11,7 +12,9 @@ export function createSavedRoutes(context: Context): Route[] {
     ),
 
     createRoute(savedEndpoints.addFavorite, ({ viewer, body }) =>
-      addFavorite(db, viewer, body.listingId, clock.now()),
+      withStudentLock(context, viewer, (transaction, student) =>
+        addFavorite(transaction, student, body.listingId, clock.now()),
+      ),
     ),
 
     createRoute(savedEndpoints.removeFavorite, ({ viewer, params }) =>

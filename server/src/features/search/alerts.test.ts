@@ -19,7 +19,7 @@ import {
 } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import fc from 'fast-check';
-import { enqueueListingAlerts } from './alerts';
+import { enqueueListingAlerts } from './match-listing-job';
 import { ALERT_GROUPING_WINDOW_MS } from './push-alerts-job';
 import { searchUserData } from './user-data';
 

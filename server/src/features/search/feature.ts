@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import type { Feature } from '../../feature';
-import { createMatchListingHandler } from './alerts';
+import { createMatchListingHandler } from './match-listing-job';
 import { createPushAlertsHandler } from './push-alerts-job';
 import { createSearchRoutes } from './routes';
 import { searchUserData } from './user-data';

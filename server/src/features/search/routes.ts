@@ -1,6 +1,7 @@
 import { searchEndpoints } from '@quadlet/core/search/endpoints';
 import type { Context } from '../../context';
 import { createRoute, type Route } from '../../http/route';
+import { withStudentLock } from '../accounts/student-lock';
 import { getComparablePrices } from './comparable-prices';
 import { findFilterToDrop } from './filter-to-drop';
 import { getMapPoints } from './map-points';
@@ -41,9 +42,9 @@ export function createSearchRoutes(context: Context): Route[] {
     })),
 
     createRoute(searchEndpoints.saveSearch, ({ viewer, body }) =>
-      db
-        .transaction()
-        .execute((transaction) => saveSearch(transaction, viewer.userId, body.filter, clock.now())),
+      withStudentLock(context, viewer, (transaction, { userId }) =>
+        saveSearch(transaction, userId, body.filter, clock.now()),
+      ),
     ),
 
     createRoute(searchEndpoints.deleteSavedSearch, ({ viewer, params }) =>

@@ -4,7 +4,6 @@ import { normalizeFilter, type ListingFilter } from '@quadlet/core/search/filter
 import { MAX_SAVED_SEARCHES, type SavedSearch } from '@quadlet/core/search/saved-search';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import { lockUser } from '../accounts/lock-user';
 import { buildCriteria } from './criteria';
 
 function selectSavedSearches(db: Database, userId: string) {
@@ -18,16 +17,16 @@ export function listSavedSearches(db: Database, userId: string): Promise<SavedSe
   return selectSavedSearches(db, userId).orderBy('createdAt', 'desc').execute();
 }
 
-/** Returns the existing search when `userId` has already saved an equal filter. */
+/**
+ * Returns the existing search when `userId` has already saved an equal filter.
+ * Call under `withStudentLock`, so that the limit holds under concurrency.
+ */
 export async function saveSearch(
   transaction: Database,
   userId: string,
   filter: ListingFilter,
   now: Date,
 ): Promise<SavedSearch> {
-  // The lock makes the limit and the duplicate check hold under concurrent requests.
-  await lockUser(transaction, userId);
-
   const filterJson = JSON.stringify(normalizeFilter(filter));
   const searches = await selectSavedSearches(transaction, userId)
     .select(sql<boolean>`filter = ${filterJson}`.as('isDuplicate'))

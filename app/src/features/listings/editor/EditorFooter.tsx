@@ -59,7 +59,7 @@ export function EditorFooter({ form, isDraft }: { form: EditorForm; isDraft: boo
             <Button label="Publish" {...getButtonProps('publish')} />
           </>
         ) : (
-          <Button label="Save Changes" {...getButtonProps('save')} />
+          <Button label="Save changes" {...getButtonProps('save')} />
         )}
       </Row>
     </>

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../../ports';
 
 export const MAX_FRAMES_PER_WINDOW = 200;
-export const RATE_WINDOW_MS = 10 * SECOND_MS;
+const RATE_WINDOW_MS = 10 * SECOND_MS;
 
 /**
  * Returns a function that counts one frame for `key`, and is false past the limit. The count is

@@ -1,11 +1,10 @@
 import { getEmailKey } from '@quadlet/core/accounts/email';
-import { idSchema, timestampSchema } from '@quadlet/core/contract/fields';
 import { html } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
 import { sql, type NotNull } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../context';
-import { buildPage, decodeCursor } from '../../../db/cursor';
+import { buildPage, decodeCursor, timestampKeySchema } from '../../../db/cursor';
 import type { Database } from '../../../db/database';
 import { parseForm } from '../../../http/page-forms';
 import {
@@ -16,8 +15,6 @@ import {
   renderTime,
 } from './components';
 import { listQuerySchema, sendConsolePage } from './layout';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 async function listBannedUsers(db: Database, { cursor, search }: z.infer<typeof listQuerySchema>) {
   let query = db
@@ -36,7 +33,7 @@ async function listBannedUsers(db: Database, { cursor, search }: z.infer<typeof 
     .limit(CONSOLE_PAGE_SIZE + 1);
   if (search) query = query.where('emailKey', '=', getEmailKey(search));
   if (cursor) {
-    const sortKey = decodeCursor(cursor, sortKeySchema);
+    const sortKey = decodeCursor(cursor, timestampKeySchema);
     query = query.where(sql<boolean>`("bannedAt", users.id) < (${sql.join(sortKey)})`);
   }
   return buildPage(await query.execute(), CONSOLE_PAGE_SIZE, ({ bannedAt, id }) => [bannedAt, id]);

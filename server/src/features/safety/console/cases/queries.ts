@@ -2,7 +2,7 @@ import { createNotFoundError } from '@quadlet/core/contract/errors';
 import { idSchema, timestampSchema } from '@quadlet/core/contract/fields';
 import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
-import { buildPage, decodeCursor } from '../../../../db/cursor';
+import { buildPage, decodeCursor, timestampKeySchema } from '../../../../db/cursor';
 import type { Database } from '../../../../db/database';
 import type { CaseResolution, Evidence } from '../../../../db/tables/safety';
 import type { CaseReason } from '../../labels';
@@ -12,7 +12,6 @@ const MAX_SHOWN_REPORTS = 200;
 const MAX_RELATED_CASES = 10;
 
 const queueSortKeySchema = z.tuple([z.int32(), timestampSchema, idSchema]);
-const closedSortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 function selectCases(db: Database) {
   return db
@@ -60,7 +59,7 @@ export async function listClosedCases(db: Database, cursor: string | undefined) 
     .orderBy('cases.id', 'desc')
     .limit(CONSOLE_PAGE_SIZE + 1);
   if (cursor) {
-    const previousKey = decodeCursor(cursor, closedSortKeySchema);
+    const previousKey = decodeCursor(cursor, timestampKeySchema);
     query = query.where(sql<boolean>`("closedAt", cases.id) < (${sql.join(previousKey)})`);
   }
   return buildPage(await query.execute(), CONSOLE_PAGE_SIZE, (row) => [row.closedAt, row.id]);
