@@ -39,6 +39,8 @@ export default {
   testTimeout: 60_000,
   // Each worker holds about 15 of PostgreSQL's default 100 connections.
   maxWorkers: 3,
+  // The default of 500 ms can report a slow exit on a busy machine as a leak.
+  workerGracefulExitTimeout: 5000,
   projects: [
     {
       ...nodeProject,
