@@ -207,7 +207,7 @@ describe('offensive text', () => {
 });
 
 it('has no unbounded repetition in any pattern, so matching is linear in the text', () => {
-  const patterns = [scamRules, discriminationRules, contactRules, offensiveRules].flatMap(
+  const allSignals = [scamRules, discriminationRules, contactRules, offensiveRules].flatMap(
     ({ lookAlikes, rules }) => [
       lookAlikes,
       ...rules.flatMap(({ signals, topics = [], cues, exception = [] }) =>
@@ -217,7 +217,7 @@ it('has no unbounded repetition in any pattern, so matching is linear in the tex
   );
   const escapesAndCharacterClasses = /\\.|\[(?:\\.|[^\]])*\]/g;
 
-  for (const { source } of patterns) {
+  for (const { source } of allSignals.map((signal) => signal.getRegExp())) {
     expect(source.replace(escapesAndCharacterClasses, '')).not.toMatch(/[*+]|,\}/);
   }
 });

@@ -1,4 +1,4 @@
-import { compileSignal } from './pattern';
+import { defineSignal } from './pattern';
 import type { RuleSet } from './rule';
 
 const MAILBOX = '[\\w.+-]{1,64}';
@@ -8,7 +8,7 @@ const MAIL_PROVIDER = '(g ?mail|yahoo|hotmail|icloud|proton ?mail|aol|outlook ?\
 const AT_SYMBOL = '( ?@ ?| ?[\\[\\({<]at[\\]\\)}>] ?|[_-]at[_-])';
 const DOT_WORD = '( dot | ?[\\[\\({<](dot|\\.)[\\]\\)}>] ?|[_-]dot[_-])';
 
-const emailAddress = compileSignal(
+const emailAddress = defineSignal(
   `${MAILBOX}@([a-z\\d-]{1,40}\\.){1,4}[a-z]{2,12}`,
   `${MAILBOX}${AT_SYMBOL}(${DOMAIN_LABEL}(\\.| \\. |${DOT_WORD})){1,3}${TOP_LEVEL_DOMAIN}`,
   `${MAILBOX} at (${DOMAIN_LABEL}${DOT_WORD}){1,3}${TOP_LEVEL_DOMAIN}`,
@@ -20,7 +20,7 @@ const emailAddress = compileSignal(
 const SEPARATOR = '[ ._*/|~•·‐-―\\(\\)-]';
 const DIGIT_WORD = '(zero|oh|one|two|three|four|five|six|seven|eight|nine)';
 
-const phoneNumber = compileSignal(
+const phoneNumber = defineSignal(
   `(\\+?1${SEPARATOR}?)?\\(?\\d[\\do]{2}${SEPARATOR}{0,3}\\d[\\dol]{2}${SEPARATOR}{0,3}[\\dol]{2}[ -]?[\\dol]{2}`,
   `\\+\\d(${SEPARATOR}{0,2}\\d){9,13}`,
   `\\d(${SEPARATOR}{1,3}\\d){9,10}`,
@@ -35,7 +35,7 @@ const HANDLE = '[a-z][\\w.]{1,30}\\w';
 /** Has a digit, dot or underscore, which an ordinary word lacks. */
 const DISTINCT_HANDLE = '[a-z]{1,30}([._#][a-z\\d]|\\d)[\\w.]{0,30}';
 
-const socialHandle = compileSignal(
+const socialHandle = defineSignal(
   `(${PLATFORM}|dm|follow|add|find|message|contact|reach) ~3 \\(?@${HANDLE}`,
   `@${HANDLE} on ${PLATFORM}|@${DISTINCT_HANDLE}`,
   `(?<!(it|this|posted|listed|also) on )${PLATFORM}(,? (id|handle|username)( is|:)?| ?:) ?${HANDLE}`,
@@ -49,7 +49,7 @@ const ADVICE = 'stay private here. Students can reach you in chat.';
 export const contactRules: RuleSet = {
   flag: 'contact',
   isNegatable: false,
-  lookAlikes: compileSignal(
+  lookAlikes: defineSignal(
     // Three round prices, a date, a span of years, a floor area and an employer.
     '\\d\\d[05]( | ?/ ?)\\d\\d[05]( | ?/ ?)[12]\\d\\d[05]|\\$\\d{3,5}',
     '\\d\\d?[./-]\\d\\d?[./-]20\\d\\d|20\\d\\d-\\d\\d-\\d\\d|20\\d\\d ?- ?20\\d\\d',

@@ -1,5 +1,5 @@
 import { NOT } from './negation';
-import { compileSignal, joinAlternatives, joinNearby, listVerbs, listWords } from './pattern';
+import { defineSignal, joinAlternatives, joinNearby, listVerbs, listWords } from './pattern';
 import { CHILD, IDENTITY, PERSON, protectedGroups, SERVICE_ANIMAL } from './protected-groups';
 import type { Rule, RuleSet } from './rule';
 
@@ -34,7 +34,7 @@ const REFUSAL = joinAlternatives(
 const RESPOND = listVerbs(`apply, bother, message, contact, inquire, reply, respond, reach out,
   work out`);
 /** Sends the reader away, so it applies to a group named anywhere in its sentence. */
-const dismissal = compileSignal(
+const dismissal = defineSignal(
   `${NOT} ~2 ${RESPOND}`,
   `${NOT} ~4 (fit|match|for you|(place|house|home|room) for)`,
   listWords(`elsewhere, somewhere else, another place, something else, stay away, stay out,
@@ -71,7 +71,7 @@ const FACILITY = listWords(`access, accessible, accessibility, friendly, ramp, l
   proofed, care, gate, lock, pool, food, cooking, cuisine, restaurant, grocer, grocery, groceries,
   market, student center, student association, student union, student office, student services`);
 
-const lookAlikes = compileSignal(
+const lookAlikes = defineSignal(
   // The writers describe themselves or their neighbors.
   `${RESIDENTS} (${COUNT} ~2 )?${IDENTITY}(?! ~9 ${SAME_GROUP_REQUEST})|(i|we) speak`,
   `((i|we|neighbors) (have|don't have)|there are|${RESIDENTS} ${COUNT} ~3 with) (no |an? )?(pets or )?${CHILD}`,
@@ -89,22 +89,22 @@ const lookAlikes = compileSignal(
   `${NOT} (allowed|permitted) (in|on|to use) the (pool|gym|hot tub|roof|sauna)`,
 );
 
-const sameGroupRequest = compileSignal(SAME_GROUP_REQUEST);
+const sameGroupRequest = defineSignal(SAME_GROUP_REQUEST);
 
 const rules = protectedGroups.flatMap(({ label, excluded, preferred }): Rule[] => {
   const reason = `Fair housing law doesn't allow an ad that excludes people ${label}.`;
-  const prohibition = compileSignal(
+  const prohibition = defineSignal(
     `${NONE} ${EARLIER_LIST_ITEMS}(${LINKING_WORD} ){0,6}${excluded}`,
     `(extra|additional|higher) ~5 (per|for each) ${excluded}`,
     `no ~5 (includes|including|even|goes for) ~1 ${excluded}`,
     `${excluded}[ -]free ${listWords('building, home, house, household, community, complex, property, zone')}`,
   );
-  const refusal = compileSignal(joinNearby(REFUSAL, excluded, 7));
-  const preference = compileSignal(
+  const refusal = defineSignal(joinNearby(REFUSAL, excluded, 7));
+  const preference = defineSignal(
     `${PREFERENCE} ~6 ${preferred}`,
     `${preferred}(-| ~2 )${PREFERRED}`,
   );
-  const group = compileSignal(excluded, preferred);
+  const group = defineSignal(excluded, preferred);
   const topics = [group];
   return [
     { topics, signals: [prohibition], reason },

@@ -1,6 +1,6 @@
 import type { Finding } from '../finding';
 import { isNegatedAt } from './negation';
-import type { Rule, RuleSet } from './rule';
+import type { Rule, RuleSet, Signal } from './rule';
 import { splitSegments } from './segments';
 
 const MASK = '[...]';
@@ -10,19 +10,20 @@ interface Span {
   end: number;
 }
 
-function findSpan(segment: string, signal: RegExp, isNegatable: boolean): Span | undefined {
+function findSpan(segment: string, signal: Signal, isNegatable: boolean): Span | undefined {
+  const regExp = signal.getRegExp();
   // Not `matchAll`, which copies the regular expression on each call.
-  signal.lastIndex = 0;
-  for (let match = signal.exec(segment); match; match = signal.exec(segment)) {
+  regExp.lastIndex = 0;
+  for (let match = regExp.exec(segment); match; match = regExp.exec(segment)) {
     if (isNegatable && isNegatedAt(segment, match.index)) continue;
-    return { start: match.index, end: signal.lastIndex };
+    return { start: match.index, end: regExp.lastIndex };
   }
   return undefined;
 }
 
 /** A negated cue counts too: "I can't hold it" is as much pressure as "I can hold it". */
-function countCues(segment: string, cues: RegExp[]): number {
-  return cues.filter((cue) => segment.search(cue) >= 0).length;
+function countCues(segment: string, cues: Signal[]): number {
+  return cues.filter((cue) => segment.search(cue.getRegExp()) >= 0).length;
 }
 
 /** Returns the words that make `segment` match `rule`, or undefined if it does not match. */
@@ -49,10 +50,10 @@ function findPhrase(segment: string, rule: Rule, isNegatable: boolean): string |
 /** Returns one finding for each distinct reason among the rules that match, in rule order. */
 export function applyRuleSet(normalizedText: string, ruleSet: RuleSet): Finding[] {
   const { flag, lookAlikes, isNegatable, rules } = ruleSet;
-  const maskedText = normalizedText.replace(lookAlikes, MASK);
+  const maskedText = normalizedText.replace(lookAlikes.getRegExp(), MASK);
   const segmentsByScope = splitSegments(maskedText);
   const topics = new Set(rules.flatMap((rule) => rule.topics ?? []));
-  const absentTopics = [...topics].filter((topic) => maskedText.search(topic) < 0);
+  const absentTopics = [...topics].filter((topic) => maskedText.search(topic.getRegExp()) < 0);
 
   const findings: Finding[] = [];
   for (const rule of rules) {

@@ -1,12 +1,12 @@
-import { compileSignal } from './pattern';
+import { defineSignal } from './pattern';
 import { listCommaPattern } from './segments';
 
 export const NOT = "(not|never|cannot|(do|does|did|wo|would|should|ca|could|is|are)n't)";
 
 const MAX_SCOPE_LENGTH = 60;
 
-const negationPattern = compileSignal(NOT, 'no|nobody|nothing|without|avoid|refuse|instead of');
-const idiomPattern = compileSignal(
+const negation = defineSignal(NOT, 'no|nobody|nothing|without|avoid|refuse|instead of');
+const idiom = defineSignal(
   `(${NOT}|no) (worry|worries|problem|forget|hesitate|wait|miss|mind|delay)`,
   `(if|why) ~1 ${NOT}|no[ -]shows?`,
   `${NOT} (an? )?((ro)?bot|scam(mer)?|fake|spam(mer)?)`,
@@ -22,5 +22,5 @@ export function isNegatedAt(text: string, index: number): boolean {
     .replace(listCommaPattern, ' ')
     .slice(0, index - start);
   const clause = precedingText.split(scopeEndPattern).pop() ?? '';
-  return clause.replace(idiomPattern, '').search(negationPattern) >= 0;
+  return clause.replace(idiom.getRegExp(), '').search(negation.getRegExp()) >= 0;
 }

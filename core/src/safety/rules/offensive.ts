@@ -1,4 +1,4 @@
-import { compileSignal, listVerbs, listWords } from './pattern';
+import { defineSignal, listVerbs, listWords } from './pattern';
 import type { RuleSet } from './rule';
 
 const substitutesByLetter: Record<string, string> = {
@@ -33,34 +33,34 @@ const INSULT =
 const PROFANITY = listWords(`bitch, asshole, bastard, prick, twat, dickhead, motherfucker,
   piece of shit, piece of trash, piece of garbage, skank, scum, moron, idiot, loser, pig`);
 
-const abuse = compileSignal(
+const abuse = defineSignal(
   `(you|you're|you are)( (such|an?|stupid|dumb|fucking|little|ugly|fat|worthless|pathetic)){1,4} ${PROFANITY}`,
   "(i'll|i will|i'm (going to|gonna)) (find you and )?(kill|hurt|rape|stab) you|f[u*]ck (you|off|yourself)",
   'you (bitch|asshole)|kill yourself|kys|go die|hope you die',
 );
-const hateSpeech = compileSignal(
+const hateSpeech = defineSignal(
   '(white|trailer|ghetto) trash(?! (bin|can|bag|included|pick))',
   'go back to (your (own )?country|where you came from)',
   'heil hitler|sieg heil',
 );
-const sexualAct = compileSignal(
+const sexualAct = defineSignal(
   listWords(`sexual favor, sexual favour, sexual service, sexual act, nudes, for sex, have sex,
     with sex`),
   `${listVerbs('sleep, hook up, cuddle, shower')} with me|share my bed(?! ?room)`,
 );
-const exchange = compileSignal('rent|free|discount(ed)?|exchange|return|negotiable|pay|stay');
+const exchange = defineSignal('rent|free|discount(ed)?|exchange|return|negotiable|pay|stay');
 
 export const offensiveRules: RuleSet = {
   flag: 'offensive',
   isNegatable: false,
-  lookAlikes: compileSignal(
+  lookAlikes: defineSignal(
     'spic[ -](and|n|&)[ -]span',
     'chinks? (in the|of light)',
     'coon (rapids|hounds?|cats?)|cripple creek',
   ),
   rules: [
     {
-      signals: [compileSignal(`${SLUR}[sz]?`, `${INSULT} ${AMBIGUOUS_SLUR}s?`)],
+      signals: [defineSignal(`${SLUR}[sz]?`, `${INSULT} ${AMBIGUOUS_SLUR}s?`)],
       reason: "Slurs aren't allowed.",
     },
     { signals: [hateSpeech], reason: "Slurs aren't allowed." },

@@ -1,14 +1,14 @@
-import { compileSignal, compileWords, listVerbs } from './pattern';
+import { compileSignal, defineSignal, listVerbs, listWords } from './pattern';
 
 it.each(['gift card', 'Gift Cards', 'gift-card', 'giftcard'])(
   'a word list matches "%s"',
   (text) => {
-    expect(text.match(compileWords('voucher, gift card'))).toEqual([text]);
+    expect(text.match(compileSignal(listWords('voucher, gift card')))).toEqual([text]);
   },
 );
 
 it('a word list matches whole words only', () => {
-  expect('coffee feed'.match(compileWords('fee'))).toBeNull();
+  expect('coffee feed'.match(compileSignal(listWords('fee')))).toBeNull();
 });
 
 it.each(['ships', 'shipped', 'shared with', 'sharing with'])('a verb list matches "%s"', (text) => {
@@ -22,4 +22,16 @@ it.each([
   ['send photos.\nThe money', false],
 ])('a gap skips at most its word count, within one sentence: %j', (text, isMatchExpected) => {
   expect(compileSignal('send ~2 money').test(text)).toBe(isMatchExpected);
+});
+
+it('defining a signal does not compile its pattern', () => {
+  const invalidSignal = defineSignal('(');
+
+  expect(() => invalidSignal.getRegExp()).toThrow('Invalid regular expression');
+});
+
+it('a signal compiles its pattern once', () => {
+  const signal = defineSignal('fee');
+
+  expect(signal.getRegExp()).toBe(signal.getRegExp());
 });

@@ -1,3 +1,5 @@
+import type { Signal } from './rule';
+
 export function joinAlternatives(...patterns: string[]): string {
   return `(?:${patterns.join('|')})`;
 }
@@ -40,6 +42,12 @@ export function compileSignal(...patterns: string[]): RegExp {
   return new RegExp(`(?<!\\w)${source}(?!\\w)`, 'gim');
 }
 
-export function compileWords(list: string): RegExp {
-  return compileSignal(listWords(list));
+/** Defers `compileSignal` to the first use, so that importing the rules does not slow app startup. */
+export function defineSignal(...patterns: string[]): Signal {
+  let regExp: RegExp | undefined;
+  return { getRegExp: () => (regExp ??= compileSignal(...patterns)) };
+}
+
+export function defineWordSignal(list: string): Signal {
+  return defineSignal(listWords(list));
 }

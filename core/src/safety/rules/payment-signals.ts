@@ -1,11 +1,11 @@
-import { compileSignal, compileWords, joinNearby, listVerbs, listWords } from './pattern';
+import { defineSignal, defineWordSignal, joinNearby, listVerbs, listWords } from './pattern';
 import * as words from './scam-vocabulary';
 
 const { ADVANCE, AMOUNT, KEYS, MONEY, PAYMENT, PAYMENT_APP, REMAINDER, SEND } = words;
 const SUM = `(${ADVANCE}|${AMOUNT})`;
 
-export const mention = compileSignal(PAYMENT, PAYMENT_APP);
-export const request = compileSignal(
+export const mention = defineSignal(PAYMENT, PAYMENT_APP);
+export const request = defineSignal(
   `(${SEND}|${words.REQUIRE}|pays?|put|make|submit|take|want|get me) ~3 (${SUM}|\\d{2,3}0)`,
   `${SUM} ~2 (required|needed|collected|prepaid|must|has to|in advance|up ?front|${PAYMENT_APP})`,
   `(pay|half|${ADVANCE}) (now|today|tonight|first|up ?front)`,
@@ -13,9 +13,9 @@ export const request = compileSignal(
   `(once|as soon as|after) ~4 ${PAYMENT}`,
   joinNearby(`(${SUM}|${PAYMENT_APP})`, words.RESERVE, 4),
 );
-export const imperative = compileSignal(`(${SEND}|put down)(?<!ing|sent|ed) ~3 ${ADVANCE}`);
+export const imperative = defineSignal(`(${SEND}|put down)(?<!ing|sent|ed) ~3 ${ADVANCE}`);
 /** Words that make a wire, a gift card or a coin a way to pay rather than a topic. */
-export const context = compileSignal(
+export const context = defineSignal(
   MONEY,
   PAYMENT_APP,
   listVerbs(`pay, paid, prepay, send, sent, transfer, accept, take, prefer, use, need, buy,
@@ -26,8 +26,8 @@ export const context = compileSignal(
 
 // Methods that cannot be reversed.
 
-export const moneyTransmitter = compileSignal(words.MONEY_TRANSMITTER);
-export const wire = compileSignal(
+export const moneyTransmitter = defineSignal(words.MONEY_TRANSMITTER);
+export const wire = defineSignal(
   `wir(e|ing) ~3 ${MONEY}`,
   `wire|(by|via|bank|accept|take|prefer) wires|(be|is|gets?|been|you|you've|have|${MONEY}) wired`,
   '(overseas|foreign|offshore) (bank )?account',
@@ -35,28 +35,31 @@ export const wire = compileSignal(
 const CARD_BRAND = listWords(`gift, e gift, prepaid, reload, recharge, scratch, store, itunes,
   apple, steam, google play, amazon, ebay, target, walmart, best buy, sephora, xbox, playstation,
   vanilla`);
-export const giftCard = compileSignal(
+export const giftCard = defineSignal(
   `${CARD_BRAND}[ -]?${listWords('card, voucher, certificate, wallet, code, visa, debit card')}`,
   listWords('e gift, green dot, money pak, razer gold, paysafe card, reload pack'),
 );
-export const reward = compileWords(`bonus, incentive, promo, promotion, special, referral, raffle,
+export const reward =
+  defineWordSignal(`bonus, incentive, promo, promotion, special, referral, raffle,
   win, won, earn, receive a, giving, gives, offering, throw in, throwing in, give you a, send you a,
   get you a, got you a, buy you a, i have a, left a, who signs, you sign, laundry, birthday,
   as a thank`);
-export const cryptocurrency = compileWords(`crypto, cryptocurrency, bitcoin, btc, ethereum, ether,
+export const cryptocurrency =
+  defineWordSignal(`crypto, cryptocurrency, bitcoin, btc, ethereum, ether,
   eth, usdt, usdc, tether, stablecoin, litecoin, dogecoin, solana, monero, xrp, coinbase, binance,
   wallet address`);
-export const occupation = compileWords(`research, study, studies, studying, thesis, class, major,
+export const occupation =
+  defineWordSignal(`research, study, studies, studying, thesis, class, major,
   club, intern, internship, work at, works at, startup, invest, investing, mining, lost,
   into crypto, arena`);
-export const friendsAndFamily = compileSignal(
+export const friendsAndFamily = defineSignal(
   joinNearby('(friends ?(and|&|/| ) ?family|f ?[&n] ?f)', SEND, 8),
 );
-export const accountUpgrade = compileSignal(
+export const accountUpgrade = defineSignal(
   joinNearby(listVerbs('upgrade, expand, convert, activate'), '(account|limit)', 5),
   `${listVerbs('release, unlock, unfreeze')} ~2 (funds|payment|money|transfer)`,
 );
-export const intermediary = compileSignal(
+export const intermediary = defineSignal(
   joinNearby(
     listWords('airbnb, booking.com, tripadvisor, vrbo, lawyer, attorney, solicitor'),
     listVerbs('handle, hold, held, manage, process, invoice, collect, hand over, release'),
@@ -69,22 +72,22 @@ export const intermediary = compileSignal(
 
 const SHIP = listVerbs(`mail, ship, post, courier, fedex, fed ex, dhl, ups, usps, overnight,
   dispatch`);
-export const shipping = compileSignal(
+export const shipping = defineSignal(
   SHIP,
   joinNearby(listVerbs('send, sent, deliver, release'), KEYS, 3),
 );
-export const keys = compileSignal(KEYS);
-export const mailedKeys = compileSignal(
+export const keys = defineSignal(KEYS);
+export const mailedKeys = defineSignal(
   `${SHIP}( you| out| over){0,2}( (the|your|both)( \\w{1,12}){0,3})? ${KEYS}`,
   `${KEYS}( ~10 (be|are|get|by|via|through|in the|with) ~1 | )${SHIP}`,
 );
-export const mailedCash = compileSignal(
+export const mailedCash = defineSignal(
   joinNearby('(cash(?! ?app)|money orders?)', `(${SHIP}|envelope)`, 8),
 );
 
 // An overpayment, with a request for part of it back.
 
-export const excess = compileWords(`over pay, over paid, over paying, over payment, too much,
+export const excess = defineWordSignal(`over pay, over paid, over paying, over payment, too much,
   more than, double, twice, extra, additional, on top, mistake, mistakenly, accident, accidentally,
   error, typo, oops, meant to, wrong amount, instead of, rather than, deduct, keep what, keep your,
   check, e check, cheque, money order, bank draft, to my agent, to my mover, shipping agent`);
@@ -95,7 +98,7 @@ const FUNCTION_WORD = listWords(`to, for, back, via, by, through, over, with, an
 /** "The extra" is money unless another noun follows it, as in "the extra key". */
 const SURPLUS = `${REMAINDER}(?= ?($|[^a-z ])| (of the )?(${MONEY}|${FUNCTION_WORD})\\b)`;
 const REFUND = listVerbs('refund, return, reimburse');
-export const refundRequest = compileSignal(
+export const refundRequest = defineSignal(
   `(${SEND}|${REFUND}|pass|give back|trust you with) ~3 ${SURPLUS}|${REMAINDER} back`,
   `(${SEND}|pay) ~2 (back ~2 (${MONEY}|\\d{3,4})|(${MONEY}|\\d{3,4}|it|one|some|part|that) ~2 back)`,
   `(refund|return) ~2 (${AMOUNT}|\\d{3,4})|(refund|reimburse) (me|us)|kindly ${REFUND}`,

@@ -2,15 +2,20 @@ import type { TextFlag } from '../finding';
 
 export type Scope = 'text' | 'sentence' | 'clause';
 
+/** One concept, such as "a gift card". */
+export interface Signal {
+  getRegExp: () => RegExp;
+}
+
 export interface Rule {
   /** Small patterns that every matching text contains. They spare most texts the large signals. */
-  topics?: RegExp[];
+  topics?: Signal[];
   /** All must match within one segment of the text. */
-  signals: RegExp[];
+  signals: Signal[];
   /** Weak evidence, of which at least `minCount` signals must match in that segment too. */
-  cues?: { signals: RegExp[]; minCount: number };
+  cues?: { signals: Signal[]; minCount: number };
   /** A match in that segment cancels the rule. */
-  exception?: RegExp;
+  exception?: Signal;
   /** The size of a segment. Defaults to 'text'. */
   scope?: Scope;
   reason: string;
@@ -19,7 +24,7 @@ export interface Rule {
 export interface RuleSet {
   flag: TextFlag;
   /** Innocent phrases that resemble a signal. They are masked before any signal is tested. */
-  lookAlikes: RegExp;
+  lookAlikes: Signal;
   /** Whether a negation earlier in the clause cancels a signal, as in "never wire money". */
   isNegatable: boolean;
   rules: Rule[];

@@ -1,4 +1,4 @@
-import { compileSignal, listWords } from './pattern';
+import { defineSignal, listWords } from './pattern';
 import { ADVANCE, AMOUNT, MONEY, MONEY_TRANSMITTER, REMAINDER, SEND } from './scam-vocabulary';
 
 const VERDICT = listWords('scam, scammer, red flag, fraud, sketchy');
@@ -15,7 +15,7 @@ const LOCK = listWords(`door, gate, entry, entrance, building, lobby, garage, lo
   keypad, buzzer, call box, elevator, locker, package, laundry, gym, alarm, wi fi, router,
   parking`);
 
-export const scamLookAlikes = compileSignal(
+export const scamLookAlikes = defineSignal(
   // Advice about scams, and accounts of one.
   `^.{0,160}(is|it's|that's|was|like|probably|total|obvious|classic|so|seems) (an? )?${VERDICT}`,
   `${WARNING}.{0,160}`,

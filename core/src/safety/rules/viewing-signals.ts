@@ -1,5 +1,5 @@
 import { NOT } from './negation';
-import { compileSignal, joinAlternatives, joinNearby, listWords } from './pattern';
+import { defineSignal, joinAlternatives, joinNearby, listWords } from './pattern';
 import { ADVANCE, AMOUNT, DAY, KEYS, PAYMENT, SEND, VIEWING } from './scam-vocabulary';
 
 const BEFORE = '(before|prior to|ahead of|in advance of)';
@@ -21,9 +21,9 @@ const ADDRESS = listWords(`the address, exact address, full address, address is 
   access to the unit`);
 const ACCESS = joinAlternatives(VIEWING, ADDRESS, '^address');
 
-export const mention = compileSignal(ACCESS, KEYS);
-export const afterPayment = compileSignal(joinInTimeOrder(PAYMENT, ACCESS));
-export const inExchangeForPayment = compileSignal(
+export const mention = defineSignal(ACCESS, KEYS);
+export const afterPayment = defineSignal(joinInTimeOrder(PAYMENT, ACCESS));
+export const inExchangeForPayment = defineSignal(
   `${PAYMENT}( ~2 (to (\\w{1,9} ~4 )?|for ~3 |(gets|buys|unlocks|secures|books) ~6 )| ~5 without ~2 )${ACCESS}`,
   `(pay|put down|${SEND} ~3 (${ADVANCE}|${AMOUNT}|\\d{2,4})) ~7 (and|so|so that) (i|we|you|my \\w{1,12})('ll| will| can) ~6 ${ACCESS}`,
   `(^to|(want|like|order) to|if you want) ~4 ${ACCESS} ~7 ${PAYMENT}`,
@@ -34,7 +34,7 @@ export const inExchangeForPayment = compileSignal(
 
 /** Makes a refusal temporary, as in "I can't show it today". */
 const TIME_LIMIT = `((on |this )?${DAY}|then|until|before|after|at \\d{1,2})\\b`;
-export const refusal = compileSignal(
+export const refusal = defineSignal(
   `((${NOT}|unable|nobody|no (one|way|need|time)|skip) ~4 |no ~1 )(${VIEWING}|be there)(?<!appointment)(?! fee| ~3 ${TIME_LIMIT})`,
   `${VIEWING} ~2 (${NOT} ~1 (possible|available|necessary|option|allowed)|impossible|unavailable|paused|suspended)`,
   '(at|around|from) (the )?outside|(through|in) the windows?|everything ~3 (online|by email)',
@@ -46,11 +46,11 @@ const BEFORE_PAYMENT = joinAlternatives(
   `${VIEWING}( ~2 first| ~6 (${BEFORE}|then) ~6 ${PAYMENT})`,
   '(at|upon|lease) signing',
 );
-export const beforePayment = compileSignal(BEFORE_PAYMENT);
+export const beforePayment = defineSignal(BEFORE_PAYMENT);
 
 const HOST = listWords('roommate, housemate, friend, neighbor, sister, brother, manager, landlord');
 /** Signs that the reader has seen the place or can, or pays under a lease. */
-export const safeguard = compileSignal(
+export const safeguard = defineSignal(
   BEFORE_PAYMENT,
   '(come|can tour)[\\s\\S]{1,50}if you (like|want|take) it',
   `(thanks for|glad you|was (great|nice|good)) ~2 (${VIEWING}|coming|came|liked)`,
