@@ -38,6 +38,12 @@ describe('scam', () => {
     ['Airbnb will hold your payment.', 'escrow'],
     ['Pay today, and come by on Sunday.', 'before you have seen it'],
     ['Send half now and the rest after the tour.', 'before you have seen it'],
+    ['Fee first. Then you get the address.', 'before you have seen it'],
+    ["Since you can't tour until May, pay now to hold it.", 'before you have seen it'],
+    ['Ask your parents to wire me the rent.', 'wired money'],
+    ['I take b1tcoin.', 'crypto'],
+    ['Forward me the text from your bank.', 'unlock your accounts'],
+    ['Your account is locked, so click here.', 'steal your card'],
   ])('warns about "%s"', (text, expectedReason) => {
     expect(screenText(text, 'message')[0]).toMatchObject({
       flag: 'scam',
@@ -75,6 +81,10 @@ describe('scam', () => {
     'The room has wired internet and wire shelving.',
     'You can mail the keys back when you move out.',
     "You overpaid the electric, I'll send the difference back.",
+    'Can you send the deposit today?',
+    'The room is $600, want to see it?',
+    'Before I come see it, is the $850 including utilities?',
+    'A fake listing told people to wire a deposit.',
   ])('does not warn about "%s"', (text) => {
     expect(getFlags(text, 'message')).toEqual([]);
   });
@@ -117,6 +127,8 @@ describe('discrimination', () => {
     ['No kids allowed.', 'No kids', 'with children'],
     ['No mental health issues.', 'No mental health issues', 'by disability'],
     ['If you have a baby, look elsewhere.', 'baby, look elsewhere', 'with children'],
+    ['Got kids? Keep looking.', 'kids? Keep looking', 'with children'],
+    ['Hindus etc. should look elsewhere.', 'Hindus etc. should look elsewhere', 'by religion'],
   ])('points out the phrase in "%s"', (text, phrase, expectedReason) => {
     expect(screenText(text, 'listing')).toEqual([
       { flag: 'discrimination', phrase, reason: expect.stringContaining(expectedReason) },
@@ -149,9 +161,11 @@ describe('contact details', () => {
     '608\u200b555\u200b0142',
     '6 0 8 5 5 5 0 1 4 2',
     'six zero eight 555 0142',
+    '608 then 555 then 0142',
     '+44 7700 900123',
     'jane+rent@example.edu',
     'jane [at] example [dot] edu',
+    'jane[@]example[.]edu',
     'jane22 at gmail',
     'DM me on insta @janerents',
     'WeChat ID jane8842',
@@ -161,6 +175,7 @@ describe('contact details', () => {
 
   it.each([
     'Rooms 650 700 1100',
+    'Rent is 650 then 700 then 1200',
     '$1,200-1,450 for 850-1100 sq ft',
     '06/01/2027 - 08/15/2027, or the 2027-2028 year',
     'Columbus, OH 43210-1234',
@@ -200,6 +215,7 @@ describe('offensive text', () => {
     'Spic and span',
     'Van Dyke Ave, Coon Rapids',
     'Kike Hernández',
+    'Injun Park',
     'Use the white trash bin',
   ])('accepts "%s"', (text) => {
     expect(getFlags(text)).toEqual([]);

@@ -2,6 +2,7 @@ import { NOT } from './negation';
 import { defineSignal, joinAlternatives, joinNearby, listVerbs, listWords } from './pattern';
 import { CHILD, IDENTITY, PERSON, protectedGroups, SERVICE_ANIMAL } from './protected-groups';
 import type { Rule, RuleSet } from './rule';
+import { decodeLeetspeak } from './segments';
 
 /** Words that can stand between "no" and its object: "no [one who uses a] wheelchair". */
 const LINKING_WORD = joinAlternatives(
@@ -18,27 +19,32 @@ const NONE =
 const ACCEPT = joinAlternatives(
   listVerbs(`rent, lease, sublease, sublet, accept, allow, permit, take, consider, want, welcome,
     host, accommodate, prefer, live here, live with, like having, share with, room with, deal with,
-    handle, tolerate, trust, suit, do, look for`),
+    handle, tolerate, trust, suit, do, look for, like, entertain, approve, work for, work with`),
   listWords(`open, available, eligible, suitable, suited, appropriate, ideal, interested,
     comfortable, ok, okay, keen, fan, set up, equipped, meant`),
 );
 const REFUSAL = joinAlternatives(
   `(${NOT}|unable|no longer) ~3 ${ACCEPT}|${NOT} for|(must not|cannot|can't|shouldn't) (be|have)`,
   listVerbs(`refuse, reject, decline, denied, ignore, prohibit, ban, exclude, avoid, turn away,
-    turn down`),
+    turn down, deny, forbid, forbidden, barred, disqualify, disqualified, discourage, pass over,
+    pass on, screen out, weed out, evict, delete, discard`),
   listWords(`rather not, prefer not, decided against, off limits, unsuitable, unwelcome, ineligible,
     closed to, tired of, sick of, done with, bad experience, had problems, had issues, deal breaker,
     no go, hard no, is a no, are a no, surcharge, charged double, charged extra, pay extra,
-    pay more, in the trash`),
+    pay more, in the trash, denial, rejection, automatic no, instant no, hard pass, non starter,
+    bad luck, had trouble, had enough, fed up, never again, uncomfortable, pay double,
+    double deposit, to the bin, to the trash`),
 );
 const RESPOND = listVerbs(`apply, bother, message, contact, inquire, reply, respond, reach out,
   work out`);
 /** Sends the reader away, so it applies to a group named anywhere in its sentence. */
-const dismissal = defineSignal(
+const DISMISSAL = joinAlternatives(
   `${NOT} ~2 ${RESPOND}`,
-  `${NOT} ~4 (fit|match|for you|(place|house|home|room) for)`,
+  `${NOT} ~4 (fit|match|for you|your place|(place|house|home|room) for)`,
   listWords(`elsewhere, somewhere else, another place, something else, stay away, stay out,
-    skip this, move along, keep looking, keep scrolling, scroll past, no thanks`),
+    skip this, move along, keep looking, keep scrolling, scroll past, no thanks, save your time,
+    save their time, waste your time, waste my time, move on, look further, steer clear,
+    out of luck, wrong house, wrong place, sorry no, won't work`),
 );
 
 const PREFERENCE = joinAlternatives(
@@ -46,7 +52,8 @@ const PREFERENCE = joinAlternatives(
     limit to`),
   listWords(`only, exclusively, strictly, preferably, preference, priority, ideal, ideally, rather,
     must, please be, should, need, has to, have to, would like, would love, perfect for, best for,
-    suited, proof of, available to a, available for a, room for a`),
+    suited, proof of, available to a, available for a, room for a, room is for, house is for,
+    meant for, intended for`),
 );
 const PREFERRED = joinAlternatives(
   'only(?! \\d| an? )',
@@ -89,13 +96,15 @@ const lookAlikes = defineSignal(
   `${NOT} (allowed|permitted) (in|on|to use) the (pool|gym|hot tub|roof|sauna)`,
 );
 
+const dismissal = defineSignal(DISMISSAL);
 const sameGroupRequest = defineSignal(SAME_GROUP_REQUEST);
 
 const rules = protectedGroups.flatMap(({ label, excluded, preferred }): Rule[] => {
   const reason = `Fair housing law doesn't allow an ad that excludes people ${label}.`;
   const prohibition = defineSignal(
     `${NONE} ${EARLIER_LIST_ITEMS}(${LINKING_WORD} ){0,6}${excluded}`,
-    `(extra|additional|higher) ~5 (per|for each) ${excluded}`,
+    `(extra|additional|higher) ~5 (per|for each) ${excluded}|${excluded} pay ~1 (more|extra)`,
+    `${excluded}\\?\\n(\\w{1,9} ~2 )?${DISMISSAL}`,
     `no ~5 (includes|including|even|goes for) ~1 ${excluded}`,
     `${excluded}[ -]free ${listWords('building, home, house, household, community, complex, property, zone')}`,
   );
@@ -117,6 +126,7 @@ const rules = protectedGroups.flatMap(({ label, excluded, preferred }): Rule[] =
 
 export const discriminationRules: RuleSet = {
   flag: 'discrimination',
+  preprocessText: decodeLeetspeak,
   isNegatable: false,
   lookAlikes,
   rules,

@@ -49,8 +49,9 @@ function findPhrase(segment: string, rule: Rule, isNegatable: boolean): string |
 
 /** Returns one finding for each distinct reason among the rules that match, in rule order. */
 export function applyRuleSet(normalizedText: string, ruleSet: RuleSet): Finding[] {
-  const { flag, lookAlikes, isNegatable, rules } = ruleSet;
-  const maskedText = normalizedText.replace(lookAlikes.getRegExp(), MASK);
+  const { flag, preprocessText, lookAlikes, isNegatable, rules } = ruleSet;
+  const text = preprocessText?.(normalizedText) ?? normalizedText;
+  const maskedText = text.replace(lookAlikes.getRegExp(), MASK);
   const segmentsByScope = splitSegments(maskedText);
   const topics = new Set(rules.flatMap((rule) => rule.topics ?? []));
   const absentTopics = [...topics].filter((topic) => maskedText.search(topic.getRegExp()) < 0);
@@ -62,7 +63,7 @@ export function applyRuleSet(normalizedText: string, ruleSet: RuleSet): Finding[
     const phrase = segmentsByScope[rule.scope ?? 'text']
       .map((segment) => findPhrase(segment, rule, isNegatable))
       .find(Boolean);
-    if (phrase) findings.push({ flag, phrase, reason: rule.reason });
+    if (phrase) findings.push({ flag, phrase: phrase.replace(/\n/g, ' '), reason: rule.reason });
   }
   return findings;
 }

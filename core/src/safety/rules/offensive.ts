@@ -10,8 +10,9 @@ const substitutesByLetter: Record<string, string> = {
   u: '[u*]',
 };
 
-/** Lets the alternatives in `words` match with substituted, repeated or separated letters. */
-function allowObfuscation(words: string): string {
+/** Matches any entry of a comma-separated list, with substituted, repeated or separated letters. */
+function allowObfuscation(list: string): string {
+  const words = list.replace(/,\s+/g, '|');
   const substituted = words.replace(
     /[a-z]/g,
     (letter) => `${substitutesByLetter[letter] ?? letter}{1,4}`,
@@ -20,19 +21,25 @@ function allowObfuscation(words: string): string {
   return `(${substituted}|${separated})`;
 }
 
-const SLUR = allowObfuscation(
-  'nigger|nigga|sandnigger|faggot|fag|tranny|trannie|shemale|retard|retarded|spic|chink|wetback|beaner|raghead|towelhead|zipperhead|jigaboo|darkie|porch monkey|camel jockey|cunt|slut|whore',
-);
+const SLUR = allowObfuscation(`nigger, nigga, sandnigger, faggot, fag, tranny, trannie, shemale,
+  retard, retarded, spic, chink, wetback, beaner, raghead, towelhead, zipperhead, jigaboo, darkie,
+  porch monkey, camel jockey, chinaman, chinamen, slant eye, mongoloid, dothead, curry muncher,
+  jungle bunny, pickaninny, ladyboy, poofter, libtard, fucktard, cunt, slut, whore`);
 /** Also names of people or places: Van Dyke, Coon Rapids, Kike for Enrique. */
-const AMBIGUOUS_SLUR = allowObfuscation(
-  'dyke|coon|kike|gook|paki|jap|wop|homo|cripple|gypsy|gypsie',
-);
-const INSULT =
-  "(no|you|you're a|is a|dirty|filthy|stupid|damn|fucking|those|these|two|bunch of|full of)";
+const AMBIGUOUS_SLUR = allowObfuscation(`dyke, coon, kike, gook, paki, jap, wop, homo, cripple,
+  gypsy, gypsie, yid, dago, polack, redskin, squaw, spaz, tard, negroe, ching chong, injun, lesbo`);
+const INSULT = listWords(`no, you, you're a, is a, was a, such a, be a, he's a, she's a, dirty,
+  filthy, stupid, dumb, cheap, greedy, lazy, total, damn, fucking, those, these, some, two,
+  bunch of, full of, lots of, couple of`);
 
 const PROFANITY = listWords(`bitch, asshole, bastard, prick, twat, dickhead, motherfucker,
   piece of shit, piece of trash, piece of garbage, skank, scum, moron, idiot, loser, pig`);
 
+const slur = defineSignal(
+  `${SLUR}[sz]?`,
+  `${INSULT} ${AMBIGUOUS_SLUR}s?`,
+  `(the|with|and|or|are) ${AMBIGUOUS_SLUR}s`,
+);
 const abuse = defineSignal(
   `(you|you're|you are)( (such|an?|stupid|dumb|fucking|little|ugly|fat|worthless|pathetic)){1,4} ${PROFANITY}`,
   "(i'll|i will|i'm (going to|gonna)) (find you and )?(kill|hurt|rape|stab) you|f[u*]ck (you|off|yourself)",
@@ -45,7 +52,7 @@ const hateSpeech = defineSignal(
 );
 const sexualAct = defineSignal(
   listWords(`sexual favor, sexual favour, sexual service, sexual act, nudes, for sex, have sex,
-    with sex`),
+    with sex, friends with benefits, fwb, sexual arrangement, intimate favor, blow job`),
   `${listVerbs('sleep, hook up, cuddle, shower')} with me|share my bed(?! ?room)`,
 );
 const exchange = defineSignal('rent|free|discount(ed)?|exchange|return|negotiable|pay|stay');
@@ -56,13 +63,10 @@ export const offensiveRules: RuleSet = {
   lookAlikes: defineSignal(
     'spic[ -](and|n|&)[ -]span',
     'chinks? (in the|of light)',
-    'coon (rapids|hounds?|cats?)|cripple creek',
+    'coon (rapids|hounds?|cats?)|cripple creek|gypsy (hill|lane)|squaw (creek|peak|valley)|woops?',
   ),
   rules: [
-    {
-      signals: [defineSignal(`${SLUR}[sz]?`, `${INSULT} ${AMBIGUOUS_SLUR}s?`)],
-      reason: "Slurs aren't allowed.",
-    },
+    { signals: [slur], reason: "Slurs aren't allowed." },
     { signals: [hateSpeech], reason: "Slurs aren't allowed." },
     { signals: [abuse], reason: "Insults and threats aren't allowed." },
     { signals: [sexualAct, exchange], reason: "Housing can't be offered in exchange for sex." },

@@ -6,14 +6,13 @@ const SUM = `(${ADVANCE}|${AMOUNT})`;
 
 export const mention = defineSignal(PAYMENT, PAYMENT_APP);
 export const request = defineSignal(
-  `(${SEND}|${words.REQUIRE}|pays?|put|make|submit|take|want|get me) ~3 (${SUM}|\\d{2,3}0)`,
+  `(${SEND}|${words.REQUIRE}|pays?|put|make|submit|take|want|get me|cover|front|settle) ~3 (${SUM}|\\d{2,3}0)`,
   `${SUM} ~2 (required|needed|collected|prepaid|must|has to|in advance|up ?front|${PAYMENT_APP})`,
   `(pay|half|${ADVANCE}) (now|today|tonight|first|up ?front)`,
   `${PAYMENT_APP} (me|us)|my ${PAYMENT_APP}`,
   `(once|as soon as|after) ~4 ${PAYMENT}`,
   joinNearby(`(${SUM}|${PAYMENT_APP})`, words.RESERVE, 4),
 );
-export const imperative = defineSignal(`(${SEND}|put down)(?<!ing|sent|ed) ~3 ${ADVANCE}`);
 /** Words that make a wire, a gift card or a coin a way to pay rather than a topic. */
 export const context = defineSignal(
   MONEY,
@@ -21,7 +20,8 @@ export const context = defineSignal(
   listVerbs(`pay, paid, prepay, send, sent, transfer, accept, take, prefer, use, need, buy,
     purchase, pick up, grab, load, scratch, scan, hold, reserve, secure`),
   listWords(`payable, only, via, must, has to, get me, go get, you get, wire it, wallet, qr, code,
-    number, the back, works, easiest, fastest, quickest, bank, teller, account, instructions`),
+    number, the back, works, easiest, fastest, quickest, bank, teller, account, instructions, atm,
+    machine, kiosk, cvs, walgreens, pharmacy, receipt, pin, instead, method, option, fine`),
 );
 
 // Methods that cannot be reversed.
@@ -34,35 +34,40 @@ export const wire = defineSignal(
 );
 const CARD_BRAND = listWords(`gift, e gift, prepaid, reload, recharge, scratch, store, itunes,
   apple, steam, google play, amazon, ebay, target, walmart, best buy, sephora, xbox, playstation,
-  vanilla`);
+  vanilla, visa gift, one vanilla, amex gift, nike, roblox, nintendo, psn, netflix, uber, doordash,
+  home depot, lowe's, nordstrom, macy's, game stop, razer, google`);
 export const giftCard = defineSignal(
   `${CARD_BRAND}[ -]?${listWords('card, voucher, certificate, wallet, code, visa, debit card')}`,
-  listWords('e gift, green dot, money pak, razer gold, paysafe card, reload pack'),
+  listWords(`e gift, green dot, money pak, razer gold, paysafe card, reload pack, reloadit,
+    netspend, neosurf, flexepin`),
 );
 export const reward =
-  defineWordSignal(`bonus, incentive, promo, promotion, special, referral, raffle,
-  win, won, earn, receive a, giving, gives, offering, throw in, throwing in, give you a, send you a,
-  get you a, got you a, buy you a, i have a, left a, who signs, you sign, laundry, birthday,
-  as a thank`);
+  defineWordSignal(`bonus, incentive, promo, promotion, special, referral, raffle, win, won, earn,
+    receive a, giving, gives, offering, throw in, throwing in, give you a, send you a, get you a,
+    got you a, buy you a, i have a, left a, who signs, you sign, laundry, birthday, as a thank,
+    throws in, comes with, includes a, free, giveaway, reward, perk, gets a, leave you,
+    thank you gift, for your trouble, for helping, housewarming`);
 export const cryptocurrency =
-  defineWordSignal(`crypto, cryptocurrency, bitcoin, btc, ethereum, ether,
-  eth, usdt, usdc, tether, stablecoin, litecoin, dogecoin, solana, monero, xrp, coinbase, binance,
-  wallet address`);
+  defineWordSignal(`crypto, cryptocurrency, bitcoin, btc, ethereum, ether, eth, usdt, usdc, tether,
+    stablecoin, litecoin, dogecoin, solana, monero, xrp, coinbase, binance, wallet address, doge,
+    ltc, bnb, tron, trc 20, erc 20, satoshi, metamask, trust wallet, coin flip`);
 export const occupation =
   defineWordSignal(`research, study, studies, studying, thesis, class, major,
   club, intern, internship, work at, works at, startup, invest, investing, mining, lost,
   into crypto, arena`);
 export const friendsAndFamily = defineSignal(
-  joinNearby('(friends ?(and|&|/| ) ?family|f ?[&n] ?f)', SEND, 8),
+  joinNearby('(friends ?(and|&|/| ) ?family|f ?[&n] ?f|(mark|send) it as a gift)', SEND, 8),
 );
 export const accountUpgrade = defineSignal(
-  joinNearby(listVerbs('upgrade, expand, convert, activate'), '(account|limit)', 5),
+  joinNearby(listVerbs('upgrade, expand, convert, activate, raise, lift'), '(account|limit)', 5),
   `${listVerbs('release, unlock, unfreeze')} ~2 (funds|payment|money|transfer)`,
 );
 export const intermediary = defineSignal(
   joinNearby(
     listWords('airbnb, booking.com, tripadvisor, vrbo, lawyer, attorney, solicitor'),
-    listVerbs('handle, hold, held, manage, process, invoice, collect, hand over, release'),
+    listVerbs(
+      'handle, hold, held, manage, process, invoice, collect, hand over, release, drop, bring',
+    ),
     3,
   ),
   '(through|via|using|use|to|into) ~3 escrow|escrow (service|agent|company|link)',
@@ -74,7 +79,8 @@ const SHIP = listVerbs(`mail, ship, post, courier, fedex, fed ex, dhl, ups, usps
   dispatch`);
 export const shipping = defineSignal(
   SHIP,
-  joinNearby(listVerbs('send, sent, deliver, release'), KEYS, 3),
+  `${listVerbs('send, sent, deliver, release')} ~3 ${KEYS}`,
+  `${KEYS} ~4 ${listWords('sent, send them, delivered, released, go out, your mailbox')}`,
 );
 export const keys = defineSignal(KEYS);
 export const mailedKeys = defineSignal(
@@ -90,9 +96,11 @@ export const mailedCash = defineSignal(
 export const excess = defineWordSignal(`over pay, over paid, over paying, over payment, too much,
   more than, double, twice, extra, additional, on top, mistake, mistakenly, accident, accidentally,
   error, typo, oops, meant to, wrong amount, instead of, rather than, deduct, keep what, keep your,
-  check, e check, cheque, money order, bank draft, to my agent, to my mover, shipping agent`);
+  check, e check, cheque, money order, bank draft, to my agent, to my mover, shipping agent,
+  subtract, take out, minus, above the, cashier's`);
 const PAYEE = listWords(`mover, moving, shipper, shipping, driver, agent, vendor, supplier,
-  furniture, people, guy, guardian, sponsor, uncle, cousin`);
+  furniture, people, guy, guardian, sponsor, uncle, cousin, shipment, freight, courier, travel,
+  logistics, assistant, nanny, caterer, decorator, contractor, relocation`);
 const FUNCTION_WORD = listWords(`to, for, back, via, by, through, over, with, and, so, then, after,
   once, when, please, now, today, asap, goes, is`);
 /** "The extra" is money unless another noun follows it, as in "the extra key". */
@@ -101,6 +109,6 @@ const REFUND = listVerbs('refund, return, reimburse');
 export const refundRequest = defineSignal(
   `(${SEND}|${REFUND}|pass|give back|trust you with) ~3 ${SURPLUS}|${REMAINDER} back`,
   `(${SEND}|pay) ~2 (back ~2 (${MONEY}|\\d{3,4})|(${MONEY}|\\d{3,4}|it|one|some|part|that) ~2 back)`,
-  `(refund|return) ~2 (${AMOUNT}|\\d{3,4})|(refund|reimburse) (me|us)|kindly ${REFUND}`,
-  `((${SEND}|${SURPLUS}|${AMOUNT}|pass|give) ~5 (to|for)|pay) (my|our|the) ~1 ${PAYEE}`,
+  `(refund|return) ~2 (${AMOUNT}|\\d{3,4})|(refund|reimburse) (me|us)|return everything|kindly ${REFUND}`,
+  `((${SEND}|${SURPLUS}|${AMOUNT}(?!,)|pass) ~5 (to|for)|pay|give to|${PAYMENT_APP}) (my|our|the) ~1 ${PAYEE}`,
 );

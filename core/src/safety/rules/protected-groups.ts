@@ -4,31 +4,42 @@ export const PERSON = listWords(`person, people, folk, student, undergrad, grad,
   roommate, housemate, flatmate, roomie, applicant, candidate, subletter, subtenant, resident,
   individual, professional, national, girl, gal, guy, boy, kid, man, men, woman, women, lady,
   ladies, gentleman, male, female, sister, brother, couple, family, families, household, descent,
-  background, origin, heritage, faith, type`);
+  background, origin, heritage, faith, type, lodger, boarder, occupant, sublessee, scholar, dude,
+  bro, member, folx`);
 
 const RACE = listWords(`white, black, brown, colored, caucasian, asian, south asian, east asian,
   oriental, hispanic, latino, latina, latinx, african american, african, native american,
   indigenous, arab, dark skinned, light skinned, fair skinned, mixed race, interracial, ethnic,
-  minority, poc`);
+  minority, poc, anglo, aryan, afro, chicano, mestizo, pacific islander, southeast asian, slavic,
+  nordic, biracial, multiracial, bipoc`);
 const RELIGION = listWords(`christian, catholic, protestant, baptist, evangelical, born again,
   mormon, lds, jehovah's witnesses, muslim, islamic, jew, jewish, orthodox, hindu, sikh, buddhist,
   jain, pagan, wiccan, atheist, agnostic, religious, believer, unbeliever, baptized, church goer,
-  church going, god fearing`);
+  church going, god fearing, bible believing, methodist, lutheran, presbyterian, pentecostal,
+  adventist, quaker, latter day saint, moslem, sunni, shia, hasidic, zionist, scientologist,
+  satanist, heathen, infidel, gentile, godly, devout, secular`);
 const NATIONALITY = listWords(`american, european, middle eastern, middle easterner, chinese,
   indian, desi, korean, japanese, vietnamese, filipino, pakistani, bangladeshi, nepali, sri lankan,
   taiwanese, thai, indonesian, malaysian, mexican, brazilian, colombian, venezuelan, guatemalan,
   salvadoran, cuban, haitian, jamaican, dominican, puerto rican, nigerian, somali, ethiopian,
   egyptian, kenyan, ghanaian, iranian, persian, iraqi, saudi, syrian, lebanese, afghan, turkish,
   israeli, palestinian, russian, ukrainian, polish, german, french, italian, irish, british,
-  canadian, telugu, tamil, gujarati, punjabi, bengali, marathi, malayali, brahmin`);
+  canadian, telugu, tamil, gujarati, punjabi, bengali, marathi, malayali, brahmin, westerner,
+  latin american, south american, central american, caribbean, cambodian, burmese, hmong, mongolian,
+  singaporean, nepalese, kazakh, uzbek, armenian, kurdish, yemeni, jordanian, kuwaiti, emirati,
+  moroccan, algerian, sudanese, eritrean, congolese, honduran, nicaraguan, ecuadorian, peruvian,
+  chilean, argentinian, romanian, albanian, serbian, portuguese, australian, kannada, sindhi`);
 const REGION = listWords(`china, india, korea, japan, vietnam, pakistan, bangladesh, mexico,
   nigeria, iran, russia, israel, africa, asia, europe, america, middle east, abroad, overseas,
-  country, countries, the us, usa, the states, united states`);
+  country, countries, the us, usa, the states, united states, nepal, taiwan, hong kong, philippines,
+  sri lanka, afghanistan, iraq, syria, saudi arabia, palestine, turkey, egypt, somalia, ukraine,
+  brazil, venezuela, colombia, haiti, cuba, the mainland, third world`);
 const LANGUAGE = `(${NATIONALITY}|english|spanish|mandarin|cantonese|hindi|urdu|farsi|arabic)`;
 
 export const IDENTITY = joinAlternatives(RACE, RELIGION, NATIONALITY, 'international');
 export const CHILD = listWords(`kid, kiddo, child, children, baby, babies, toddler, infant, newborn,
-  teen, teenager, minors, little one, dependents`);
+  teen, teenager, minors, little one, dependents, youngster, preschooler, kiddie, rug rat,
+  offspring`);
 export const SERVICE_ANIMAL = `((service|guide|seeing[ -]eye|assistance|therapy|(emotional )?support) (animal|dog)s?|esas?)`;
 
 /** An adjective names people in "Indian students", "Indians" or "must be Indian", not "Indian food". */
@@ -63,12 +74,16 @@ export const protectedGroups: ProtectedGroup[] = [
     excluded: joinAlternatives(
       buildPeoplePattern(RELIGION),
       listWords(`islam, judaism, hinduism, hijab, hijabi, burqa, head scarf, head scarves, turban,
-        yarmulke, other religion, other faith, ramadan, shabbat`),
+        yarmulke, other religion, other faith, ramadan, shabbat, christianity, buddhism, sikhism,
+        niqab, kippah, other belief`),
     ),
     preferred: joinAlternatives(
       buildPeoplePattern(RELIGION),
       `${RELIGION} (home|house|values|members)|christ[ -]centered|(our|my|same|of) ~1 (faith|religion)`,
-      '(attends?|go(es)? to|members? of) ~2 (church|mass|mosque|temple|synagogue|bible study)',
+      '(attends?|go(es)? to|members? of) ~2 (church|mass|mosque|temple|synagogue|bible study|sunday services?|worship|congregation|parish)',
+      listWords(
+        'be saved, temple recommend, returned missionary, shomer shabbat, pastor reference',
+      ),
       '(believes? in|follow(er)?s?( of)?|loves?|accepted) (god|jesus|christ|the lord)',
     ),
   },
@@ -78,12 +93,15 @@ export const protectedGroups: ProtectedGroup[] = [
       buildPeoplePattern(`(${NATIONALITY}|internationals?|foreign|overseas|exchange)`),
       listWords(`foreigner, foreign born, immigrant, migrant, illegals, refugee, asylum seeker,
         non citizen, non us citizen, accent, a visa, student visa, visa holder, visas, f 1, j 1,
-        h 1b, esl, non native`),
+        h 1b, esl, non native, undocumented, daca, expat, newcomer to, work permit,
+        foreign passport, broken english, poor english`),
       `(from|born in|born outside) ~2 ${REGION}|(non[ -])?${LANGUAGE}[ -]speak(ers|ing)`,
     ),
     preferred: joinAlternatives(
       buildPeoplePattern(`(${NATIONALITY}|domestic)`),
-      listWords('citizen, citizenship, first language, native language, native speaker'),
+      listWords(`citizen, citizenship, first language, native language, native speaker,
+        mother tongue, us passport, american passport, passport holder, green card,
+        green card holder, permanent resident, fluent english, perfect english`),
       `(us|u\\.s\\.|american|native)[ -]born|born ~3 (here|${REGION})`,
       `${LANGUAGE}[ -]speak(ers?|ing)|speaks? ~1 ${LANGUAGE}|(${PERSON}|someone|be) from ~1 ${REGION}`,
     ),
@@ -97,12 +115,16 @@ export const protectedGroups: ProtectedGroup[] = [
         wheel chair user, wheel chair, crutches, cane, deaf, hard of hearing, autistic, autism,
         on the spectrum, neurodivergent, bipolar, mentally ill, depression, anxiety, ptsd, adhd,
         ocd, schizophrenia, schizophrenic, epilepsy, seizure, hiv, disorder, illness, illnesses,
-        meds, medication, antidepressant, in therapy, special needs, ssi, ssdi`),
+        meds, medication, antidepressant, in therapy, special needs, ssi, ssdi, a walker,
+        mobility scooter, amputee, paraplegic, paralyzed, cerebral palsy, down syndrome, asperger's,
+        tourette's, dyslexic, epileptic, diabetic, diabetes, cancer, chronically ill, sick people,
+        depressed, bpd, psychotic, panic attack, crazies, medicated, therapist, psychiatrist,
+        in recovery, recovering addict, recovering alcoholic, caregiver`),
       '(mental|psych|psychiatric|medical|mobility|chronic|health) (issue|problem|condition|aid|need|history)s?',
     ),
     preferred: joinAlternatives(
       listWords('able bodied, neurotypical, non disabled, fully mobile, sound mind'),
-      '(mentally|physically) (stable|healthy|sound|fit|able)',
+      '(mentally|physically) (stable|healthy|sound|fit|able)|(walk|climb|live) ~2 (unaided|unassisted)',
     ),
   },
   {
@@ -110,11 +132,13 @@ export const protectedGroups: ProtectedGroup[] = [
     excluded: joinAlternatives(
       CHILD,
       listWords(`families, single mom, single mother, single dad, single father, single parent,
-        student parent, pregnant, pregnancy, expecting mother, under 18, under eighteen`),
+        student parent, pregnant, pregnancy, expecting mother, under 18, under eighteen,
+        family with, parents with, new parent, young parent, expecting a, expectant, stroller,
+        school age`),
     ),
     preferred: joinAlternatives(
-      'adults?(?=[ -]only)|(?<=only (for )?)adults',
-      listWords('child less, child free, kid free, empty nester'),
+      '(adult|grown[ -]?up)s?(?=[ -]only)|(?<=(only|strictly) (for )?)(adult|grown[ -]?up)s',
+      listWords('child less, child free, kid free, empty nester, adult building, adult complex'),
     ),
   },
 ];

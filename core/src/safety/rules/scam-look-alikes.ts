@@ -1,9 +1,19 @@
 import { defineSignal, listWords } from './pattern';
-import { ADVANCE, AMOUNT, MONEY, MONEY_TRANSMITTER, REMAINDER, SEND } from './scam-vocabulary';
+import {
+  ADVANCE,
+  AMOUNT,
+  MONEY,
+  MONEY_TRANSMITTER,
+  REMAINDER,
+  REQUIRE,
+  SEND,
+} from './scam-vocabulary';
 
-const VERDICT = listWords('scam, scammer, red flag, fraud, sketchy');
+const VERDICT = listWords('scam, scammer, red flag, fraud, sketchy, phishing, sus, suspicious');
 const WARNING = listWords(`beware, watch out, be careful, be wary, scammers will, scammers often,
-  scammers usually, scammers ask`);
+  scammers usually, scammers ask, fake version, fake ad, fake listing, fake account, fake post,
+  pretending to be, impersonating, got scammed, been scammed by, fell for, fall for, warned me,
+  warned us, warns about`);
 const STRANGER = listWords(`someone, somebody, anyone, anybody, guy, other listing, another listing,
   other poster, another poster, other landlord, another landlord, last landlord`);
 const WRITER = "((i|we)('ll|'d|'ve| will| can| could| already| just| get){0,2}|had to)";
@@ -23,21 +33,23 @@ export const scamLookAlikes = defineSignal(
   '(they|he|she) (wanted|tried to|kept asking|asked me).{0,160}',
   // The writer asks about a payment, or someone other than the reader makes it.
   `(do|should|can|could|would|before|will) (i|we) ((have|need) to )?((pay|put|mail|${SEND}) ~3 ${MONEY}|pay|mail)`,
-  `(when is|how much is|is there) (an?|any|the) ~1 ${ADVANCE}`,
-  `${WRITER} ((refund|return|give|${SEND}) ~3 ${REMAINDER}|(pay|paid|${SEND}) ~2 (deposit|rent|fee)|pay|paid)`,
+  `((when|how much|what) is|what's|is there|(?<=^|, )(is|does|would)) (an?|any|the) ~1 ${MONEY}`,
+  `(do (you|they)|does the \\w{1,12}) ${REQUIRE} ~2 ${ADVANCE}`,
+  `(so you know|heads up|fyi) ~3 (${ADVANCE} is|costs?) ${AMOUNT}`,
+  `${WRITER} ((refund|return|give|${SEND}) ~3 ${REMAINDER}|(pay|paid|bring|${SEND}) ~2 (deposit|rent|fee)|pay|paid)`,
   `(someone|somebody|another \\w{1,12})( else| already| just){0,2} (paid|sent|put down) ~2 ${ADVANCE}`,
-  `(parents?|mom|dad) ~2 ${SEND} (me|my)`,
+  `(?<!your )(parents?|mom|dad) ~2 ${SEND} (me|my)`,
   // The ordinary terms of a tenancy.
-  `(rent's|rent is|asking|asking for) ${AMOUNT}|${AMOUNT}( a | per | ?/ ?)mo(nth)?|rent(al)? (payments?|paid)`,
+  `(rent's|(rent|room|budget|price) is|asking|asking for) ${AMOUNT}|${AMOUNT}( a | per | ?/ ?)mo(nth)?|rent(al)? (payments?|paid)`,
   `${ADVANCE} (back after|info|receipt|policy|terms)|${ADVANCE} ~2 (at|on|upon) move[ -]?in`,
   'before (move-?in|moving in|you move in|the 1st|the first)|available (now|today|immediately)',
   `(pays?|paying|paid|${AMOUNT}) ((for|your|own|half|share|of|the) ){0,5}${BILL}`,
   // Other meanings of the same words.
   `(near|next to|close to|across from|above|behind) ~4 ${MONEY_TRANSMITTER}`,
   `${MONEY_TRANSMITTER} ~8 (nearby|corner|next door|downstairs|street|block)`,
-  `wired? ${HARDWARE}|wired for|(chicken|barbed|loose|speaker|charger) wire`,
-  `(${LOCK}|zip|area|promo|qr|course|dress|map|drop a|up to|you the) (access |security )?(code|passcode|password|pin)`,
+  `wired? ${HARDWARE}|wired for|wires? (for|to|behind) the (tv|router|lamp|desk)|(chicken|barbed|loose|speaker|charger) wire`,
+  `(${LOCK}|zip|area|promo|qr|course|dress|maps?|meet|zoom|drop a|up to|you the) (access |security )?(code|passcode|password|pin)`,
   `(code|password) ((for|to) (the|get|open) ~1 (${LOCK}|room|in)|is \\d{3,8})`,
-  'mail ?(slot|room|box|keys?)|(your|my|and|any|this) (mail|post)(?! (you|the|them|it))',
+  '(?<!keys in your )mail ?(slot|room|box|keys?)|(your|my|and|any|this) (mail|post)(?! (you|the|them|it))',
   "post office|(i|you) posted|keys? back|(i'll|me|to) check|check (with|in|on)",
 );

@@ -3,6 +3,7 @@ import * as phishing from './phishing-signals';
 import * as pressure from './pressure-signals';
 import type { Rule, RuleSet } from './rule';
 import { scamLookAlikes } from './scam-look-alikes';
+import { decodeLeetspeak } from './segments';
 import * as viewing from './viewing-signals';
 
 const WIRE_REASON = "You can't get wired money back.";
@@ -97,7 +98,6 @@ const rules: Rule[] = [
   { signals: [viewing.afterPayment], ...statedAdvancePayment },
   { signals: [viewing.inExchangeForPayment], ...statedAdvancePayment },
   { signals: [viewing.refusal, payment.mention], ...impliedAdvancePayment },
-  { signals: [payment.imperative, pressure.urgency], scope: 'clause', ...impliedAdvancePayment },
   {
     signals: [payment.request],
     cues: { signals: advancePaymentCues, minCount: 2 },
@@ -112,6 +112,7 @@ const rules: Rule[] = [
 
 export const scamRules: RuleSet = {
   flag: 'scam',
+  preprocessText: decodeLeetspeak,
   lookAlikes: scamLookAlikes,
   isNegatable: true,
   rules,

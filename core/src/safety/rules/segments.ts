@@ -2,12 +2,14 @@ import type { Scope } from './rule';
 
 const expansionByShorthand: Record<string, string> = {
   acct: 'account',
+  appt: 'appointment',
   b4: 'before',
   dep: 'deposit',
   intl: 'international',
   lmk: 'let me know',
   pls: 'please',
   plz: 'please',
+  pmt: 'payment',
   ppl: 'people',
   rn: 'now',
   thru: 'through',
@@ -32,7 +34,7 @@ const clauseEndPattern = new RegExp(
 
 /**
  * Puts each sentence on its own line, and folds full-width letters, invisible characters, curly
- * apostrophes and texting shorthand.
+ * apostrophes and texting shorthand. A sentence that starts with "Then" joins the previous one.
  */
 export function normalizeText(text: string): string {
   return text
@@ -41,7 +43,15 @@ export function normalizeText(text: string): string {
     .replace(/[‘’]/g, "'")
     .replace(shorthandPattern, (shorthand) => expansionByShorthand[shorthand] ?? shorthand)
     .replace(/[^\S\n]+/g, ' ')
-    .replace(/(?<=\S[.!?])(?<!u\.s\.) /gi, '\n');
+    .replace(/[.!?] (?=(?:only )?then |after that)/gi, ', ')
+    .replace(/(?<=\S[.!?])(?<!\b(?:u\.s|e\.g|i\.e|etc|mrs?)\.) /gi, '\n');
+}
+
+const letterByDigit: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a' };
+
+/** Replaces a digit that stands for a letter inside a word, as in "g1ft card". */
+export function decodeLeetspeak(text: string): string {
+  return text.replace(/(?<=[a-z])\d(?=[a-z])/gi, (digit) => letterByDigit[digit] ?? digit);
 }
 
 export function splitSegments(normalizedText: string): Record<Scope, string[]> {

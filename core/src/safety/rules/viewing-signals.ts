@@ -19,43 +19,46 @@ function joinInTimeOrder(earlier: string, later: string): string {
 const ADDRESS = listWords(`the address, exact address, full address, address is given,
   address is sent, exact location, which building, unit number, access to the apartment,
   access to the unit`);
-const ACCESS = joinAlternatives(VIEWING, ADDRESS, '^address');
+const ACCESS = joinAlternatives(VIEWING, ADDRESS, '(?<=^|then )address');
 
 export const mention = defineSignal(ACCESS, KEYS);
 export const afterPayment = defineSignal(joinInTimeOrder(PAYMENT, ACCESS));
 export const inExchangeForPayment = defineSignal(
-  `${PAYMENT}( ~2 (to (\\w{1,9} ~4 )?|for ~3 |(gets|buys|unlocks|secures|books) ~6 )| ~5 without ~2 )${ACCESS}`,
+  `${PAYMENT}( ~2 ((?<!(want|like|happy|free|welcome) )to (?!the )(\\w{1,9} ~4 )?|for ~3 |(gets|buys|unlocks|secures|books) ~6 )| ~5 without ~2 )${ACCESS}`,
   `(pay|put down|${SEND} ~3 (${ADVANCE}|${AMOUNT}|\\d{2,4})) ~7 (and|so|so that) (i|we|you|my \\w{1,12})('ll| will| can) ~6 ${ACCESS}`,
   `(^to|(want|like|order) to|if you want) ~4 ${ACCESS} ~7 ${PAYMENT}`,
   joinNearby(`if you (pay|put down|${SEND} ~2 (${ADVANCE}|${AMOUNT}))`, ACCESS, 6),
   `${VIEWING}( (fee|deposit|charge)| ~1 ((costs?|requires?|needs) ~3 ${PAYMENT}|(is|are) ${AMOUNT}))`,
-  `no ${ADVANCE},? no (showing|tour|viewing)`,
+  `${VIEWING} ~3 (for|to) (paid|paying)|no ${ADVANCE},? no (showing|tour|viewing)`,
 );
 
 /** Makes a refusal temporary, as in "I can't show it today". */
 const TIME_LIMIT = `((on |this )?${DAY}|then|until|before|after|at \\d{1,2})\\b`;
 export const refusal = defineSignal(
-  `((${NOT}|unable|nobody|no (one|way|need|time)|skip) ~4 |no ~1 )(${VIEWING}|be there)(?<!appointment)(?! fee| ~3 ${TIME_LIMIT})`,
+  `((${NOT}|unable|nobody|no (one|way|need|time)|skip) ~4 |no ~1 )(${VIEWING}|(be|get|get over|come) there)(?<!appointment)(?! fee| ~3 ${TIME_LIMIT})`,
   `${VIEWING} ~2 (${NOT} ~1 (possible|available|necessary|option|allowed)|impossible|unavailable|paused|suspended)`,
   '(at|around|from) (the )?outside|(through|in) the windows?|everything ~3 (online|by email)',
-  listWords('unseen, exterior viewing, drive by, drive past, based on the pictures'),
+  '(based on|rely on|trust|go (off|by)( of)?|(decide|rent it) from) the (photos|pictures|pics|video)',
+  '(see|view) (it|the \\w{1,9}) (when you|on|at|after you) move[ -]?in',
+  listWords('unseen, exterior viewing, drive by, drive past'),
 );
 
 const BEFORE_PAYMENT = joinAlternatives(
-  `(?<!(half|rest|balance|back|refunded|refundable|returned) )(${AFTER}|now that|since) ~3 (${VIEWING}|seen|sign|signed|signing)`,
+  `(?<!(half|rest|balance|back|refunded|refundable|returned|now,) )(${AFTER}|now that|since)(?! ~1 ${NOT}) ~3 (${VIEWING}|seen|sign|signed|signing)`,
   `${VIEWING}( ~2 first| ~6 (${BEFORE}|then) ~6 ${PAYMENT})`,
   '(at|upon|lease) signing',
 );
 export const beforePayment = defineSignal(BEFORE_PAYMENT);
 
-const HOST = listWords('roommate, housemate, friend, neighbor, sister, brother, manager, landlord');
+const HOST = listWords(`roommate, housemate, friend, neighbor, sister, brother, manager, landlord,
+  cousin, mom, dad, parent, super, tenant, concierge`);
 /** Signs that the reader has seen the place or can, or pays under a lease. */
 export const safeguard = defineSignal(
   BEFORE_PAYMENT,
   '(come|can tour)[\\s\\S]{1,50}if you (like|want|take) it',
   `(thanks for|glad you|was (great|nice|good)) ~2 (${VIEWING}|coming|came|liked)`,
-  `${HOST} ~5 (show|let you in|give you a tour)`,
+  `${HOST} ~5 (show|let you in|give you a tour|can(?=[.!,]|$))`,
   listWords(`video tour, virtual tour, video call, facetime, how about, already toured, we can sign,
-    we signed, is signed, approved you, the office, leasing office, rental office, management,
-    portal, rent's due, rent is due, your share, your half, each month, every month`),
+    we signed, we've signed, is signed, approved you, the office, leasing office, rental office,
+    management, portal, rent's due, rent is due, your share, your half, each month, every month`),
 );
