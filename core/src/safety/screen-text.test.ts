@@ -41,7 +41,9 @@ describe('scam', () => {
     ['Fee first. Then you get the address.', 'before you have seen it'],
     ["Since you can't tour until May, pay now to hold it.", 'before you have seen it'],
     ['Ask your parents to wire me the rent.', 'wired money'],
-    ['I take b1tcoin.', 'crypto'],
+    ['You can visit provided that the fee is paid.', 'before you have seen it'],
+    ["I won't show it to anyone who hasn't paid.", 'before you have seen it'],
+    ['The cheque also covers my shipper.', 'overpayment'],
     ['Forward me the text from your bank.', 'unlock your accounts'],
     ['Your account is locked, so click here.', 'steal your card'],
   ])('warns about "%s"', (text, expectedReason) => {
@@ -82,6 +84,7 @@ describe('scam', () => {
     'You can mail the keys back when you move out.',
     "You overpaid the electric, I'll send the difference back.",
     'Can you send the deposit today?',
+    'Keys are given in person, never by mail.',
     'The room is $600, want to see it?',
     'Before I come see it, is the $850 including utilities?',
     'A fake listing told people to wire a deposit.',
@@ -216,6 +219,7 @@ describe('offensive text', () => {
     'Van Dyke Ave, Coon Rapids',
     'Kike Hernández',
     'Injun Park',
+    'Old Dyke Road',
     'Use the white trash bin',
   ])('accepts "%s"', (text) => {
     expect(getFlags(text)).toEqual([]);

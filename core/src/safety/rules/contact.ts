@@ -5,17 +5,18 @@ const MAILBOX = '[\\w.+-]{1,64}';
 const DOMAIN_LABEL = '[a-z][a-z\\d-]{0,40}';
 const TOP_LEVEL_DOMAIN = '(com|edu|net|org|io|me|co|us)';
 const MAIL_PROVIDER = '(g ?mail|yahoo|hotmail|icloud|proton ?mail|aol|outlook ?\\. ?com)';
-const AT_SYMBOL = '( ?@ ?| ?[\\[\\({<](at|@)[\\]\\)}>] ?|[_-]at[_-])';
-const DOT_WORD = '( dot | ?[\\[\\({<](dot|\\.)[\\]\\)}>] ?|[_-]dot[_-])';
+const AT_SYMBOL = '( ?@ ?| ?[\\[\\({<](at|@)[\\]\\)}>] ?| ?[_*-]at[_*-] ?)';
+const DOT_WORD = '( dot | ?[\\[\\({<](dot|\\.)[\\]\\)}>] ?| ?[_*-]dot[_*-] ?)';
 
 const emailAddress = defineSignal(
   `${MAILBOX}@([a-z\\d-]{1,40}\\.){1,4}[a-z]{2,12}`,
   `${MAILBOX}${AT_SYMBOL}(${DOMAIN_LABEL}(\\.| \\. |${DOT_WORD})){1,3}${TOP_LEVEL_DOMAIN}`,
   `${MAILBOX}${AT_SYMBOL}${DOMAIN_LABEL}[, ](com|edu|org)`,
   `${MAILBOX} at (${DOMAIN_LABEL}${DOT_WORD}){1,3}${TOP_LEVEL_DOMAIN}`,
+  `${MAILBOX} at ${DOMAIN_LABEL}(,| \\. )(com|edu|org)`,
   '([a-z\\d] ){3,30}@( [a-z.]){5,40}',
   `${MAILBOX}(${AT_SYMBOL}| at | on )${MAIL_PROVIDER}`,
-  `(e-?mail|write to) ~3 ${MAILBOX} at (${DOMAIN_LABEL}[. ]){1,2}(com|edu|net|org)`,
+  `((e-?mail|write to) ~3 |[a-z]{1,30}_)${MAILBOX} at (${DOMAIN_LABEL}[. ]){1,2}(com|edu|net|org)`,
 );
 
 const SEPARATOR = '[ ._*/|~•·‐-―\\(\\)-]';
@@ -28,7 +29,7 @@ const phoneNumber = defineSignal(
   `\\+\\d(${SEPARATOR}{0,2}\\d){9,13}`,
   `\\d(${SEPARATOR}{1,3}\\d){9,10}`,
   // No number starts with "oh", but "OH 43210-1234" is in Ohio.
-  `(?!oh)(?=[\\do ,.\\)-]{0,20}${DIGIT_WORD})(\\d|${DIGIT_WORD})([ ,.\\)-]{0,2}([\\do]|${DIGIT_WORD})){9,10}`,
+  `(?!oh)(?=[\\do ,.\\)-]{0,20}${DIGIT_WORD})(\\d|${DIGIT_WORD})([ ,.\\n\\)-]{0,2}([\\do]|${DIGIT_WORD})){9,10}`,
   `(call|text|txt|phone|cell|tel|whatsapp|my number)( ~2 |me|at)?\\d([ .-]?\\d){6,12}[a-z]{0,20}`,
 );
 
@@ -42,8 +43,8 @@ const socialHandle = defineSignal(
   `(${PLATFORM}|dm|follow|add|find|message|contact|reach) ~3 \\(?@${HANDLE}`,
   `@${HANDLE} on ${PLATFORM}|@${DISTINCT_HANDLE}`,
   `(?<!(it|this|posted|listed|also) on )${PLATFORM}(,? (id|handle|username)( is|:)?| ?:) ?${HANDLE}`,
-  `(my ${PLATFORM} is|${PLATFORM} me at|me (up )?on ${PLATFORM},? (as|at|under)) ${HANDLE}`,
-  `(${PLATFORM}|my sc|sc(?=:))[,:]?( me[,:]?)?( at| is| -)? ${DISTINCT_HANDLE}|${DISTINCT_HANDLE} on ${PLATFORM}`,
+  `(my ${PLATFORM} is|${PLATFORM} me at|me (up )?on ${PLATFORM}(,? (as|at|under)|:)) ${HANDLE}`,
+  `(${PLATFORM}|my sc)[,:]?( me[,:]?)?( at| is| [=>-]{1,2})? ${DISTINCT_HANDLE}|${DISTINCT_HANDLE} on ${PLATFORM}`,
   `((wa|t|m)\\.me|discord\\.gg|${PLATFORM}\\.com)/[\\w.+@-]{1,40}`,
 );
 

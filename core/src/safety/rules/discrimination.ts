@@ -2,7 +2,6 @@ import { NOT } from './negation';
 import { defineSignal, joinAlternatives, joinNearby, listVerbs, listWords } from './pattern';
 import { CHILD, IDENTITY, PERSON, protectedGroups, SERVICE_ANIMAL } from './protected-groups';
 import type { Rule, RuleSet } from './rule';
-import { decodeLeetspeak } from './segments';
 
 /** Words that can stand between "no" and its object: "no [one who uses a] wheelchair". */
 const LINKING_WORD = joinAlternatives(
@@ -19,32 +18,32 @@ const NONE =
 const ACCEPT = joinAlternatives(
   listVerbs(`rent, lease, sublease, sublet, accept, allow, permit, take, consider, want, welcome,
     host, accommodate, prefer, live here, live with, like having, share with, room with, deal with,
-    handle, tolerate, trust, suit, do, look for, like, entertain, approve, work for, work with`),
+    handle, tolerate, trust, suit, do, look for, like, entertain, approve, work for, work with,
+    bring`),
   listWords(`open, available, eligible, suitable, suited, appropriate, ideal, interested,
     comfortable, ok, okay, keen, fan, set up, equipped, meant`),
 );
 const REFUSAL = joinAlternatives(
   `(${NOT}|unable|no longer) ~3 ${ACCEPT}|${NOT} for|(must not|cannot|can't|shouldn't) (be|have)`,
   listVerbs(`refuse, reject, decline, denied, ignore, prohibit, ban, exclude, avoid, turn away,
-    turn down, deny, forbid, forbidden, barred, disqualify, disqualified, discourage, pass over,
-    pass on, screen out, weed out, evict, delete, discard`),
+    turn down, deny, forbid, forbidden, barred, disqualify, pass over, pass on, evict, skip`),
   listWords(`rather not, prefer not, decided against, off limits, unsuitable, unwelcome, ineligible,
     closed to, tired of, sick of, done with, bad experience, had problems, had issues, deal breaker,
     no go, hard no, is a no, are a no, surcharge, charged double, charged extra, pay extra,
-    pay more, in the trash, denial, rejection, automatic no, instant no, hard pass, non starter,
-    bad luck, had trouble, had enough, fed up, never again, uncomfortable, pay double,
-    double deposit, to the bin, to the trash`),
+    pay more, in the trash, denial, rejection, automatic no, hard pass, bad luck, had trouble,
+    fed up, uncomfortable, pay double, double deposit, to the bin, much hassle`),
 );
 const RESPOND = listVerbs(`apply, bother, message, contact, inquire, reply, respond, reach out,
   work out`);
+const HOME = listWords('place, house, home, room, apartment, unit, building, spot, listing');
 /** Sends the reader away, so it applies to a group named anywhere in its sentence. */
 const DISMISSAL = joinAlternatives(
   `${NOT} ~2 ${RESPOND}`,
-  `${NOT} ~4 (fit|match|for you|your place|(place|house|home|room) for)`,
+  `${NOT} ~4 (fit|match|for you|to work|your ${HOME}|${HOME} for)`,
   listWords(`elsewhere, somewhere else, another place, something else, stay away, stay out,
     skip this, move along, keep looking, keep scrolling, scroll past, no thanks, save your time,
-    save their time, waste your time, waste my time, move on, look further, steer clear,
-    out of luck, wrong house, wrong place, sorry no, won't work`),
+    waste your time, move on, steer clear, out of luck, wrong place, sorry no, won't work,
+    stop messaging`),
 );
 
 const PREFERENCE = joinAlternatives(
@@ -52,8 +51,7 @@ const PREFERENCE = joinAlternatives(
     limit to`),
   listWords(`only, exclusively, strictly, preferably, preference, priority, ideal, ideally, rather,
     must, please be, should, need, has to, have to, would like, would love, perfect for, best for,
-    suited, proof of, available to a, available for a, room for a, room is for, house is for,
-    meant for, intended for`),
+    suited, proof of, available to a, available for a, room for a, room is for, meant for`),
 );
 const PREFERRED = joinAlternatives(
   'only(?! \\d| an? )',
@@ -82,7 +80,7 @@ const lookAlikes = defineSignal(
   // The writers describe themselves or their neighbors.
   `${RESIDENTS} (${COUNT} ~2 )?${IDENTITY}(?! ~9 ${SAME_GROUP_REQUEST})|(i|we) speak`,
   `((i|we|neighbors) (have|don't have)|there are|${RESIDENTS} ${COUNT} ~3 with) (no |an? )?(pets or )?${CHILD}`,
-  `${CHILD} (live|living|next door|upstairs|downstairs|in the (neighbor\\w{1,4}|building so))`,
+  `${CHILD} ((live|living)(?! with you| here)|next door|upstairs|downstairs|in the (neighbor\\w{1,4}|building so))`,
   // The group is welcome, unlike in "no kids allowed".
   `${GROUP}(?<!\\b(no|only|n?or) ([\\w/]{1,15} ){0,3}[\\w/]{1,15})( (are|is|always|very|all|totally|of course)){0,3} ${WELCOME}`,
   `(except|excluding|exception|other than|aside from|besides|unless|apply to) ~4 ${SERVICE_ANIMAL}`,
@@ -103,9 +101,11 @@ const rules = protectedGroups.flatMap(({ label, excluded, preferred }): Rule[] =
   const reason = `Fair housing law doesn't allow an ad that excludes people ${label}.`;
   const prohibition = defineSignal(
     `${NONE} ${EARLIER_LIST_ITEMS}(${LINKING_WORD} ){0,6}${excluded}`,
+    `(nobody|no one|no ${PERSON}) (with|who|that|on|suffering) ~4 ${excluded}`,
+    `(who|that) (${NOT}|(is|are|do|does) not) ~2 ${excluded}|${excluded} (are not|aren't)(?=[.!,]|$)`,
     `(extra|additional|higher) ~5 (per|for each) ${excluded}|${excluded} pay ~1 (more|extra)`,
     `${excluded}\\?\\n(\\w{1,9} ~2 )?${DISMISSAL}`,
-    `no ~5 (includes|including|even|goes for) ~1 ${excluded}`,
+    `no ~5 (includes|including|even|goes for|means|applies to) ~1 ${excluded}`,
     `${excluded}[ -]free ${listWords('building, home, house, household, community, complex, property, zone')}`,
   );
   const refusal = defineSignal(joinNearby(REFUSAL, excluded, 7));
@@ -126,7 +126,6 @@ const rules = protectedGroups.flatMap(({ label, excluded, preferred }): Rule[] =
 
 export const discriminationRules: RuleSet = {
   flag: 'discrimination',
-  preprocessText: decodeLeetspeak,
   isNegatable: false,
   lookAlikes,
   rules,

@@ -49,9 +49,8 @@ function findPhrase(segment: string, rule: Rule, isNegatable: boolean): string |
 
 /** Returns one finding for each distinct reason among the rules that match, in rule order. */
 export function applyRuleSet(normalizedText: string, ruleSet: RuleSet): Finding[] {
-  const { flag, preprocessText, lookAlikes, isNegatable, rules } = ruleSet;
-  const text = preprocessText?.(normalizedText) ?? normalizedText;
-  const maskedText = text.replace(lookAlikes.getRegExp(), MASK);
+  const { flag, lookAlikes, isNegatable, rules } = ruleSet;
+  const maskedText = normalizedText.replace(lookAlikes.getRegExp(), MASK);
   const segmentsByScope = splitSegments(maskedText);
   const topics = new Set(rules.flatMap((rule) => rule.topics ?? []));
   const absentTopics = [...topics].filter((topic) => maskedText.search(topic.getRegExp()) < 0);

@@ -48,6 +48,6 @@ export function defineSignal(...patterns: string[]): Signal {
   return { getRegExp: () => (regExp ??= compileSignal(...patterns)) };
 }
 
-export function defineWordSignal(list: string): Signal {
+export function defineWords(list: string): Signal {
   return defineSignal(listWords(list));
 }

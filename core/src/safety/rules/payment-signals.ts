@@ -1,4 +1,4 @@
-import { defineSignal, defineWordSignal, joinNearby, listVerbs, listWords } from './pattern';
+import { defineSignal, defineWords, joinNearby, listVerbs, listWords } from './pattern';
 import * as words from './scam-vocabulary';
 
 const { ADVANCE, AMOUNT, KEYS, MONEY, PAYMENT, PAYMENT_APP, REMAINDER, SEND } = words;
@@ -6,7 +6,7 @@ const SUM = `(${ADVANCE}|${AMOUNT})`;
 
 export const mention = defineSignal(PAYMENT, PAYMENT_APP);
 export const request = defineSignal(
-  `(${SEND}|${words.REQUIRE}|pays?|put|make|submit|take|want|get me|cover|front|settle) ~3 (${SUM}|\\d{2,3}0)`,
+  `(${SEND}|${words.REQUIRE}|pays?|put|make|submit|take|want|get me|cover|front|settle|get the|if i don't (have|get|see)) ~3 (${SUM}|\\d{2,3}0)`,
   `${SUM} ~2 (required|needed|collected|prepaid|must|has to|in advance|up ?front|${PAYMENT_APP})`,
   `(pay|half|${ADVANCE}) (now|today|tonight|first|up ?front)`,
   `${PAYMENT_APP} (me|us)|my ${PAYMENT_APP}`,
@@ -21,7 +21,7 @@ export const context = defineSignal(
     purchase, pick up, grab, load, scratch, scan, hold, reserve, secure`),
   listWords(`payable, only, via, must, has to, get me, go get, you get, wire it, wallet, qr, code,
     number, the back, works, easiest, fastest, quickest, bank, teller, account, instructions, atm,
-    machine, kiosk, cvs, walgreens, pharmacy, receipt, pin, instead, method, option, fine`),
+    machine, cvs, walgreens, receipt, pin, instead, method, option, fine`),
 );
 
 // Methods that cannot be reversed.
@@ -34,25 +34,22 @@ export const wire = defineSignal(
 );
 const CARD_BRAND = listWords(`gift, e gift, prepaid, reload, recharge, scratch, store, itunes,
   apple, steam, google play, amazon, ebay, target, walmart, best buy, sephora, xbox, playstation,
-  vanilla, visa gift, one vanilla, amex gift, nike, roblox, nintendo, psn, netflix, uber, doordash,
-  home depot, lowe's, nordstrom, macy's, game stop, razer, google`);
+  vanilla, nike, roblox, nintendo`);
 export const giftCard = defineSignal(
-  `${CARD_BRAND}[ -]?${listWords('card, voucher, certificate, wallet, code, visa, debit card')}`,
+  `${CARD_BRAND}[ -]?${listWords('card, voucher, certificate, wallet, code, visa, credit, debit card')}`,
+  `(${AMOUNT}|worth) (of|in) ${CARD_BRAND}`,
   listWords(`e gift, green dot, money pak, razer gold, paysafe card, reload pack, reloadit,
-    netspend, neosurf, flexepin`),
+    netspend, neosurf, flexepin, silver strip, scratch off the`),
 );
-export const reward =
-  defineWordSignal(`bonus, incentive, promo, promotion, special, referral, raffle, win, won, earn,
-    receive a, giving, gives, offering, throw in, throwing in, give you a, send you a, get you a,
-    got you a, buy you a, i have a, left a, who signs, you sign, laundry, birthday, as a thank,
-    throws in, comes with, includes a, free, giveaway, reward, perk, gets a, leave you,
-    thank you gift, for your trouble, for helping, housewarming`);
-export const cryptocurrency =
-  defineWordSignal(`crypto, cryptocurrency, bitcoin, btc, ethereum, ether, eth, usdt, usdc, tether,
-    stablecoin, litecoin, dogecoin, solana, monero, xrp, coinbase, binance, wallet address, doge,
-    ltc, bnb, tron, trc 20, erc 20, satoshi, metamask, trust wallet, coin flip`);
-export const occupation =
-  defineWordSignal(`research, study, studies, studying, thesis, class, major,
+export const reward = defineWords(`bonus, incentive, promo, promotion, special, referral, raffle,
+  win, won, earn, receive a, giving, gives, offering, throw in, throwing in, give you a, send you a,
+  get you a, got you a, buy you a, i have a, left a, who signs, you sign, laundry, birthday,
+  as a thank, throws in, comes with, includes a, free, reward, gets a, leave you, for your trouble,
+  toss in, takes over, take over`);
+export const cryptocurrency = defineWords(`crypto, cryptocurrency, bitcoin, btc, ethereum, ether,
+  eth, usdt, usdc, tether, stablecoin, litecoin, dogecoin, solana, monero, xrp, coinbase, binance,
+  wallet address, doge, metamask`);
+export const occupation = defineWords(`research, study, studies, studying, thesis, class, major,
   club, intern, internship, work at, works at, startup, invest, investing, mining, lost,
   into crypto, arena`);
 export const friendsAndFamily = defineSignal(
@@ -65,9 +62,7 @@ export const accountUpgrade = defineSignal(
 export const intermediary = defineSignal(
   joinNearby(
     listWords('airbnb, booking.com, tripadvisor, vrbo, lawyer, attorney, solicitor'),
-    listVerbs(
-      'handle, hold, held, manage, process, invoice, collect, hand over, release, drop, bring',
-    ),
+    listVerbs('handle, hold, held, manage, process, invoice, collect, hand over, release, drop'),
     3,
   ),
   '(through|via|using|use|to|into) ~3 escrow|escrow (service|agent|company|link)',
@@ -76,16 +71,18 @@ export const intermediary = defineSignal(
 // Keys or cash by mail.
 
 const SHIP = listVerbs(`mail, ship, post, courier, fedex, fed ex, dhl, ups, usps, overnight,
-  dispatch`);
+  dispatch, tnt`);
+const DELIVERY = listWords(`be sent, are sent, get sent, send them, delivered, released, forwarded,
+  go out, reach you, on their way, your mailbox, your doorstep, parcel, tracking`);
 export const shipping = defineSignal(
   SHIP,
   `${listVerbs('send, sent, deliver, release')} ~3 ${KEYS}`,
-  `${KEYS} ~4 ${listWords('sent, send them, delivered, released, go out, your mailbox')}`,
+  `${KEYS} ~6 ${DELIVERY}`,
 );
 export const keys = defineSignal(KEYS);
 export const mailedKeys = defineSignal(
   `${SHIP}( you| out| over){0,2}( (the|your|both)( \\w{1,12}){0,3})? ${KEYS}`,
-  `${KEYS}( ~10 (be|are|get|by|via|through|in the|with) ~1 | )${SHIP}`,
+  `${KEYS}( ~10 (?<!(never|not) )(be|is|are|get|by|via|through|in the|with) ~1 | )${SHIP}`,
 );
 export const mailedCash = defineSignal(
   joinNearby('(cash(?! ?app)|money orders?)', `(${SHIP}|envelope)`, 8),
@@ -93,22 +90,24 @@ export const mailedCash = defineSignal(
 
 // An overpayment, with a request for part of it back.
 
-export const excess = defineWordSignal(`over pay, over paid, over paying, over payment, too much,
+export const excess = defineWords(`over pay, over paid, over paying, over payment, too much,
   more than, double, twice, extra, additional, on top, mistake, mistakenly, accident, accidentally,
   error, typo, oops, meant to, wrong amount, instead of, rather than, deduct, keep what, keep your,
-  check, e check, cheque, money order, bank draft, to my agent, to my mover, shipping agent,
-  subtract, take out, minus, above the, cashier's`);
+  check, e check, cheque, money order, bank draft, subtract, take out, you keep, for your trouble`);
 const PAYEE = listWords(`mover, moving, shipper, shipping, driver, agent, vendor, supplier,
-  furniture, people, guy, guardian, sponsor, uncle, cousin, shipment, freight, courier, travel,
-  logistics, assistant, nanny, caterer, decorator, contractor, relocation`);
+  furniture, people, guy, guardian, sponsor, uncle, cousin, freight, courier, travel, logistics,
+  assistant, decorator, contractor, relocation, hauler, to my agent, to my mover, shipping agent`);
+export const overpayment = defineWords(`over pay, over paid, over paying, over payment,
+  cashier's check, certified check, e check, cheque, bank draft, additional funds, extra funds`);
+export const thirdParty = defineSignal(`(my|our) ~1 ${PAYEE}`);
 const FUNCTION_WORD = listWords(`to, for, back, via, by, through, over, with, and, so, then, after,
-  once, when, please, now, today, asap, goes, is`);
+  once, when, please, now, today, asap, goes, is, on, along, in`);
 /** "The extra" is money unless another noun follows it, as in "the extra key". */
 const SURPLUS = `${REMAINDER}(?= ?($|[^a-z ])| (of the )?(${MONEY}|${FUNCTION_WORD})\\b)`;
 const REFUND = listVerbs('refund, return, reimburse');
 export const refundRequest = defineSignal(
   `(${SEND}|${REFUND}|pass|give back|trust you with) ~3 ${SURPLUS}|${REMAINDER} back`,
   `(${SEND}|pay) ~2 (back ~2 (${MONEY}|\\d{3,4})|(${MONEY}|\\d{3,4}|it|one|some|part|that) ~2 back)`,
-  `(refund|return) ~2 (${AMOUNT}|\\d{3,4})|(refund|reimburse) (me|us)|return everything|kindly ${REFUND}`,
+  `(refund|return) ~2 (${AMOUNT}|[\\d,]{3,5})|(refund|reimburse) (me|us)|return everything|kindly ${REFUND}`,
   `((${SEND}|${SURPLUS}|${AMOUNT}(?!,)|pass) ~5 (to|for)|pay|give to|${PAYMENT_APP}) (my|our|the) ~1 ${PAYEE}`,
 );

@@ -23,8 +23,6 @@ export interface Rule {
 
 export interface RuleSet {
   flag: TextFlag;
-  /** Rewrites the text before masking. A finding then quotes the rewritten words. */
-  preprocessText?: (text: string) => string;
   /** Innocent phrases that resemble a signal. They are masked before any signal is tested. */
   lookAlikes: Signal;
   /** Whether a negation earlier in the clause cancels a signal, as in "never wire money". */

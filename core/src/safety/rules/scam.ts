@@ -3,9 +3,9 @@ import * as phishing from './phishing-signals';
 import * as pressure from './pressure-signals';
 import type { Rule, RuleSet } from './rule';
 import { scamLookAlikes } from './scam-look-alikes';
-import { decodeLeetspeak } from './segments';
 import * as viewing from './viewing-signals';
 
+const OVERPAYMENT_REASON = 'An overpayment bounces after you have sent the difference back.';
 const WIRE_REASON = "You can't get wired money back.";
 const MAILED_KEYS_REASON = 'Keys promised by mail rarely arrive. Get them in person.';
 const ADVANCE_PAYMENT_REASON = 'Never pay for a place before you have seen it.';
@@ -37,8 +37,9 @@ const rules: Rule[] = [
   {
     topics: [payment.excess],
     signals: [payment.refundRequest, payment.excess],
-    reason: 'An overpayment bounces after you have sent the difference back.',
+    reason: OVERPAYMENT_REASON,
   },
+  { signals: [payment.overpayment, payment.thirdParty], reason: OVERPAYMENT_REASON },
   {
     signals: [phishing.code, phishing.verification, phishing.disclosure],
     reason: 'A code sent to you can unlock your accounts. Never share it.',
@@ -112,7 +113,6 @@ const rules: Rule[] = [
 
 export const scamRules: RuleSet = {
   flag: 'scam',
-  preprocessText: decodeLeetspeak,
   lookAlikes: scamLookAlikes,
   isNegatable: true,
   rules,

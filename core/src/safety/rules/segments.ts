@@ -2,14 +2,12 @@ import type { Scope } from './rule';
 
 const expansionByShorthand: Record<string, string> = {
   acct: 'account',
-  appt: 'appointment',
   b4: 'before',
   dep: 'deposit',
   intl: 'international',
   lmk: 'let me know',
   pls: 'please',
   plz: 'please',
-  pmt: 'payment',
   ppl: 'people',
   rn: 'now',
   thru: 'through',
@@ -43,15 +41,8 @@ export function normalizeText(text: string): string {
     .replace(/[‘’]/g, "'")
     .replace(shorthandPattern, (shorthand) => expansionByShorthand[shorthand] ?? shorthand)
     .replace(/[^\S\n]+/g, ' ')
-    .replace(/[.!?] (?=(?:only )?then |after that)/gi, ', ')
+    .replace(/[.!?] (?=(?:only )?then |after that|step 2)/gi, ', ')
     .replace(/(?<=\S[.!?])(?<!\b(?:u\.s|e\.g|i\.e|etc|mrs?)\.) /gi, '\n');
-}
-
-const letterByDigit: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a' };
-
-/** Replaces a digit that stands for a letter inside a word, as in "g1ft card". */
-export function decodeLeetspeak(text: string): string {
-  return text.replace(/(?<=[a-z])\d(?=[a-z])/gi, (digit) => letterByDigit[digit] ?? digit);
 }
 
 export function splitSegments(normalizedText: string): Record<Scope, string[]> {
