@@ -38,7 +38,7 @@ export function ConversationView({ conversation }: { conversation: Conversation 
     <Screen
       isScrollable={false}
       // On a small phone, the keyboard leaves too little height for both this and the messages.
-      header={!isKeyboardVisible && <PinnedListing conversation={conversation} />}
+      header={!isKeyboardVisible && <PinnedListing listing={conversation.listing} />}
       footer={<Composer conversation={conversation} />}
     >
       {isReporting ? (

@@ -2,6 +2,7 @@ import type { Conversation } from '@quadlet/core/chat/conversation';
 import { formatListingType, formatMonthlyPrice } from '@quadlet/core/listings/format';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
@@ -9,7 +10,9 @@ import { createThemedStyles, sizes, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { ListingThumbnail } from '../ListingThumbnail';
 
-export function PinnedListing({ conversation: { listing } }: { conversation: Conversation }) {
+export const PinnedListing = memo(function PinnedListing({
+  listing,
+}: Pick<Conversation, 'listing'>) {
   const styles = useStyles();
   const navigation = useNavigation();
   const price =
@@ -38,7 +41,7 @@ export function PinnedListing({ conversation: { listing } }: { conversation: Con
       {summary}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
