@@ -2,13 +2,15 @@ import getPort from 'get-port';
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { parseEnv, promisify } from 'node:util';
 import waitFor from 'p-wait-for';
 import rootManifest from '../../package.json' with { type: 'json' };
 
 export const serverDirectory = fileURLToPath(new URL('../../server', import.meta.url));
 
-const nodeOptions = rootManifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
+const startWords = rootManifest.scripts.start.split(' ');
+const startEnvironment = parseEnv(startWords.slice(0, startWords.indexOf('node')).join('\n'));
+const nodeOptions = startWords.filter((word) => word.startsWith('--'));
 
 export interface ServerProcess {
   url: string;
@@ -32,7 +34,7 @@ export async function startServerProcess(
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [...nodeOptions, 'dist/main.js'], {
     cwd: directory,
-    env: { HOST: '127.0.0.1', PUBLIC_URL: url, ...settings, PORT: port },
+    env: { ...startEnvironment, HOST: '127.0.0.1', PUBLIC_URL: url, ...settings, PORT: port },
   });
   const closed = once(child, 'close');
   const chunks: Buffer[] = [];
