@@ -38,6 +38,7 @@ describe('scam', () => {
     ['Airbnb will hold your payment.', 'escrow'],
     ['Pay today, and come by on Sunday.', 'before you have seen it'],
     ['Send half now and the rest after the tour.', 'before you have seen it'],
+    ['Send the deposit right now.', 'before you have seen it'],
     ['Fee first. Then you get the address.', 'before you have seen it'],
     ["Since you can't tour until May, pay now to hold it.", 'before you have seen it'],
     ['Ask your parents to wire me the rent.', 'wired money'],

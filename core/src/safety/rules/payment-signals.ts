@@ -13,6 +13,9 @@ export const request = defineSignal(
   `(once|as soon as|after) ~4 ${PAYMENT}`,
   joinNearby(`(${SUM}|${PAYMENT_APP})`, words.RESERVE, 4),
 );
+export const urgentCommand = defineSignal(
+  `^(just |kindly )?(${SEND}|put down)(?<!ing|sent|ed) ~3 ${ADVANCE} ~1 (now|today|tonight|asap|immediately)`,
+);
 /** Words that make a wire, a gift card or a coin a way to pay rather than a topic. */
 export const context = defineSignal(
   MONEY,

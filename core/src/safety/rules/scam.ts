@@ -99,6 +99,7 @@ const rules: Rule[] = [
   { signals: [viewing.afterPayment], ...statedAdvancePayment },
   { signals: [viewing.inExchangeForPayment], ...statedAdvancePayment },
   { signals: [viewing.refusal, payment.mention], ...impliedAdvancePayment },
+  { signals: [payment.urgentCommand], ...impliedAdvancePayment },
   {
     signals: [payment.request],
     cues: { signals: advancePaymentCues, minCount: 2 },
