@@ -2,7 +2,7 @@ import { getEmailKey } from '@quadlet/core/accounts/email';
 import { html } from '@remix-run/html-template';
 import type { FastifyInstance } from 'fastify';
 import { sql, type NotNull } from 'kysely';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Context } from '../../../context';
 import { buildPage, decodeCursor, timestampKeySchema } from '../../../db/cursor';
 import type { Database } from '../../../db/database';
