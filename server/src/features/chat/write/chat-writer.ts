@@ -9,7 +9,7 @@ import { writeBatch } from './write-batch';
 const MAX_BATCH_SIZE = 500;
 const MAX_QUEUE_LENGTH = 10_000;
 /** Each batch has a fixed cost of one transaction and one job, which small batches multiply. */
-const MIN_BATCH_INTERVAL_MS = 10;
+const MIN_BATCH_INTERVAL_MS = 15;
 const MEDIAN_UUID = '80000000-0000-0000-0000-000000000000';
 /** SQLSTATE classes that one write can cause: bad data, a violated constraint, a deadlock. */
 const WRITE_ERROR_PATTERN = /^(22|23|40)/;
