@@ -5,19 +5,18 @@ import { existsSync } from 'node:fs';
 
 /** The comment on each database that dev, tests or benchmarks may seed or drop. */
 const DISPOSABLE_MARKER = 'quadlet: disposable development data';
-const DEV_DATABASE_NAME = 'quadlet_dev';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
 /** DATABASE_URL, or the local server by its socket, which needs no password on a default install. */
-export function getDevDatabaseUrl(): string {
+export function getDevDatabaseUrl(localDatabaseName = 'postgres'): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
     existsSync(`${directory}/.s.PGSQL.5432`),
   );
-  return `postgres://${encodeURIComponent(socketDirectory ?? 'localhost')}/${DEV_DATABASE_NAME}`;
+  return `postgres://${encodeURIComponent(socketDirectory ?? 'localhost')}/${localDatabaseName}`;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

@@ -1,10 +1,10 @@
 import { prepareDatabase } from '@quadlet/server/prepare-database';
 import closeWithGrace from 'close-with-grace';
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { claimDatabase, getDevDatabaseUrl } from './databases';
+import { claimDatabase, getDatabaseName, getDevDatabaseUrl } from './databases';
 import { DEMO_OPERATOR_EMAIL, DEMO_PASSWORD, DEMO_STUDENT_EMAILS } from './demo/accounts';
 import { seedDemoCampus } from './demo/seed';
 import { startLocalServer } from './local-server';
@@ -33,7 +33,9 @@ async function startDevelopment(): Promise<void> {
   const { PUBLIC_URL = `http://127.0.0.1:${PORT}` } = process.env;
   const { MAP_TILES_URL = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png' } = process.env;
 
-  const databaseUrl = getDevDatabaseUrl();
+  const sessionSecret = await loadSessionSecret();
+  // Tied to the data directory, so that a new clone gets no rows whose photo files it lacks.
+  const databaseUrl = getDevDatabaseUrl(`quadlet_dev_${hash('sha256', sessionSecret).slice(0, 8)}`);
   await claimDatabase(databaseUrl);
   await prepareDatabase(databaseUrl);
 
@@ -48,7 +50,7 @@ async function startDevelopment(): Promise<void> {
       PORT,
       PUBLIC_URL,
       DATABASE_URL: databaseUrl,
-      SESSION_SECRET: await loadSessionSecret(),
+      SESSION_SECRET: sessionSecret,
       SMTP_URL: mailbox.smtpUrl,
       MEDIA_DIR: process.env.MEDIA_DIR ?? path.join(dataDirectory, 'media'),
       CORS_ORIGINS: `http://127.0.0.1:${WEB_PORT},http://localhost:${WEB_PORT}`,
@@ -76,6 +78,7 @@ Quadlet is running. Ctrl-C stops it.
   Mailbox   ${mailbox.url}
   API       ${server.url}/openapi.json
   Console   ${server.url}/console
+  Database  ${getDatabaseName(databaseUrl)}
 
   Students  ${DEMO_STUDENT_EMAILS.join(', ')}
   Operator  ${DEMO_OPERATOR_EMAIL}
