@@ -74,8 +74,8 @@ describe('the chat socket', () => {
   async function expectNoServerError(frame: unknown) {
     const chat = await connectChat(node, seeker);
     chat.socket.send(JSON.stringify(frame));
-    // Replies come in order, so this one settles after that of `frame`, or when the socket closes.
-    await Promise.allSettled([chat.sendMessage(randomUUID(), textContent)]);
+    // One conversation's replies come in order, so this settles last, or when the socket closes.
+    await Promise.allSettled([chat.sendMessage(conversationId, textContent)]);
     await chat.close();
     const rejections = chat.frames.filter((reply) => reply.type === 'rejected');
     expect(rejections.filter(({ problem }) => problem.status >= 500)).toEqual([]);

@@ -178,11 +178,12 @@ describe('socket frames', () => {
     ping: () => ({ type: 'ping' }),
   };
 
-  /** Writes are processed in order, so the reply to a later one marks the end of the replies. */
+  /** One conversation's writes are processed in order, so a later one's reply marks the end. */
   async function getReplies(student: TestStudent, frame: ClientFrame) {
     const chat = await connectChat(server, student);
+    const conversationId = 'conversationId' in frame ? frame.conversationId : unknownId;
     chat.sendFrame(frame);
-    await expect(chat.sendMessage(unknownId, 'End')).rejects.toMatchObject({
+    await expect(chat.sendMessage(conversationId, 'End')).rejects.toMatchObject({
       problem: { status: 404 },
     });
     await chat.close();
