@@ -18,7 +18,7 @@ import { addPhotos, chooseListingAction, openNewListing } from '../support/edito
 import { getCard, getPins } from '../support/search';
 import { test } from '../support/test';
 
-test.describe('axe finds no serious violation', { tag: '@a11y' }, () => {
+function defineScreenTests() {
   test('before sign-in', async ({ openDevice }) => {
     const page = await openDevice();
     await expectAccessibleScreen(getButton(page, 'Sign Up'));
@@ -141,4 +141,16 @@ test.describe('axe finds no serious violation', { tag: '@a11y' }, () => {
       await goBack(page);
     }
   });
-});
+}
+
+// Each theme gets its own device: Chromium can drop a live change of scheme during a render.
+for (const colorScheme of ['light', 'dark'] as const) {
+  test.describe(
+    `axe finds no serious violation in the ${colorScheme} theme`,
+    { tag: '@a11y' },
+    () => {
+      test.use({ colorScheme });
+      defineScreenTests();
+    },
+  );
+}
