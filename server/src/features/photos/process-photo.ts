@@ -11,12 +11,20 @@ import { computePerceptualHash } from './perceptual-hash';
 import type { PhotoSize } from './photo-url';
 
 const CARD_SIZE = { width: 720, height: 540 };
-const CARD_JPEG_QUALITY = 60;
+/** Optimized or progressive coding would take up to four times as long, to save 4% of the bytes. */
+const FULL_JPEG_OPTIONS = { quality: PHOTO_JPEG_QUALITY * 100, optimiseCoding: false };
+/** Table 3 is mozjpeg's default, which suits low qualities better than the standard table. */
+const CARD_JPEG_OPTIONS = { quality: 50, quantisationTable: 3 };
+/** Both hashes sample one thumbnail, so that the whole photo is reduced only once for them. */
+const THUMBNAIL_SIDE = 96;
 const BLURHASH_SAMPLE_SIDE = 24;
 
 /** JPEG, PNG and WebP, matched against the first bytes read as Latin-1. */
 const SUPPORTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
+
+// No image is processed twice, so the cache of operations would only hold memory.
+sharp.cache(false);
 
 export interface ProcessedPhoto {
   contentBySize: Record<PhotoSize, Buffer>;
@@ -56,30 +64,39 @@ async function decodePixels(upload: Buffer) {
     .catch(throwDamagedError);
 }
 
+function openPixels({ data, info }: Awaited<ReturnType<typeof decodePixels>>): Sharp {
+  const { width, height, channels } = info;
+  return sharp(data, { raw: { width, height, channels } });
+}
+
 async function computeBlurhash(image: Sharp): Promise<string> {
   const side = BLURHASH_SAMPLE_SIDE;
   const pixels = await image.resize(side, side, { fit: 'fill' }).ensureAlpha().raw().toBuffer();
   return encode(new Uint8ClampedArray(pixels), side, side, 4, 3);
 }
 
+async function computeHashes(image: Sharp) {
+  const thumbnail = await image
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'fill' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    blurhash: await computeBlurhash(openPixels(thumbnail)),
+    perceptualHash: await computePerceptualHash(openPixels(thumbnail)),
+  };
+}
+
 export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
   assertSupportedFormat(upload);
-  const { data, info } = await decodePixels(upload);
-  const { width, height, channels } = info;
-  const openImage = () => sharp(data, { raw: { width, height, channels } });
-
-  const full = await openImage()
-    .jpeg({ quality: PHOTO_JPEG_QUALITY * 100, progressive: true })
-    .toBuffer();
-  const card = await openImage()
-    .resize({ ...CARD_SIZE, withoutEnlargement: true })
-    .jpeg({ quality: CARD_JPEG_QUALITY, mozjpeg: true })
-    .toBuffer();
-  return {
-    contentBySize: { full, card },
-    width,
-    height,
-    blurhash: await computeBlurhash(openImage()),
-    perceptualHash: await computePerceptualHash(openImage()),
-  };
+  const pixels = await decodePixels(upload);
+  const [full, card, hashes] = await Promise.all([
+    openPixels(pixels).jpeg(FULL_JPEG_OPTIONS).toBuffer(),
+    openPixels(pixels)
+      .resize({ ...CARD_SIZE, withoutEnlargement: true })
+      .jpeg(CARD_JPEG_OPTIONS)
+      .toBuffer(),
+    computeHashes(openPixels(pixels)),
+  ]);
+  const { width, height } = pixels.info;
+  return { contentBySize: { full, card }, width, height, ...hashes };
 }
