@@ -26,48 +26,41 @@ async function assertBelowActiveLimit(transaction: Database, viewer: Viewer): Pr
   if (activeCount >= MAX_ACTIVE_LISTINGS) throw new ProblemError(listingErrors.activeLimit);
 }
 
-async function writeContent(
+/** Attaches the photos of `content`, and returns the columns that store the rest. */
+async function prepareContentColumns(
   transaction: Database,
   viewer: Viewer,
   listing: ListingRow,
   content: ListingContent,
-): Promise<void> {
+): Promise<Partial<ListingRow>> {
   const { photoIds, ...columns } = content;
   await replacePhotos(transaction, listing.id, photoIds);
   const [coverPhoto] = await listPhotos(transaction, { listingId: listing.id });
   const hasPinMoved = content.lat !== listing.lat || content.lon !== listing.lon;
   const location = hasPinMoved ? await resolvePublicLocation(transaction, viewer, content) : {};
 
-  await transaction
-    .updateTable('listings')
-    .set({
-      ...columns,
-      ...location,
-      // A blank draft may predate its owner's change of campus.
-      universityId: viewer.universityId,
-      version: listing.version + 1,
-      photoCount: photoIds.length,
-      coverPhotoId: coverPhoto?.id ?? null,
-      coverBlurhash: coverPhoto?.blurhash ?? null,
-    })
-    .where('id', '=', listing.id)
-    .execute();
+  return {
+    ...columns,
+    ...location,
+    // A blank draft may predate its owner's change of campus.
+    universityId: viewer.universityId,
+    version: listing.version + 1,
+    photoCount: photoIds.length,
+    coverPhotoId: coverPhoto?.id ?? null,
+    coverBlurhash: coverPhoto?.blurhash ?? null,
+  };
 }
 
 /** A write that leaves the listing public also confirms that it is still available. */
-async function recordPublication(transaction: Database, listing: ListingRow, now: Date) {
-  await transaction
-    .updateTable('listings')
-    .set({
-      publishedAt: listing.publishedAt ?? now,
-      confirmedAt: now,
-      confirmationRequestedAt: null,
-      publicSummary: sql`jsonb_build_object(
-        'title', title, 'type', type, 'priceMonthly', "priceMonthly", 'coverBlurhash', "coverBlurhash"
-      )`,
-    })
-    .where('id', '=', listing.id)
-    .execute();
+function buildPublicationColumns(editedListing: ListingRow, now: Date) {
+  const { publishedAt, title, type, priceMonthly, coverBlurhash } = editedListing;
+  const summaryJson = JSON.stringify({ title, type, priceMonthly, coverBlurhash });
+  return {
+    publishedAt: publishedAt ?? now,
+    confirmedAt: now,
+    confirmationRequestedAt: null,
+    publicSummary: sql<ListingRow['publicSummary']>`${summaryJson}::jsonb`,
+  };
 }
 
 /** `listing` is the row from before the edit. */
@@ -97,12 +90,16 @@ export async function editListing(
   if (plan.isActivation) await assertBelowActiveLimit(transaction, viewer);
   if (plan.isNewDraft) await assertBelowDraftLimit(transaction, viewer);
 
-  if (plan.hasContentChanged) await writeContent(transaction, viewer, listing, plan.content);
+  const contentColumns = plan.hasContentChanged
+    ? await prepareContentColumns(transaction, viewer, listing, plan.content)
+    : {};
+  const publicationColumns = plan.isPublic
+    ? buildPublicationColumns({ ...listing, ...contentColumns }, now)
+    : {};
   await transaction
     .updateTable('listings')
-    .set({ status: plan.status, updatedAt: now })
+    .set({ ...contentColumns, ...publicationColumns, status: plan.status, updatedAt: now })
     .where('id', '=', listing.id)
     .execute();
-  if (plan.isPublic) await recordPublication(transaction, listing, now);
   await enqueueFollowUpJobs(transaction, listing, plan);
 }
