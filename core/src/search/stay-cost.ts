@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { addDays, type CalendarDate } from '../dates';
 import type { Stay } from './stay';
 
@@ -12,10 +11,13 @@ export interface MonthlyCosts {
 
 /** The cents that `monthlyDollars` accrues from the start of year 0 to the end of `date`. */
 function getAccruedCents(monthlyDollars: number, date: CalendarDate): number {
-  const day = dayjs(date);
+  const day = new Date(date);
+  const lastDayOfMonth = new Date(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + 1, 0));
   const monthlyCents = monthlyDollars * CENTS_PER_DOLLAR;
-  const elapsedMonthCount = day.year() * 12 + day.month();
-  const currentMonthCents = Math.round((monthlyCents * day.date()) / day.daysInMonth());
+  const elapsedMonthCount = day.getUTCFullYear() * 12 + day.getUTCMonth();
+  const currentMonthCents = Math.round(
+    (monthlyCents * day.getUTCDate()) / lastDayOfMonth.getUTCDate(),
+  );
   return elapsedMonthCount * monthlyCents + currentMonthCents;
 }
 
