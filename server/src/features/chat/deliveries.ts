@@ -1,64 +1,76 @@
-import { serverFrameSchema } from '@quadlet/core/chat/frames';
+import type { ServerFrame } from '@quadlet/core/chat/frames';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
 import type { EventListener } from '../../db/events';
 import { prepareQuery, type BindParameter } from '../../db/prepared-query';
+import { serializeFrame } from './socket/send-frame';
 
-/** Leaves room for a chunk's other fields within NOTIFY's limit of 8,000 bytes. */
-const CHUNK_LENGTH = 7900;
-
-const deliveriesSchema = z.array(
-  z.object({
-    userIds: z.array(z.string()),
-    frame: serverFrameSchema,
-    /** The socket that sent a message gets the frame directly, as its acknowledgement. */
-    excludedSocketId: z.string().optional(),
-  }),
-);
+/** As base64 with line breaks, and with a chunk's other fields, this fits NOTIFY's 8,000 bytes. */
+const CHUNK_BYTES = 5700;
 
 /** A frame for every socket of `userIds`, on any node. */
-export type Delivery = z.infer<typeof deliveriesSchema>[number];
+export interface Delivery<Frame = ServerFrame> {
+  frame: Frame;
+  userIds: string[];
+  /** The socket that sent a message gets the frame directly, as its acknowledgement. */
+  excludedSocketId?: string;
+}
+
+/** A node forwards the frame's JSON as it is. */
+export type SerializedDelivery = Delivery<string>;
+
+/** JSON escapes tabs and line breaks, so these can separate fields and deliveries. */
+function formatDelivery({ frame, excludedSocketId = '', userIds }: Delivery): string {
+  return [serializeFrame(frame), excludedSocketId, ...userIds].join('\t');
+}
+
+function parseDelivery(line: string): SerializedDelivery {
+  const [frame = '', excludedSocketId, ...userIds] = line.split('\t');
+  return { frame, excludedSocketId, userIds };
+}
 
 const chunkChannel = {
   name: 'chat_deliveries',
-  payloadSchema: z.object({ index: z.int(), count: z.int(), data: z.string() }),
+  // `offset` also keeps equal chunks distinct, which PostgreSQL would deliver only once.
+  payloadSchema: z.object({ offset: z.int(), isLast: z.boolean(), base64: z.string() }),
 };
 
-const notifyChunks = prepareQuery((db, bind: BindParameter<{ payloads: string[] }>) =>
-  db
-    .selectFrom(sql`unnest(${bind('payloads')}::text[])`.as('payload'))
-    .select(sql`pg_notify(${chunkChannel.name}, payload)`.as('result')),
-);
+const notifyChunks = prepareQuery((db, bind: BindParameter<{ bytes: Buffer }>) => ({
+  compile: () =>
+    sql`
+      select pg_notify(${chunkChannel.name}, json_build_object(
+        'offset', start - 1,
+        'isLast', start + size > length(bytes),
+        'base64', encode(substring(bytes from start for size), 'base64')
+      )::text)
+      from (values (${bind('bytes')}::bytea, ${sql.lit(CHUNK_BYTES)})) as batch (bytes, size),
+        generate_series(1, length(bytes), size) as start`.compile(db),
+}));
 
 /**
  * Sends `deliveries` to every node on commit. One message can exceed a payload, so the batch is
- * split into chunks, which PostgreSQL delivers together and in order. Base64 makes each character
- * one byte that needs no escaping.
+ * split into chunks, which PostgreSQL delivers together and in order.
  */
 export async function publishDeliveries(
   transaction: Database,
   deliveries: Delivery[],
 ): Promise<void> {
   if (deliveries.length === 0) return;
-  const encoded = Buffer.from(JSON.stringify(deliveries)).toString('base64');
-  const count = Math.ceil(encoded.length / CHUNK_LENGTH);
-  const payloads = Array.from({ length: count }, (_, index) => {
-    const data = encoded.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH);
-    return JSON.stringify({ index, count, data });
-  });
-  await notifyChunks(transaction, { payloads });
+  const bytes = Buffer.from(deliveries.map(formatDelivery).join('\n'));
+  await notifyChunks(transaction, { bytes });
 }
 
 export function subscribeToDeliveries(
   events: EventListener,
-  handleDelivery: (delivery: Delivery) => void,
+  handleDelivery: (delivery: SerializedDelivery) => void,
 ): void {
-  let encoded = '';
-  events.subscribe(chunkChannel, ({ index, count, data }) => {
-    encoded = index === 0 ? data : encoded + data;
-    if (index < count - 1) return;
-    const json = Buffer.from(encoded, 'base64').toString();
-    for (const delivery of deliveriesSchema.parse(JSON.parse(json))) handleDelivery(delivery);
+  let chunks: Buffer[] = [];
+  events.subscribe(chunkChannel, ({ offset, isLast, base64 }) => {
+    if (offset === 0) chunks = [];
+    chunks.push(Buffer.from(base64, 'base64'));
+    if (!isLast) return;
+    const lines = Buffer.concat(chunks).toString().split('\n');
+    for (const line of lines) handleDelivery(parseDelivery(line));
   });
 }

@@ -24,15 +24,16 @@ create index on conversation_members ("userId", "isArchived", "lastActivityAt", 
 
 create table messages (
   id uuid primary key,
-  "conversationId" uuid not null references conversations,
+  "conversationId" uuid not null,
   sequence integer not null check (sequence > 0),
-  "senderId" uuid not null references users,
+  "senderId" uuid not null,
   kind text not null default 'text' check (kind in
     ('text', 'closing', 'propose_viewing', 'accept_viewing', 'decline_viewing', 'cancel_viewing')),
   text text not null check (char_length(text) between 1 and 2000),
   viewing jsonb,
   "sentAt" timestamptz(3) not null,
-  unique ("conversationId", sequence)
+  unique ("conversationId", sequence),
+  foreign key ("conversationId", "senderId") references conversation_members
 );
 create index on messages ((viewing ->> 'id'), sequence) where viewing is not null;
 `;

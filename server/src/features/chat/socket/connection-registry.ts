@@ -6,9 +6,9 @@ import { randomUUID } from 'node:crypto';
 import type { WebSocket } from 'ws';
 import type { Viewer } from '../../../http/viewer';
 import type { Clock } from '../../../ports';
-import type { Delivery } from '../deliveries';
+import type { SerializedDelivery } from '../deliveries';
 import type { Author } from '../write/chat-write';
-import { sendFrame } from './send-frame';
+import { sendSerializedFrame } from './send-frame';
 
 export const MAX_SOCKETS_PER_STUDENT = 10;
 /** Authenticating renews a session for far longer than this, so no socket outlives its session. */
@@ -58,11 +58,11 @@ export function createConnectionRegistry(clock: Clock) {
     if (clock.now().getTime() >= expiresAtMs) socket.close(closeCodes.reconnectRequired);
   }
 
-  function deliverFrame({ userIds, frame, excludedSocketId }: Delivery): void {
+  function deliverFrame({ userIds, frame, excludedSocketId }: SerializedDelivery): void {
     for (const connection of userIds.flatMap(getConnections)) {
       if (connection.socketId === excludedSocketId) continue;
       closeIfExpired(connection);
-      sendFrame(connection.socket, frame);
+      sendSerializedFrame(connection.socket, frame);
     }
   }
 

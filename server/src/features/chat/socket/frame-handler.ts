@@ -6,12 +6,15 @@ import {
   ProblemError,
 } from '@quadlet/core/contract/errors';
 import { idParamsSchema } from '@quadlet/core/contract/fields';
+import { z } from 'zod';
 import { convertToProblem } from '../../../http/problem';
 import type { Clock } from '../../../ports';
 import type { ChatWriter } from '../write/chat-writer';
 import type { Connection } from './connection-registry';
 import { createFrameRateLimit } from './frame-rate-limit';
 import { sendFrame } from './send-frame';
+
+const compiledFrameSchema = z.compile(clientFrameSchema);
 
 export type FrameHandler = (connection: Connection, input: unknown) => Promise<void>;
 
@@ -20,7 +23,7 @@ export function createFrameHandler(writer: ChatWriter, clock: Clock): FrameHandl
   const isWithinRateLimit = createFrameRateLimit(clock);
 
   async function getReply(connection: Connection, input: unknown): Promise<ServerFrame | null> {
-    const { data: frame, error } = clientFrameSchema.safeParse(input);
+    const { data: frame, error } = compiledFrameSchema.safeParse(input);
     if (error) throw createFieldError(getFieldErrors(error));
     if (frame.type === 'authenticate') throw createFieldError({ type: 'Already authenticated' });
     if (frame.type === 'ping') return { type: 'pong' };

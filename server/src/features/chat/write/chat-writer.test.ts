@@ -100,3 +100,15 @@ it('delivers a large batch, in order, to a socket on another node', async () => 
     messages,
   );
 });
+
+it('delivers a text with tabs and line breaks unchanged', async () => {
+  const conversation = await createConversation(server);
+  const chat = await connectChat(server, conversation.poster);
+  const text = 'Rent\t900\nDeposit\t450 🏠';
+
+  await createWriter().enqueueWrite(buildWrite(conversation, text));
+
+  expect(await chat.waitForFrame((frame) => frame.type === 'message')).toMatchObject({
+    message: { text },
+  });
+});

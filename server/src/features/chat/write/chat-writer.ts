@@ -1,16 +1,19 @@
 import type { Message } from '@quadlet/core/chat/message';
 import { commonErrors, ProblemError } from '@quadlet/core/contract/errors';
-import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Context } from '../../../context';
+import { createBatchQueue } from './batch-queue';
 import type { ChatWrite, WriteResult } from './chat-write';
 import { writeBatch } from './write-batch';
 
-const MAX_BATCH_SIZE = 500;
 const MAX_QUEUE_LENGTH = 10_000;
-/** Each batch has a fixed cost of one transaction and one job, which small batches multiply. */
-const MIN_BATCH_INTERVAL_MS = 15;
-const MEDIAN_UUID = '80000000-0000-0000-0000-000000000000';
+const batchLimits = {
+  maxBatchSize: 250,
+  /** PostgreSQL stores some batches while this process delivers another. */
+  maxConcurrentBatches: 3,
+  /** Each batch has a fixed cost of one transaction and one job, which small batches multiply. */
+  intervalMs: 15,
+};
 /** SQLSTATE classes that one write can cause: bad data, a violated constraint, a deadlock. */
 const WRITE_ERROR_PATTERN = /^(22|23|40)/;
 
@@ -32,14 +35,8 @@ function isWriteError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && WRITE_ERROR_PATTERN.test(error.code ?? '');
 }
 
-/**
- * NOTIFY holds a global lock through each commit, so writes are committed in batches. A batch is
- * whatever arrived since the previous one began, which adds no delay when the queue is idle.
- */
-function createBatchQueue({ db, clock, log }: WriterContext): ChatWriter {
-  const queue: QueueEntry[] = [];
-  let drainPromise: Promise<void> | undefined;
-
+/** NOTIFY holds a global lock through each commit, so writes are committed in batches. */
+export function createChatWriter({ db, clock, log }: WriterContext): ChatWriter {
   async function commitBatch(batch: QueueEntry[]): Promise<void> {
     const writes = batch.map((entry) => entry.write);
     try {
@@ -60,42 +57,20 @@ function createBatchQueue({ db, clock, log }: WriterContext): ChatWriter {
     }
   }
 
-  async function drainQueue(): Promise<void> {
-    while (queue.length > 0) {
-      const batch = queue.splice(0, MAX_BATCH_SIZE);
-      await Promise.all([commitBatch(batch), sleep(MIN_BATCH_INTERVAL_MS)]);
+  const queue = createBatchQueue<QueueEntry>({
+    ...batchLimits,
+    getKey: ({ write }) => write.conversationId,
+    processBatch: commitBatch,
+  });
+
+  async function enqueueWrite(write: ChatWrite): Promise<Message | null> {
+    if (queue.getWaitingCount() >= MAX_QUEUE_LENGTH) {
+      throw new ProblemError(commonErrors.unavailable);
     }
-    drainPromise = undefined;
+    const result = await new Promise<WriteResult>((resolve) => queue.addItem({ write, resolve }));
+    if (result instanceof ProblemError) throw result;
+    return result;
   }
 
-  return {
-    async enqueueWrite(write) {
-      if (queue.length >= MAX_QUEUE_LENGTH) throw new ProblemError(commonErrors.unavailable);
-      const result = await new Promise<WriteResult>((resolve) => {
-        queue.push({ write, resolve });
-        drainPromise ??= drainQueue();
-      });
-      if (result instanceof ProblemError) throw result;
-      return result;
-    },
-    async waitUntilIdle() {
-      await drainPromise;
-    },
-  };
-}
-
-/**
- * With two queues, PostgreSQL stores one batch while this process delivers the other. A conversation
- * always uses the same queue, so its writes keep their order.
- */
-export function createChatWriter(context: WriterContext): ChatWriter {
-  const lowIdQueue = createBatchQueue(context);
-  const highIdQueue = createBatchQueue(context);
-  return {
-    enqueueWrite: (write) =>
-      (write.conversationId < MEDIAN_UUID ? lowIdQueue : highIdQueue).enqueueWrite(write),
-    async waitUntilIdle() {
-      await Promise.all([lowIdQueue.waitUntilIdle(), highIdQueue.waitUntilIdle()]);
-    },
-  };
+  return { enqueueWrite, waitUntilIdle: queue.waitUntilIdle };
 }

@@ -1,0 +1,62 @@
+import { EventEmitter, once } from 'node:events';
+import waitFor from 'p-wait-for';
+import { createBatchQueue } from './batch-queue';
+
+/** The key of an item is its first letter. No batch finishes before `finishAllBatches`. */
+function createBlockedQueue(items: string[]) {
+  const events = new EventEmitter();
+  const unblocked = once(events, 'unblock');
+  const startedBatches: string[][] = [];
+  let runningCount = 0;
+  let maxRunningCount = 0;
+  const queue = createBatchQueue<string>({
+    maxBatchSize: 2,
+    maxConcurrentBatches: 2,
+    intervalMs: 1,
+    getKey: (item) => item.charAt(0),
+    async processBatch(batch) {
+      startedBatches.push(batch);
+      runningCount += 1;
+      maxRunningCount = Math.max(maxRunningCount, runningCount);
+      await unblocked;
+      runningCount -= 1;
+    },
+  });
+  for (const item of items) queue.addItem(item);
+
+  return {
+    startedBatches,
+    getMaxRunningCount: () => maxRunningCount,
+    waitForSecondBatch: () => waitFor(() => startedBatches.length >= 2),
+    async finishAllBatches() {
+      events.emit('unblock');
+      await queue.waitUntilIdle();
+    },
+  };
+}
+
+it('starts a batch at once when it is idle', async () => {
+  const queue = createBlockedQueue(['a1']);
+  expect(queue.startedBatches).toEqual([['a1']]);
+  await queue.finishAllBatches();
+});
+
+it('splits the waiting items into batches of at most maxBatchSize, in order', async () => {
+  const queue = createBlockedQueue(['a1', 'a2', 'a3', 'a4']);
+  await queue.finishAllBatches();
+  expect(queue.startedBatches).toEqual([['a1'], ['a2', 'a3'], ['a4']]);
+});
+
+it('holds back only the items whose key is in a running batch', async () => {
+  const queue = createBlockedQueue(['a1', 'a2', 'b1']);
+  await queue.waitForSecondBatch();
+  await queue.finishAllBatches();
+  expect(queue.startedBatches).toEqual([['a1'], ['b1'], ['a2']]);
+});
+
+it('runs at most maxConcurrentBatches at once', async () => {
+  const queue = createBlockedQueue(['a1', 'b1', 'c1', 'd1']);
+  await queue.waitForSecondBatch();
+  await queue.finishAllBatches();
+  expect(queue.getMaxRunningCount()).toBe(2);
+});
