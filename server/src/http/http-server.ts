@@ -38,11 +38,14 @@ export async function createHttpServer({ config, db, log }: Context): Promise<Fa
 
   allowEmptyJsonBody(http);
   http.decorateRequest('viewer', null);
-  http.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const result = schema.safeParse(input);
-    return result.success
-      ? { value: result.data }
-      : { error: createFieldError(getFieldErrors(result.error)) };
+  http.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return (input) => {
+      const result = compiledSchema.safeParse(input);
+      return result.success
+        ? { value: result.data }
+        : { error: createFieldError(getFieldErrors(result.error)) };
+    };
   });
   http.setSerializerCompiler<z.ZodType>(({ schema }) => {
     const compiledSchema = z.compile(schema);

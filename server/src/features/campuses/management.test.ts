@@ -5,6 +5,7 @@ import { runDuringTransaction } from '@quadlet/dev/testing/concurrent-transactio
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
 import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
+import { searchListingIds } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -74,6 +75,12 @@ describe('mergeCampuses', () => {
     expect(detail.title).toBe(listing.title);
   });
 
+  test("lets the target's students find the source's listings by keyword", async () => {
+    const { target, listing } = await createMergedCampus();
+    const student = await createStudent(server, { campus: target });
+    expect(await searchListingIds(student, { q: listing.title })).toEqual([listing.id]);
+  });
+
   test('measures distances from the target', async () => {
     const { listing } = await createMergedCampus();
     expect(await getStoredDistance(listing.id)).toBe(DISTANCE_TO_DENVER_METERS);
@@ -94,9 +101,12 @@ describe('mergeCampuses', () => {
   test('handles every table that has a universityId column', async () => {
     const { rows } = await sql<{ name: string }>`
       select table_name as name from information_schema.columns
-      where column_name = 'universityId'`.execute(server.db);
+      where column_name = 'universityId'
+        and table_name not in (select relname from pg_class where relispartition)`.execute(
+      server.db,
+    );
     expect(new Set(rows.map(({ name }) => name))).toEqual(
-      new Set([...REASSIGNED_TABLES, 'listings', 'university_domains']),
+      new Set([...REASSIGNED_TABLES, 'listings', 'listing_keywords', 'university_domains']),
     );
   });
 });

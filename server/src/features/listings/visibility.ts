@@ -11,7 +11,9 @@ export interface ViewerOperands {
   today: CalendarDate | Expression<CalendarDate>;
 }
 
-export function bindViewer(bind: BindParameter<Viewer>): ViewerOperands {
+export type ViewerValues = Pick<Viewer, keyof ViewerOperands>;
+
+export function bindViewer(bind: BindParameter<ViewerValues>): ViewerOperands {
   return { userId: bind('userId'), universityId: bind('universityId'), today: bind('today') };
 }
 

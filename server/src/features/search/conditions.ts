@@ -1,46 +1,42 @@
 import type { ListingFilter } from '@quadlet/core/search/filter';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { buildColumnDefinitions } from '../../db/batched-query';
 import { buildCriteria, type Criteria } from './criteria';
 
 export type CriterionName = keyof Criteria;
 
-interface Condition {
-  sqlType: string;
-  buildPredicate: (value: Expression<unknown>) => RawBuilder<boolean>;
-}
-
-function defineCondition(sqlType: string, buildPredicate: Condition['buildPredicate']): Condition {
-  return { sqlType, buildPredicate };
-}
+export const criterionSqlTypes: Record<CriterionName, string> = {
+  minPrice: 'integer',
+  maxPrice: 'integer',
+  minBedrooms: 'integer',
+  minBathrooms: 'float8',
+  types: 'text[]',
+  latestStart: 'date',
+  earliestEnd: 'date',
+  includesRoomSeekers: 'boolean',
+  spaces: 'text[]',
+  amenities: 'text[]',
+  utilitiesIncluded: 'boolean',
+  maxMeters: 'integer',
+  bbox: 'float8[]',
+};
 
 /** The only SQL definition of each filter. The list, the map, counts and alerts all use it. */
-const conditions: Record<CriterionName, Condition> = {
-  minPrice: defineCondition('integer', (price) => sql`listings."priceMonthly" >= ${price}`),
-  maxPrice: defineCondition('integer', (price) => sql`listings."priceMonthly" <= ${price}`),
-  minBedrooms: defineCondition('integer', (count) => sql`listings.bedrooms >= ${count}`),
-  minBathrooms: defineCondition('float8', (count) => sql`listings.bathrooms >= ${count}`),
-  types: defineCondition('text[]', (types) => sql`listings.type = any(${types})`),
-  latestStart: defineCondition('date', (date) => sql`listings."availableFrom" <= ${date}`),
-  earliestEnd: defineCondition(
-    'date',
-    (date) => sql`listings."availableTo" is null or listings."availableTo" >= ${date}`,
-  ),
-  includesRoomSeekers: defineCondition(
-    'boolean',
-    (isIncluded) => sql`${isIncluded} or not listings."needsRoom"`,
-  ),
-  spaces: defineCondition('text[]', (spaces) => sql`listings.space = any(${spaces})`),
-  amenities: defineCondition('text[]', (amenities) => sql`listings.amenities @> ${amenities}`),
-  utilitiesIncluded: defineCondition(
-    'boolean',
-    (isIncluded) => sql`listings."utilitiesIncluded" = ${isIncluded}`,
-  ),
-  maxMeters: defineCondition('integer', (meters) => sql`listings."distanceMeters" <= ${meters}`),
-  bbox: defineCondition(
-    'float8[]',
-    (bbox) => sql`listings."approxLon" between ${bbox}[1] and ${bbox}[3]
-      and listings."approxLat" between ${bbox}[2] and ${bbox}[4]`,
-  ),
+const conditions: Record<CriterionName, (value: Expression<unknown>) => RawBuilder<boolean>> = {
+  minPrice: (price) => sql`listings."priceMonthly" >= ${price}`,
+  maxPrice: (price) => sql`listings."priceMonthly" <= ${price}`,
+  minBedrooms: (count) => sql`listings.bedrooms >= ${count}`,
+  minBathrooms: (count) => sql`listings.bathrooms >= ${count}`,
+  types: (types) => sql`listings.type = any(${types})`,
+  latestStart: (date) => sql`listings."availableFrom" <= ${date}`,
+  earliestEnd: (date) => sql`listings."availableTo" is null or listings."availableTo" >= ${date}`,
+  includesRoomSeekers: (isIncluded) => sql`${isIncluded} or not listings."needsRoom"`,
+  spaces: (spaces) => sql`listings.space = any(${spaces})`,
+  amenities: (amenities) => sql`listings.amenities @> ${amenities}`,
+  utilitiesIncluded: (isIncluded) => sql`listings."utilitiesIncluded" = ${isIncluded}`,
+  maxMeters: (meters) => sql`listings."distanceMeters" <= ${meters}`,
+  bbox: (bbox) => sql`listings."approxLon" between ${bbox}[1] and ${bbox}[3]
+    and listings."approxLat" between ${bbox}[2] and ${bbox}[4]`,
 };
 
 // `Object.keys` widens its result to `string[]`.
@@ -52,38 +48,46 @@ export function matchesCriteria(
   getOperand: (name: CriterionName) => Expression<unknown>,
 ): RawBuilder<boolean> {
   const predicates = names.map((name) => {
-    const { sqlType, buildPredicate } = conditions[name];
-    const value = sql`(${getOperand(name)}::${sql.raw(sqlType)})`;
-    return sql`(${value} is null or ${buildPredicate(value)})`;
+    const value = sql`(${getOperand(name)}::${sql.raw(criterionSqlTypes[name])})`;
+    return sql`(${value} is null or ${conditions[name](value)})`;
   });
   // `coalesce` also hides the predicates from the planner. It then scans the campus's part of a
   // covering index for any values, and a prepared statement needs no new plan for each request.
   return sql`coalesce(${sql.join(predicates, sql` and `)}, false)`;
 }
 
-function matchesKeywordQuery(keywordQuery: Expression<unknown>): RawBuilder<boolean> {
-  return sql`listings."searchVector" @@ ${keywordQuery}`;
+function matchesKeywordQuery(
+  universityId: string | Expression<string>,
+  keywordQuery: Expression<unknown>,
+): RawBuilder<boolean> {
+  // `coalesce` rules out a join, which would read the row of each match. PostgreSQL hashes the
+  // matching ids instead, and checks them during its scan of a covering index.
+  return sql`coalesce(exists (
+    select from listing_keywords as keywords
+    where keywords."universityId" = ${universityId} and keywords."listingId" = listings.id
+      and keywords."searchVector" @@ ${keywordQuery}
+  ), false)`;
 }
 
-/** True for a `listings` row that `filter` selects. */
-export function matchesFilter(filter: ListingFilter): RawBuilder<boolean> {
+/** True for a `listings` row of the campus `universityId` that `filter` selects. */
+export function matchesFilter(universityId: string, filter: ListingFilter): RawBuilder<boolean> {
   const criteria = buildCriteria(filter);
   const activeNames = criterionNames.filter((name) => criteria[name] !== undefined);
   const predicate = matchesCriteria(activeNames, (name) => sql.val(criteria[name]));
   if (!filter.q) return predicate;
-  return sql`(${predicate} and ${matchesKeywordQuery(sql`build_search_query(${filter.q})`)})`;
+  // The subquery hides the words from the planner, which would skip the index for a common one.
+  const keywordQuery = sql`(select build_search_query(${filter.q}))`;
+  return sql`(${predicate} and ${matchesKeywordQuery(universityId, keywordQuery)})`;
 }
 
 /** True for a `listings` row that the filter of the joined `saved_searches` row selects. */
 export function matchesSavedSearch(): RawBuilder<boolean> {
-  const columns = criterionNames.map(
-    (name) => sql`${sql.id(name)} ${sql.raw(conditions[name].sqlType)}`,
-  );
+  const columns = buildColumnDefinitions(criterionSqlTypes);
   return sql`(
     (saved_searches.filter ->> 'q' is null
-      or ${matchesKeywordQuery(sql.ref('saved_searches.keywordQuery'))})
+      or ${matchesKeywordQuery(sql.ref('listings.universityId'), sql.ref('saved_searches.keywordQuery'))})
     and exists (
-      select from jsonb_to_record(saved_searches.criteria) as operands (${sql.join(columns)})
+      select from jsonb_to_record(saved_searches.criteria) as operands (${columns})
       where ${matchesCriteria(criterionNames, (name) => sql.id('operands', name))}
     ))`;
 }

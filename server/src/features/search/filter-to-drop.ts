@@ -16,7 +16,9 @@ async function countRemainders(
 ) {
   if (candidates.length === 0) return [];
   const counts = candidates.map(({ key, remainder }) =>
-    sql<number>`count(*) filter (where ${matchesFilter({ ...remainder, q: undefined })})`.as(key),
+    sql<number>`count(*) filter (where ${matchesFilter(viewer.universityId, { ...remainder, q: undefined })})`.as(
+      key,
+    ),
   );
   // Choosing every type also includes "I need a room" posts.
   const matchCountByKey = await selectMatchingListings(db, viewer, { q, types: [...listingTypes] })

@@ -1,6 +1,6 @@
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
-import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
-import { searchListingIds } from '@quadlet/dev/testing/fixtures/search';
+import { insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
+import { searchListingIds, type ListingColumns } from '@quadlet/dev/testing/fixtures/search';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 
 const server = setUpTestServer();
@@ -48,4 +48,36 @@ it('does not search the private address', async () => {
 
 it.each(['%', '_', "'; --", '<script>', '🏠'])('matches nothing for %s', async (q) => {
   expect(await searchListingIds(student, { q })).toEqual([]);
+});
+
+describe.each(['title', 'description'])('after an edit of the %s', (fieldName) => {
+  async function createEditedListing() {
+    const owner = await createStudent(server);
+    const { id } = await insertListing(server, owner, { [fieldName]: 'Bright attic' });
+    await updateListing(owner, id, { [fieldName]: 'Bright loft' });
+    return { owner, id };
+  }
+
+  it('finds the new word', async () => {
+    const { owner, id } = await createEditedListing();
+    expect(await searchListingIds(owner, { q: 'loft' })).toEqual([id]);
+  });
+
+  it('does not find the removed word', async () => {
+    const { owner } = await createEditedListing();
+    expect(await searchListingIds(owner, { q: 'attic' })).toEqual([]);
+  });
+});
+
+it.each<[before: ListingColumns, after: ListingColumns]>([
+  [{ status: 'paused' }, { status: 'active' }],
+  [{ hiddenReason: 'Scam' }, { hiddenReason: null }],
+  [{ isOwnerBanned: true }, { isOwnerBanned: false }],
+])('finds a listing by keywords once %j becomes %j', async (before, after) => {
+  const owner = await createStudent(server);
+  const { id, title } = await insertListing(server, owner, before);
+
+  await server.db.updateTable('listings').set(after).where('id', '=', id).execute();
+
+  expect(await searchListingIds(owner, { q: title })).toEqual([id]);
 });

@@ -17,7 +17,11 @@ export interface PagePosition {
 
 const integerPositionSchema = z.object({ sortValue: z.int32(), listingId: idSchema });
 const timestampPositionSchema = z.object({
-  sortValue: timestampSchema.max(30),
+  // A batched query writes UTC as an offset.
+  sortValue: z
+    .string()
+    .overwrite((text) => text.replace('+00:00', 'Z'))
+    .pipe(timestampSchema.max(30)),
   listingId: idSchema,
 });
 
@@ -25,6 +29,7 @@ const timestampPositionSchema = z.object({
 export interface Ordering {
   name: ListingSort;
   expression: RawBuilder<SortValue>;
+  sqlType: 'integer' | 'timestamptz';
   direction: 'asc' | 'desc';
   positionSchema: z.ZodType<PagePosition>;
   /** True when `expression` is an indexed column, and so holds no value from the request. */
@@ -39,6 +44,7 @@ function orderByColumn(name: ListingSort, column: string): Ordering {
   return {
     name,
     expression,
+    sqlType: 'integer',
     direction: 'asc',
     positionSchema: integerPositionSchema,
     isIndexed: true,
@@ -49,6 +55,7 @@ function orderByScore(name: ListingSort, expression: RawBuilder<number>): Orderi
   return {
     name,
     expression,
+    sqlType: 'integer',
     direction: 'desc',
     positionSchema: integerPositionSchema,
     isIndexed: false,
@@ -57,8 +64,9 @@ function orderByScore(name: ListingSort, expression: RawBuilder<number>): Orderi
 
 const byPrice = orderByColumn('price', 'priceMonthly');
 const byDistance = orderByColumn('distance', 'distanceMeters');
-const byNewest: Ordering = {
+export const byNewest: Ordering = {
   ...orderByColumn('newest', 'publishedAt'),
+  sqlType: 'timestamptz',
   direction: 'desc',
   positionSchema: timestampPositionSchema,
 };

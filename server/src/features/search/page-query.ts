@@ -1,12 +1,23 @@
 import { PAGE_SIZE } from '@quadlet/core/contract/page';
 import type { ListingFilter } from '@quadlet/core/search/filter';
 import { sql, type Expression } from 'kysely';
+import { prepareBatchedQuery } from '../../db/batched-query';
 import type { Database } from '../../db/database';
-import { prepareQuery, type BindParameter } from '../../db/prepared-query';
-import type { Viewer } from '../../http/viewer';
+import type { BindParameter } from '../../db/prepared-query';
 import { selectListingCards } from '../listings/card';
-import { isVisibleTo, type ViewerOperands } from '../listings/visibility';
-import { criterionNames, matchesCriteria, matchesFilter, type CriterionName } from './conditions';
+import {
+  bindViewer,
+  isVisibleTo,
+  type ViewerOperands,
+  type ViewerValues,
+} from '../listings/visibility';
+import {
+  criterionNames,
+  criterionSqlTypes,
+  matchesCriteria,
+  matchesFilter,
+  type CriterionName,
+} from './conditions';
 import { buildCriteria, type Criteria } from './criteria';
 import type { Ordering, PagePosition } from './ordering';
 
@@ -17,7 +28,7 @@ interface PageQuery {
   position: Record<keyof PagePosition, unknown> | undefined;
 }
 
-type PageParameters = Pick<Viewer, keyof ViewerOperands> & Criteria & Partial<PagePosition>;
+export type PageParameters = ViewerValues & Criteria & Partial<PagePosition>;
 
 /** Finds the page's ids in a covering index, and only then reads their rows. */
 function selectPage(db: Database, { viewer, predicate, ordering, position }: PageQuery) {
@@ -54,35 +65,51 @@ const rareCriterionNames: CriterionName[] = [
 ];
 const commonCriterionNames = criterionNames.filter((name) => !rareCriterionNames.includes(name));
 
-function prepareStatement(ordering: Ordering, hasRareCriteria: boolean, hasPosition: boolean) {
-  return prepareQuery((db, bind: BindParameter<PageParameters>) =>
-    selectPage(db, {
-      viewer: {
-        userId: bind('userId'),
-        // A subquery hides its value from the planner, which would otherwise find the generic plan
-        // too costly for a large campus and plan every request anew.
-        universityId: sql`(select ${bind('universityId')}::uuid)`,
-        today: sql`(select ${bind('today')}::date)`,
-      },
-      predicate: matchesCriteria(hasRareCriteria ? criterionNames : commonCriterionNames, bind),
-      ordering,
-      position: hasPosition
-        ? { sortValue: bind('sortValue'), listingId: bind('listingId') }
-        : undefined,
-    }),
+interface StatementShape {
+  ordering: Ordering;
+  hasRareCriteria: boolean;
+  hasPosition: boolean;
+}
+
+export function selectIndexedPage(
+  db: Database,
+  bind: BindParameter<PageParameters>,
+  { ordering, hasRareCriteria, hasPosition }: StatementShape,
+) {
+  return selectPage(db, {
+    viewer: bindViewer(bind),
+    predicate: matchesCriteria(hasRareCriteria ? criterionNames : commonCriterionNames, bind),
+    ordering,
+    position: hasPosition
+      ? { sortValue: bind('sortValue'), listingId: bind('listingId') }
+      : undefined,
+  });
+}
+
+function prepareStatement(shape: StatementShape) {
+  const sqlTypeByName = {
+    userId: 'uuid',
+    universityId: 'uuid',
+    today: 'date',
+    sortValue: shape.ordering.sqlType,
+    listingId: 'uuid',
+    ...criterionSqlTypes,
+  };
+  return prepareBatchedQuery(sqlTypeByName, (db, bind: BindParameter<PageParameters>) =>
+    selectIndexedPage(db, bind, shape),
   );
 }
 
 /** Holds at most 12 shapes: 3 indexed sorts, with or without rare criteria and a position. */
-const statementByShape = new Map<string, ReturnType<typeof prepareStatement>>();
+const statementByShapeKey = new Map<string, ReturnType<typeof prepareStatement>>();
 
 function getStatement(ordering: Ordering, criteria: Criteria, hasPosition: boolean) {
   const hasRareCriteria = rareCriterionNames.some((name) => criteria[name] !== undefined);
-  const shape = [ordering.name, hasRareCriteria, hasPosition].join();
-  let statement = statementByShape.get(shape);
+  const shapeKey = [ordering.name, hasRareCriteria, hasPosition].join();
+  let statement = statementByShapeKey.get(shapeKey);
   if (!statement) {
-    statement = prepareStatement(ordering, hasRareCriteria, hasPosition);
-    statementByShape.set(shape, statement);
+    statement = prepareStatement({ ordering, hasRareCriteria, hasPosition });
+    statementByShapeKey.set(shapeKey, statement);
   }
   return statement;
 }
@@ -90,14 +117,14 @@ function getStatement(ordering: Ordering, criteria: Criteria, hasPosition: boole
 /** Returns up to `PAGE_SIZE + 1` card rows that follow `position`. */
 export function listPageRows(
   db: Database,
-  viewer: Viewer,
+  viewer: ViewerValues,
   filter: ListingFilter,
   ordering: Ordering,
   position: PagePosition | undefined,
 ) {
-  // The best plan for keywords depends on how common they are, so that query is not prepared.
+  // The plan for keywords depends on the campus's partition, so that query is not prepared.
   if (filter.q || !ordering.isIndexed) {
-    const predicate = matchesFilter(filter);
+    const predicate = matchesFilter(viewer.universityId, filter);
     return selectPage(db, { viewer, predicate, ordering, position }).execute();
   }
   const criteria = buildCriteria(filter);

@@ -33,7 +33,11 @@ function listPartialSublets(
   moveDateColumn: 'availableFrom' | 'availableTo',
 ) {
   const subletFilter: ListingFilter = { ...filter, types: ['sublet'], flexDays: 0 };
-  const coversWholeStay = matchesFilter({ from: filter.from, to: filter.to, wholeStay: true });
+  const coversWholeStay = matchesFilter(viewer.universityId, {
+    from: filter.from,
+    to: filter.to,
+    wholeStay: true,
+  });
   const cheapest = selectMatchingListings(db, viewer, { ...subletFilter, from: date, to: date })
     .where((eb) => eb.not(coversWholeStay))
     .select('id')

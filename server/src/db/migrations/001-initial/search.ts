@@ -5,6 +5,13 @@ const isPublic = `status = 'active' and "hiddenReason" is null and not "isOwnerB
 const filterColumns = `"ownerId", "availableFrom", "availableTo", "approxLat", "approxLon",
   bathrooms, bedrooms, "needsRoom", "utilitiesIncluded", type, space, amenities`;
 
+const KEYWORD_PARTITION_COUNT = 16;
+const keywordPartitions = Array.from(
+  { length: KEYWORD_PARTITION_COUNT },
+  (_, index) => `create table listing_keywords_${index} partition of listing_keywords
+    for values with (modulus ${KEYWORD_PARTITION_COUNT}, remainder ${index});`,
+);
+
 export const searchSchema = `
 create index listings_by_newest on listings ("universityId", "publishedAt", id)
   include ("priceMonthly", "distanceMeters", ${filterColumns}) where ${isPublic};
@@ -47,10 +54,28 @@ return (
   from words
 );
 
-alter table listings add column "searchVector" tsvector
-  generated always as (build_search_vector(normalize_search_text(title || ' ' || description))) stored;
-create index listings_by_keyword on listings using gin ("universityId", "searchVector")
-  with (fastupdate = off) where ${isPublic};
+-- A campus's listings are spread over the whole table. A partition keeps their words on few pages,
+-- and confines the look-up of a prefix to a few campuses.
+create table listing_keywords (
+  "universityId" uuid not null,
+  "listingId" uuid not null,
+  "searchVector" tsvector not null,
+  primary key ("universityId", "listingId")
+) partition by hash ("universityId");
+${keywordPartitions.join('\n')}
+create index on listing_keywords using gin ("universityId", "searchVector") with (fastupdate = off);
+
+create function refresh_listing_keywords() returns trigger language plpgsql as $$
+begin
+  delete from listing_keywords where "universityId" = old."universityId" and "listingId" = old.id;
+  insert into listing_keywords
+  select "universityId", id, build_search_vector(normalize_search_text(title || ' ' || description))
+  from (select new.*) as listing where ${isPublic};
+  return null;
+end $$;
+create trigger refresh_keywords
+  after insert or delete or update of "universityId", title, description, status, "hiddenReason", "isOwnerBanned"
+  on listings for each row execute function refresh_listing_keywords();
 
 create table saved_searches (
   id uuid primary key default gen_random_uuid(),
