@@ -1,10 +1,9 @@
-import type { ServerFrame } from '@quadlet/core/chat/frames';
+import { serverFrameSchema, type ServerFrame } from '@quadlet/core/chat/frames';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
 import type { EventListener } from '../../db/events';
 import { prepareQuery, type BindParameter } from '../../db/prepared-query';
-import { serializeFrame } from './socket/send-frame';
 
 /** As base64 with line breaks, and with a chunk's other fields, this fits NOTIFY's 8,000 bytes. */
 const CHUNK_BYTES = 5700;
@@ -20,9 +19,12 @@ export interface Delivery<Frame = ServerFrame> {
 /** A node forwards the frame's JSON as it is. */
 export type SerializedDelivery = Delivery<string>;
 
+const compiledFrameSchema = z.compile(serverFrameSchema);
+
 /** JSON escapes tabs and line breaks, so these can separate fields and deliveries. */
 function formatDelivery({ frame, excludedSocketId = '', userIds }: Delivery): string {
-  return [serializeFrame(frame), excludedSocketId, ...userIds].join('\t');
+  const frameJson = JSON.stringify(compiledFrameSchema.parse(frame));
+  return [frameJson, excludedSocketId, ...userIds].join('\t');
 }
 
 function parseDelivery(line: string): SerializedDelivery {

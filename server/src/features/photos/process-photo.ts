@@ -6,6 +6,7 @@ import {
   PHOTO_JPEG_QUALITY,
 } from '@quadlet/core/photos/limits';
 import { encode } from 'blurhash';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { computePerceptualHash } from './perceptual-hash';
 import type { PhotoSize } from './photo-url';
@@ -22,6 +23,9 @@ const BLURHASH_SAMPLE_SIDE = 24;
 /** JPEG, PNG and WebP, matched against the first bytes read as Latin-1. */
 const SUPPORTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const HEIC_SIGNATURE = /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
+
+/** sharp gets two of libuv's four threads, which file reads and password hashing also need. */
+const runPipeline = pLimit(2);
 
 // No image is processed twice, so the cache of operations would only hold memory.
 sharp.cache(false);
@@ -69,6 +73,17 @@ function openPixels({ data, info }: Awaited<ReturnType<typeof decodePixels>>): S
   return sharp(data, { raw: { width, height, channels } });
 }
 
+function encodeFullSize(image: Sharp): Promise<Buffer> {
+  return image.jpeg(FULL_JPEG_OPTIONS).toBuffer();
+}
+
+function encodeCard(image: Sharp): Promise<Buffer> {
+  return image
+    .resize({ ...CARD_SIZE, withoutEnlargement: true })
+    .jpeg(CARD_JPEG_OPTIONS)
+    .toBuffer();
+}
+
 async function computeBlurhash(image: Sharp): Promise<string> {
   const side = BLURHASH_SAMPLE_SIDE;
   const pixels = await image.resize(side, side, { fit: 'fill' }).ensureAlpha().raw().toBuffer();
@@ -88,14 +103,11 @@ async function computeHashes(image: Sharp) {
 
 export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
   assertSupportedFormat(upload);
-  const pixels = await decodePixels(upload);
-  const [full, card, hashes] = await Promise.all([
-    openPixels(pixels).jpeg(FULL_JPEG_OPTIONS).toBuffer(),
-    openPixels(pixels)
-      .resize({ ...CARD_SIZE, withoutEnlargement: true })
-      .jpeg(CARD_JPEG_OPTIONS)
-      .toBuffer(),
-    computeHashes(openPixels(pixels)),
+  const pixels = await runPipeline(decodePixels, upload);
+  const [card, full, hashes] = await Promise.all([
+    runPipeline(encodeCard, openPixels(pixels)),
+    runPipeline(encodeFullSize, openPixels(pixels)),
+    runPipeline(computeHashes, openPixels(pixels)),
   ]);
   const { width, height } = pixels.info;
   return { contentBySize: { full, card }, width, height, ...hashes };

@@ -11,7 +11,8 @@ export function selectMatchingListings(db: Database, viewer: Viewer, filter: Lis
       .selectFrom('listings')
       .where(isVisibleTo(viewer))
       .where(matchesFilter(viewer.universityId, filter))
-      // Always true. It selects `listings_by_newest`, which follows the table's order and so scans fastest.
+      // True for every active listing. It makes PostgreSQL scan `listings_by_newest`, the fastest
+      // of the covering indexes because it follows the table's order.
       .where('listings.publishedAt', 'is not', null)
   );
 }

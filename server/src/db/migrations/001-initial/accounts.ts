@@ -15,6 +15,8 @@ create table users (
 create unique index users_verified_email on users ("emailKey") where "emailVerified" and "deletedAt" is null;
 create index users_unverified_email on users ("emailKey") where not "emailVerified";
 create index on users ("universityId");
+-- Each chat message checks both members, and this index is small enough to stay in the CPU's cache.
+create index users_unavailable on users (id) where "deletedAt" is not null or "bannedAt" is not null;
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),

@@ -36,7 +36,7 @@ create table listings (
   "isOwnerBanned" boolean not null default false,
   "createdAt" timestamptz(3) not null,
   "updatedAt" timestamptz(3) not null,
-  "publishedAt" timestamptz(3),
+  "publishedAt" timestamptz(3) check (status <> 'active' or "publishedAt" is not null),
   "confirmedAt" timestamptz(3),
   "confirmationRequestedAt" timestamptz(3)
 );

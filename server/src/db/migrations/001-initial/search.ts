@@ -5,6 +5,13 @@ const isPublic = `status = 'active' and "hiddenReason" is null and not "isOwnerB
 const filterColumns = `"ownerId", "availableFrom", "availableTo", "approxLat", "approxLon",
   bathrooms, bedrooms, "needsRoom", "utilitiesIncluded", type, space, amenities`;
 
+/** The columns that a `listing_keywords` row depends on, those of `isPublic` included. */
+function listKeywordInputs(rowName: 'old' | 'new'): string {
+  return ['universityId', 'title', 'description', 'status', 'hiddenReason', 'isOwnerBanned']
+    .map((column) => `${rowName}."${column}"`)
+    .join();
+}
+
 const KEYWORD_PARTITION_COUNT = 16;
 const keywordPartitions = Array.from(
   { length: KEYWORD_PARTITION_COUNT },
@@ -73,9 +80,11 @@ begin
   from (select new.*) as listing where ${isPublic};
   return null;
 end $$;
-create trigger refresh_keywords
-  after insert or delete or update of "universityId", title, description, status, "hiddenReason", "isOwnerBanned"
-  on listings for each row execute function refresh_listing_keywords();
+create trigger refresh_keywords after insert or delete on listings
+  for each row execute function refresh_listing_keywords();
+create trigger refresh_changed_keywords after update on listings
+  for each row when ((${listKeywordInputs('old')}) is distinct from (${listKeywordInputs('new')}))
+  execute function refresh_listing_keywords();
 
 create table saved_searches (
   id uuid primary key default gen_random_uuid(),

@@ -8,7 +8,7 @@ import { writeBatch } from './write-batch';
 
 const MAX_QUEUE_LENGTH = 10_000;
 const batchLimits = {
-  maxBatchSize: 250,
+  maxBatchSize: 500,
   /** PostgreSQL stores some batches while this process delivers another. */
   maxConcurrentBatches: 3,
   /** Each batch has a fixed cost of one transaction and one job, which small batches multiply. */
