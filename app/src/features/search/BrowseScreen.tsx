@@ -20,6 +20,8 @@ import { useSearchState } from './search-state';
 
 const getResultKey = (result: SearchResult) => result.id;
 const renderResult = ({ item }: { item: SearchResult }) => <ResultCard listing={item} />;
+/** One element for every render, so that React skips it when only the results change. */
+const searchControls = <SearchControls leadingChip={<SortChip />} />;
 
 export function BrowseScreen() {
   const navigation = useNavigation();
@@ -50,7 +52,7 @@ export function BrowseScreen() {
 
   return (
     <TabScreen title="Browse" subtitle={campus.name} actions={actions} isScrollable={false}>
-      <SearchControls leadingChip={<SortChip />} />
+      {searchControls}
       <CardFeed
         query={query}
         scrollResetKey={JSON.stringify([filter, sort])}

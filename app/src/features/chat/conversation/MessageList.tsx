@@ -3,7 +3,7 @@ import type { Message, Thread } from '@quadlet/core/chat/message';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
@@ -53,23 +53,27 @@ export function MessageList({ conversation, thread, outbox, onReport }: MessageL
   const hasUnread = (lastIncomingMessage?.sequence ?? 0) > getReadSequence(thread, userId);
   useAnnounceMessage(conversation.otherUser.displayName, lastIncomingMessage);
 
-  function renderItem({ item, index }: ListRenderItemInfo<ThreadItem>) {
-    if ('status' in item) return <OutboxRow entry={item} canSend={canSend} />;
-    const isOwn = item.senderId === userId;
-    const isRead = item.sequence <= getReadSequence(thread, conversation.otherUser.id);
-    const receipt = isRead ? 'Read' : 'Sent';
-    return (
-      <MessageRow
-        {...getMessageLayout(messages[index - 1], item, messages[index + 1])}
-        message={item}
-        isOwn={isOwn}
-        isViewingCard={cardIds.has(item.id)}
-        receipt={isOwn && item === messages.at(-1) ? receipt : undefined}
-        canSend={canSend}
-        onReport={onReport}
-      />
-    );
-  }
+  const otherUserReadSequence = getReadSequence(thread, conversation.otherUser.id);
+  // FlashList renders every cell again for a new `renderItem`, so it must not depend on `outbox`.
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<ThreadItem>) => {
+      if ('status' in item) return <OutboxRow entry={item} canSend={canSend} />;
+      const isOwn = item.senderId === userId;
+      const receipt = item.sequence <= otherUserReadSequence ? 'Read' : 'Sent';
+      return (
+        <MessageRow
+          {...getMessageLayout(messages[index - 1], item, messages[index + 1])}
+          message={item}
+          isOwn={isOwn}
+          isViewingCard={cardIds.has(item.id)}
+          receipt={isOwn && item === messages.at(-1) ? receipt : undefined}
+          canSend={canSend}
+          onReport={onReport}
+        />
+      );
+    },
+    [messages, cardIds, userId, otherUserReadSequence, canSend, onReport],
+  );
 
   return (
     <>

@@ -1,6 +1,5 @@
 import type { Message } from '@quadlet/core/chat/message';
 import { MINUTE_MS } from '@quadlet/core/dates';
-import dayjs from 'dayjs';
 
 const MAX_GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -11,7 +10,7 @@ export interface MessageLayout {
 }
 
 function isSameDay(first: Message, second: Message): boolean {
-  return dayjs(first.sentAt).isSame(second.sentAt, 'day');
+  return new Date(first.sentAt).toDateString() === new Date(second.sentAt).toDateString();
 }
 
 function isSameGroup(earlier: Message | undefined, later: Message | undefined): boolean {
