@@ -19,6 +19,7 @@ create table places (
   "searchKey" text collate "C" not null
 );
 create index on places ("searchKey");
+create index zip_codes_by_location on places (lat, lon) where kind = 'zip';
 
 create table address_ranges (
   "streetId" integer not null references places on delete cascade,
