@@ -1,6 +1,8 @@
 import { EventEmitter, once } from 'node:events';
-import waitFor from 'p-wait-for';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createBatchQueue } from './batch-queue';
+
+const INTERVAL_MS = 1;
 
 /** The key of an item is its first letter. No batch finishes before `finishAllBatches`. */
 function createBlockedQueue(items: string[]) {
@@ -12,12 +14,13 @@ function createBlockedQueue(items: string[]) {
   const queue = createBatchQueue<string>({
     maxBatchSize: 2,
     maxConcurrentBatches: 2,
-    intervalMs: 1,
+    intervalMs: INTERVAL_MS,
     getKey: (item) => item.charAt(0),
     async processBatch(batch) {
       startedBatches.push(batch);
       runningCount += 1;
       maxRunningCount = Math.max(maxRunningCount, runningCount);
+      events.emit('start');
       await unblocked;
       runningCount -= 1;
     },
@@ -27,7 +30,7 @@ function createBlockedQueue(items: string[]) {
   return {
     startedBatches,
     getMaxRunningCount: () => maxRunningCount,
-    waitForSecondBatch: () => waitFor(() => startedBatches.length >= 2),
+    waitForNextBatch: () => once(events, 'start'),
     async finishAllBatches() {
       events.emit('unblock');
       await queue.waitUntilIdle();
@@ -49,14 +52,15 @@ it('splits the waiting items into batches of at most maxBatchSize, in order', as
 
 it('holds back only the items whose key is in a running batch', async () => {
   const queue = createBlockedQueue(['a1', 'a2', 'b1']);
-  await queue.waitForSecondBatch();
+  await queue.waitForNextBatch();
   await queue.finishAllBatches();
   expect(queue.startedBatches).toEqual([['a1'], ['b1'], ['a2']]);
 });
 
 it('runs at most maxConcurrentBatches at once', async () => {
   const queue = createBlockedQueue(['a1', 'b1', 'c1', 'd1']);
-  await queue.waitForSecondBatch();
+  await queue.waitForNextBatch();
+  await sleep(10 * INTERVAL_MS);
   await queue.finishAllBatches();
   expect(queue.getMaxRunningCount()).toBe(2);
 });
