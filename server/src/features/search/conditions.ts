@@ -69,11 +69,16 @@ function matchesKeywordQuery(
   ), false)`;
 }
 
-/** True for a `listings` row of the campus `universityId` that `filter` selects. */
-export function matchesFilter(universityId: string, filter: ListingFilter): RawBuilder<boolean> {
+/** True for a `listings` row that `filter` selects, whatever its keywords. */
+export function matchesFilterCriteria(filter: ListingFilter): RawBuilder<boolean> {
   const criteria = buildCriteria(filter);
   const activeNames = criterionNames.filter((name) => criteria[name] !== undefined);
-  const predicate = matchesCriteria(activeNames, (name) => sql.val(criteria[name]));
+  return matchesCriteria(activeNames, (name) => sql.val(criteria[name]));
+}
+
+/** True for a `listings` row of the campus `universityId` that `filter` selects. */
+export function matchesFilter(universityId: string, filter: ListingFilter): RawBuilder<boolean> {
+  const predicate = matchesFilterCriteria(filter);
   if (!filter.q) return predicate;
   // The subquery hides the words from the planner, which would skip the index for a common one.
   const keywordQuery = sql`(select build_search_query(${filter.q}))`;

@@ -4,7 +4,7 @@ import type { ListingFilter } from '@quadlet/core/search/filter';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
-import { matchesFilter } from './conditions';
+import { matchesFilterCriteria } from './conditions';
 import { selectMatchingListings } from './matching-listings';
 
 /** Counts the matches of each candidate's remainder, in one scan of the listings that `q` finds. */
@@ -16,9 +16,7 @@ async function countRemainders(
 ) {
   if (candidates.length === 0) return [];
   const counts = candidates.map(({ key, remainder }) =>
-    sql<number>`count(*) filter (where ${matchesFilter(viewer.universityId, { ...remainder, q: undefined })})`.as(
-      key,
-    ),
+    sql<number>`count(*) filter (where ${matchesFilterCriteria(remainder)})`.as(key),
   );
   // Choosing every type also includes "I need a room" posts.
   const matchCountByKey = await selectMatchingListings(db, viewer, { q, types: [...listingTypes] })

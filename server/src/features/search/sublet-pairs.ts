@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import type { Viewer } from '../../http/viewer';
 import { buildListingCard, selectListingCards } from '../listings/card';
-import { matchesFilter } from './conditions';
+import { matchesFilterCriteria } from './conditions';
 import { selectMatchingListings } from './matching-listings';
 
 /** With this many listings for the whole stay, nobody needs to move in the middle of it. */
@@ -33,7 +33,7 @@ function listPartialSublets(
   moveDateColumn: 'availableFrom' | 'availableTo',
 ) {
   const subletFilter: ListingFilter = { ...filter, types: ['sublet'], flexDays: 0 };
-  const coversWholeStay = matchesFilter(viewer.universityId, {
+  const coversWholeStay = matchesFilterCriteria({
     from: filter.from,
     to: filter.to,
     wholeStay: true,
