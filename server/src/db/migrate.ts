@@ -25,7 +25,6 @@ async function assertSchemaIsKnown(db: Database): Promise<void> {
 }
 
 async function migrateTables(db: Database): Promise<void> {
-  await assertSchemaIsKnown(db);
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   ifError(error);
@@ -45,8 +44,9 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await withDatabase(databaseUrl, (db) =>
     db.transaction().execute(async (lockTransaction) => {
       await acquireAdvisoryLock(lockTransaction, 'migrations');
-      await migrateTables(db);
+      await assertSchemaIsKnown(db);
       await migrateJobQueue(databaseUrl);
+      await migrateTables(db);
     }),
   );
 }

@@ -38,3 +38,11 @@ it('deletes only the jobs that have used all their attempts', async () => {
     where task_identifier like 'test%'`.execute(server.db);
   expect(rows).toEqual([{ name: 'test_pending' }]);
 });
+
+it('runs a job after 2^31 others', async () => {
+  await sql`select setval('graphile_worker.tasks_id_seq', ${2 ** 31 - 1})`.execute(server.db);
+
+  await enqueueMail(server.db, { to: 'ben@example.edu', subject: 'Hi', text: 'Hi', html: 'Hi' });
+
+  expect(await server.getMails('ben@example.edu')).toHaveLength(1);
+});
