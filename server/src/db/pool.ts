@@ -34,11 +34,13 @@ export interface PoolOptions {
   maxConnections?: number;
   /** Enforced by the client, so it also ends a query on a connection that went silent. */
   queryTimeoutMs?: number;
+  /** Further `set` statements for each connection. */
+  settingsSql?: string;
 }
 
 export function createPool(
   databaseUrl: string,
-  { maxConnections, queryTimeoutMs }: PoolOptions = {},
+  { maxConnections, queryTimeoutMs, settingsSql = '' }: PoolOptions = {},
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -48,7 +50,7 @@ export function createPool(
     query_timeout: queryTimeoutMs,
     keepAlive: true,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, which its types omit.
-    onConnect: (client) => client.query(SESSION_SETTINGS),
+    onConnect: (client) => client.query(`${SESSION_SETTINGS}; ${settingsSql}`),
     types,
   });
   pool.on('error', ignoreConnectionError);
