@@ -8,9 +8,11 @@ export const timestampSchema = z.iso
   .datetime('Not a valid time')
   .refine((timestamp) => timestamp.startsWith('20'), 'Choose a year from 2000 to 2099');
 
+const SURROGATE_PAIR_PATTERN = /[\ud800-\udbff][\udc00-\udfff]/g;
+
 /** Counts code points, as PostgreSQL's `char_length` does, so that an emoji is not two. */
 export function countCharacters(text: string): number {
-  return Array.from(text).length;
+  return text.replace(SURROGATE_PAIR_PATTERN, '_').length;
 }
 
 /** PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate. */
