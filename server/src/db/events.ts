@@ -2,46 +2,56 @@ import { EventEmitter } from 'node:events';
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import pg from 'pg';
-import type { z } from 'zod';
 import type { Database } from './database';
+import { prepareQuery, type BindParameter } from './prepared-query';
 
 const RECONNECT_DELAY_MS = 500;
 const CONNECTION_TIMEOUT_MS = 5000;
-
-/** A LISTEN/NOTIFY channel. PostgreSQL limits a payload to 8,000 bytes. */
-export interface EventChannel<Payload> {
-  name: string;
-  payloadSchema: z.ZodType<Payload>;
-}
+/** For an array parameter, pg would escape each quote, which is slow for JSON. */
+const PAYLOAD_SEPARATOR = '\r';
 
 export interface EventListener {
   /** Must be called before `start`. */
-  subscribe<Payload>(channel: EventChannel<Payload>, handleEvent: (payload: Payload) => void): void;
+  subscribe(channel: string, handleEvent: (payload: string) => void): void;
   /** `handleReconnect` runs after an outage, during which events were missed. */
   onReconnect(handleReconnect: () => void): void;
   start(): Promise<void>;
   stop(): Promise<void>;
 }
 
-/** Delivers `payload` to every node, this one included, once the transaction commits. */
-export async function publishEvent<Payload>(
+const notifyPayloads = prepareQuery(
+  (db, bind: BindParameter<{ channel: string; joinedPayloads: string }>) => ({
+    compile: () =>
+      sql`select count(pg_notify(${bind('channel')}, payload))
+        from string_to_table(${bind('joinedPayloads')}, ${PAYLOAD_SEPARATOR}) as payload`.compile(
+        db,
+      ),
+  }),
+);
+
+/**
+ * Delivers `payloads` to every node, this one included, together and in order, once the transaction
+ * commits. Each must be distinct, under 8,000 bytes, and without a carriage return.
+ */
+export async function publishEvents(
   db: Database,
-  channel: EventChannel<Payload>,
-  payload: Payload,
+  channel: string,
+  payloads: string[],
 ): Promise<void> {
-  await sql`select pg_notify(${channel.name}, ${JSON.stringify(payload)})`.execute(db);
+  if (payloads.length === 0) return;
+  await notifyPayloads(db, { channel, joinedPayloads: payloads.join(PAYLOAD_SEPARATOR) });
 }
 
 export function createEventListener(databaseUrl: string, log: FastifyBaseLogger): EventListener {
-  const channels = new EventEmitter<Record<string, [payload: unknown]>>();
+  const channels = new EventEmitter<Record<string, [payload: string]>>();
   const reconnectHandlers: (() => void)[] = [];
   let client: pg.Client | undefined;
   let reconnectTimer: Parameters<typeof clearTimeout>[0];
   let isStopped = false;
 
-  function dispatchEvent({ channel, payload = 'null' }: pg.Notification): void {
+  function dispatchEvent({ channel, payload = '' }: pg.Notification): void {
     try {
-      channels.emit(channel, JSON.parse(payload));
+      channels.emit(channel, payload);
     } catch (error) {
       log.error({ err: error, channel }, 'Event handler failed');
     }
@@ -80,7 +90,7 @@ export function createEventListener(databaseUrl: string, log: FastifyBaseLogger)
 
   return {
     subscribe(channel, handleEvent) {
-      channels.on(channel.name, (payload) => handleEvent(channel.payloadSchema.parse(payload)));
+      channels.on(channel, handleEvent);
     },
     onReconnect(handleReconnect) {
       reconnectHandlers.push(handleReconnect);

@@ -1,15 +1,10 @@
 import { DAY_MS } from '@quadlet/core/dates';
-import { z } from 'zod';
 import type { Database } from '../../db/database';
-import { publishEvent, type EventChannel } from '../../db/events';
+import { publishEvents, type EventListener } from '../../db/events';
 
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
-/** Tells each node to close the sockets of the session. */
-export const sessionRevokedChannel: EventChannel<{ userId: string; sessionId: string }> = {
-  name: 'session_revoked',
-  payloadSchema: z.object({ userId: z.string(), sessionId: z.string() }),
-};
+const REVOCATION_CHANNEL = 'session_revoked';
 
 const getExpiry = (now: Date) => new Date(now.getTime() + SESSION_LIFETIME_MS);
 
@@ -40,7 +35,17 @@ export async function revokeSessions(
   let query = db.deleteFrom('sessions').where('userId', '=', userId).returning('id');
   if (onlySessionId) query = query.where('id', '=', onlySessionId);
   if (exceptSessionId) query = query.where('id', '<>', exceptSessionId);
-  for (const { id } of await query.execute()) {
-    await publishEvent(db, sessionRevokedChannel, { userId, sessionId: id });
-  }
+  const payloads = (await query.execute()).map(({ id }) => `${userId} ${id}`);
+  await publishEvents(db, REVOCATION_CHANNEL, payloads);
+}
+
+/** Calls `handleRevocation` for each session that any node ends. */
+export function subscribeToRevocations(
+  events: EventListener,
+  handleRevocation: (session: { userId: string; sessionId: string }) => void,
+): void {
+  events.subscribe(REVOCATION_CHANNEL, (payload) => {
+    const [userId = '', sessionId = ''] = payload.split(' ');
+    handleRevocation({ userId, sessionId });
+  });
 }

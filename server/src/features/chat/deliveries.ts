@@ -1,78 +1,60 @@
-import { serverFrameSchema, type ServerFrame } from '@quadlet/core/chat/frames';
-import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../db/database';
-import type { EventListener } from '../../db/events';
-import { prepareQuery, type BindParameter } from '../../db/prepared-query';
+import { publishEvents, type EventListener } from '../../db/events';
 
-/** As base64 with line breaks, and with a chunk's other fields, this fits NOTIFY's 8,000 bytes. */
-const CHUNK_BYTES = 5700;
+const DELIVERY_CHANNEL = 'chat_deliveries';
+/** A UTF-16 code unit takes at most three bytes, so a chunk and its index fit in a payload. */
+const CHUNK_LENGTH = 2650;
 
 /** A frame for every socket of `userIds`, on any node. */
-export interface Delivery<Frame = ServerFrame> {
-  frame: Frame;
+export interface Delivery {
+  frameJson: string;
   userIds: string[];
   /** The socket that sent a message gets the frame directly, as its acknowledgement. */
   excludedSocketId?: string;
 }
 
-/** A node forwards the frame's JSON as it is. */
-export type SerializedDelivery = Delivery<string>;
-
-const compiledFrameSchema = z.compile(serverFrameSchema);
-
-/** JSON escapes tabs and line breaks, so these can separate fields and deliveries. */
-function formatDelivery({ frame, excludedSocketId = '', userIds }: Delivery): string {
-  const frameJson = JSON.stringify(compiledFrameSchema.parse(frame));
-  return [frameJson, excludedSocketId, ...userIds].join('\t');
+/** JSON escapes tabs and line breaks, so these can separate fields and end a delivery. */
+function formatDelivery({ frameJson, excludedSocketId = '', userIds }: Delivery): string {
+  return `${frameJson}\t${excludedSocketId}\t${userIds.join('\t')}\n`;
 }
 
-function parseDelivery(line: string): SerializedDelivery {
-  const [frame = '', excludedSocketId, ...userIds] = line.split('\t');
-  return { frame, excludedSocketId, userIds };
+function parseDelivery(line: string): Delivery {
+  const [frameJson = '', excludedSocketId, ...userIds] = line.split('\t');
+  return { frameJson, excludedSocketId, userIds };
 }
 
-const chunkChannel = {
-  name: 'chat_deliveries',
-  // `offset` also keeps equal chunks distinct, which PostgreSQL would deliver only once.
-  payloadSchema: z.object({ offset: z.int(), isLast: z.boolean(), base64: z.string() }),
-};
+function splitIntoChunks(text: string): string[] {
+  const chunks: string[] = [];
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    let endIndex = startIndex + CHUNK_LENGTH;
+    const splitsSurrogatePair = (text.codePointAt(endIndex - 1) ?? 0) > 0xffff;
+    if (splitsSurrogatePair) endIndex -= 1;
+    chunks.push(text.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  return chunks;
+}
 
-const notifyChunks = prepareQuery((db, bind: BindParameter<{ bytes: Buffer }>) => ({
-  compile: () =>
-    sql`
-      select pg_notify(${chunkChannel.name}, json_build_object(
-        'offset', start - 1,
-        'isLast', start + size > length(bytes),
-        'base64', encode(substring(bytes from start for size), 'base64')
-      )::text)
-      from (values (${bind('bytes')}::bytea, ${sql.lit(CHUNK_BYTES)})) as batch (bytes, size),
-        generate_series(1, length(bytes), size) as start`.compile(db),
-}));
-
-/**
- * Sends `deliveries` to every node on commit. One message can exceed a payload, so the batch is
- * split into chunks, which PostgreSQL delivers together and in order.
- */
-export async function publishDeliveries(
-  transaction: Database,
-  deliveries: Delivery[],
-): Promise<void> {
-  if (deliveries.length === 0) return;
-  const bytes = Buffer.from(deliveries.map(formatDelivery).join('\n'));
-  await notifyChunks(transaction, { bytes });
+/** Sends `deliveries` to every node on commit, in chunks, because one can exceed a payload. */
+export function publishDeliveries(transaction: Database, deliveries: Delivery[]): Promise<void> {
+  const chunks = splitIntoChunks(deliveries.map(formatDelivery).join(''));
+  // The index marks the start of a batch, and keeps equal chunks distinct.
+  const payloads = chunks.map((chunk, index) => `${index} ${chunk}`);
+  return publishEvents(transaction, DELIVERY_CHANNEL, payloads);
 }
 
 export function subscribeToDeliveries(
   events: EventListener,
-  handleDelivery: (delivery: SerializedDelivery) => void,
+  handleDelivery: (delivery: Delivery) => void,
 ): void {
-  let chunks: Buffer[] = [];
-  events.subscribe(chunkChannel, ({ offset, isLast, base64 }) => {
-    if (offset === 0) chunks = [];
-    chunks.push(Buffer.from(base64, 'base64'));
-    if (!isLast) return;
-    const lines = Buffer.concat(chunks).toString().split('\n');
+  let incompleteLine = '';
+  events.subscribe(DELIVERY_CHANNEL, (payload) => {
+    // A lost connection can have cut the previous batch short.
+    if (payload.startsWith('0 ')) incompleteLine = '';
+    const chunk = payload.slice(payload.indexOf(' ') + 1);
+    const lines = (incompleteLine + chunk).split('\n');
+    incompleteLine = lines.pop() ?? '';
     for (const line of lines) handleDelivery(parseDelivery(line));
   });
 }

@@ -1,5 +1,5 @@
 import type { NotificationSettings } from '@quadlet/core/notifications/settings';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database';
 import { applyOverrides } from './settings';
 
@@ -57,6 +57,11 @@ export async function getTokensBySessionId(
     .where('sessions.expiresAt', '>', now.toISOString())
     .execute();
   return new Map(rows.map(({ sessionId, token }) => [sessionId, token]));
+}
+
+export function hasDeviceToken(userId: Expression<string>): RawBuilder<boolean> {
+  return sql`exists (select from sessions join device_tokens on "sessionId" = sessions.id
+    where sessions."userId" = ${userId})`;
 }
 
 interface PushRecipient {

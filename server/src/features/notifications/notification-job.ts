@@ -8,7 +8,6 @@ import { z } from 'zod';
 import type { Database } from '../../db/database';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { getPushRecipientsByUserId } from './device-tokens';
-import { messageReferenceSchema, type MessageReference } from './message-notifications';
 
 /** A job sends its pushes concurrently, so this also bounds its connections. */
 const MAX_PUSHES_PER_JOB = 100;
@@ -17,7 +16,7 @@ const MAX_PUSHES_PER_JOB = 100;
 const queuedPushSchema = z.object({
   sessionId: z.string(),
   notification: z.object({ title: z.string(), body: z.string(), link: z.custom<AppLink>() }),
-  message: messageReferenceSchema.optional(),
+  messageId: z.string().optional(),
 });
 export type QueuedPush = z.infer<typeof queuedPushSchema>;
 
@@ -31,7 +30,7 @@ export interface UserNotification {
   kind: NotificationKind;
   notification: PushNotification;
   /** The chat message that `notification` announces. Once it is pushed, it is not mailed. */
-  message?: MessageReference;
+  messageId?: string;
 }
 
 /** Queues a push to each device of each user whose settings allow its `kind`. */
@@ -43,13 +42,13 @@ export async function enqueueNotifications(
   const userIds = notifications.map(({ userId }) => userId);
   const recipientsByUserId = await getPushRecipientsByUserId(transaction, userIds);
 
-  const allPushes = notifications.flatMap(({ userId, kind, notification, message }) => {
+  const allPushes = notifications.flatMap(({ userId, kind, notification, messageId }) => {
     const recipient = recipientsByUserId.get(userId);
     if (!recipient || !isPushEnabled(recipient.settings, kind)) return [];
     return recipient.sessionIds.map((sessionId) => ({
       sessionId,
       notification: truncateNotification(notification),
-      message,
+      messageId,
     }));
   });
 

@@ -1,33 +1,30 @@
 import type { Context } from '../../context';
+import { disableSequentialScans } from '../../db/prepared-query';
 import { createJobHandler, type JobHandler } from '../../jobs/job';
 import { notifyMessagesJob } from './message-notifications';
-import { enqueueNotifications, type UserNotification } from './notification-job';
+import { enqueueNotifications } from './notification-job';
 import { enqueueUnreadMails } from './unread-mail-job';
 import { findMessagesToPush } from './unread-messages';
 
 export function createNotifyMessagesHandler({ db }: Context): JobHandler {
-  return createJobHandler(notifyMessagesJob, async ({ messages }) => {
-    const unreadMessages = await findMessagesToPush(db, messages);
-    if (unreadMessages.length === 0) return;
-
-    const notifications = unreadMessages.map(
-      ({ senderName, text, ...message }): Required<UserNotification> => ({
-        userId: message.recipientId,
-        kind: 'message',
-        notification: {
-          title: senderName,
-          body: text,
-          link: { screen: 'conversation', id: message.conversationId },
-        },
-        message,
-      }),
-    );
-    await db.transaction().execute(async (transaction) => {
-      await enqueueNotifications(transaction, notifications);
-      await enqueueUnreadMails(
+  return createJobHandler(notifyMessagesJob, ({ messageIds }) =>
+    db.transaction().execute(async (transaction) => {
+      await disableSequentialScans(transaction);
+      const messages = await findMessagesToPush(transaction, { messageIds });
+      await enqueueNotifications(
         transaction,
-        notifications.map(({ message }) => message),
+        messages.map(({ id, conversationId, recipientId, senderName, text }) => ({
+          userId: recipientId,
+          kind: 'message',
+          notification: {
+            title: senderName,
+            body: text,
+            link: { screen: 'conversation', id: conversationId },
+          },
+          messageId: id,
+        })),
       );
-    });
-  });
+      await enqueueUnreadMails(transaction, messageIds);
+    }),
+  );
 }

@@ -3,7 +3,6 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
 import { deleteDeviceTokens, getTokensBySessionId } from './device-tokens';
-import type { MessageReference } from './message-notifications';
 import { sendPushesJob, type QueuedPush } from './notification-job';
 import { findUnreadMessages, recordPushedMessages } from './unread-messages';
 
@@ -14,7 +13,7 @@ const MAX_JITTER_RATIO = 0.25;
 const MAX_RETRY_COUNT = 12;
 
 interface PushOutcome {
-  pushedMessages: MessageReference[];
+  pushedMessageIds: string[];
   unregisteredTokens: string[];
   failedPushes: QueuedPush[];
   /** The longest delay that the push service asked for. */
@@ -25,7 +24,7 @@ async function sendPushes({ db, clock, push, log }: Context, pushes: QueuedPush[
   const sessionIds = pushes.map(({ sessionId }) => sessionId);
   const tokensBySessionId = await getTokensBySessionId(db, sessionIds, clock.now());
   const outcome: PushOutcome = {
-    pushedMessages: [],
+    pushedMessageIds: [],
     unregisteredTokens: [],
     failedPushes: [],
     retryAfterMs: 0,
@@ -37,7 +36,7 @@ async function sendPushes({ db, clock, push, log }: Context, pushes: QueuedPush[
     const result = await push.sendPush(token, queuedPush.notification);
     switch (result.status) {
       case 'sent':
-        if (queuedPush.message) outcome.pushedMessages.push(queuedPush.message);
+        if (queuedPush.messageId) outcome.pushedMessageIds.push(queuedPush.messageId);
         break;
       case 'unregistered':
         outcome.unregisteredTokens.push(token);
@@ -73,15 +72,12 @@ async function enqueueRetry(
   );
 }
 
-const getMessageKey = ({ conversationId, sequence }: MessageReference) =>
-  `${conversationId}/${sequence}`;
-
 /** Removes each push whose message has since been read, muted, blocked or superseded. */
 async function removeStalePushes(db: Database, pushes: QueuedPush[]): Promise<QueuedPush[]> {
-  const messages = pushes.flatMap(({ message }) => message ?? []);
-  const unreadMessages = await findUnreadMessages(db, messages);
-  const unreadKeys = new Set(unreadMessages.map(getMessageKey));
-  return pushes.filter(({ message }) => !message || unreadKeys.has(getMessageKey(message)));
+  const messageIds = pushes.flatMap(({ messageId }) => messageId ?? []);
+  const unreadMessages = await findUnreadMessages(db, messageIds);
+  const unreadIds = new Set(unreadMessages.map(({ id }) => id));
+  return pushes.filter(({ messageId }) => !messageId || unreadIds.has(messageId));
 }
 
 export function createSendPushesHandler(context: Context): JobHandler {
@@ -89,7 +85,7 @@ export function createSendPushesHandler(context: Context): JobHandler {
   return createJobHandler(sendPushesJob, async ({ pushes, retryCount }) => {
     const currentPushes = retryCount > 0 ? await removeStalePushes(db, pushes) : pushes;
     const outcome = await sendPushes(context, currentPushes);
-    await recordPushedMessages(db, outcome.pushedMessages);
+    await recordPushedMessages(db, outcome.pushedMessageIds);
     await deleteDeviceTokens(db, outcome.unregisteredTokens);
     await enqueueRetry(db, outcome, retryCount);
   });

@@ -8,23 +8,20 @@ import { createJobHandler, enqueueJob, type JobHandler } from '../../jobs/job';
 import { composeMail } from '../../mail/compose-mail';
 import { enqueueMail } from '../../mail/send-mail-job';
 import type { Mail } from '../../ports';
-import { notifyMessagesJob, type MessageReference } from './message-notifications';
+import { notifyMessagesJob } from './message-notifications';
 import { applyOverrides } from './settings';
-import { findMessagesToMail, recordMailedMessage } from './unread-messages';
+import { findMessagesToMail, recordMailedMessage, type MessageToMail } from './unread-messages';
 import { buildUnsubscribeUrl } from './unsubscribe-page';
 
 const mailUnreadMessagesJob = { ...notifyMessagesJob, name: 'mail_unread_messages' };
 
-export function enqueueUnreadMails(db: Database, messages: MessageReference[]): Promise<void> {
+export function enqueueUnreadMails(db: Database, messageIds: string[]): Promise<void> {
   const delayMs = UNREAD_MAIL_DELAY_MINUTES * MINUTE_MS;
-  return enqueueJob(db, mailUnreadMessagesJob, { messages }, { delayMs });
+  return enqueueJob(db, mailUnreadMessagesJob, { messageIds }, { delayMs });
 }
 
 /** Omits the message's text, which would reach the student without the app's scam warning. */
-function composeUnreadMail(
-  config: Config,
-  message: MessageReference & { email: string; senderName: string },
-): Mail {
+function composeUnreadMail(config: Config, message: MessageToMail): Mail {
   const unsubscribeUrl = buildUnsubscribeUrl(config, message.recipientId);
   return composeMail({
     to: message.email,
@@ -43,15 +40,11 @@ function composeUnreadMail(
 }
 
 export function createUnreadMailHandler({ config, db }: Context): JobHandler {
-  return createJobHandler(mailUnreadMessagesJob, async ({ messages }) => {
-    for (const message of await findMessagesToMail(db, messages)) {
+  return createJobHandler(mailUnreadMessagesJob, async ({ messageIds }) => {
+    for (const message of await findMessagesToMail(db, messageIds)) {
       if (!applyOverrides(message.overrides).unreadMailEnabled) continue;
       await db.transaction().execute(async (transaction) => {
-        const isRecorded = await recordMailedMessage(
-          transaction,
-          message,
-          message.lastReadSequence,
-        );
+        const isRecorded = await recordMailedMessage(transaction, message);
         if (isRecorded) await enqueueMail(transaction, composeUnreadMail(config, message));
       });
     }

@@ -1,72 +1,65 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { isIdInList, prepareQuery, type BindParameter, type IdList } from '../../db/prepared-query';
 import { isBlockedBetween } from '../safety/blocked-users';
-import type { MessageReference } from './message-notifications';
+import { hasDeviceToken } from './device-tokens';
 
 /**
- * A table of the newest of `messages` for each conversation and recipient. Its fixed order keeps
- * concurrent upserts from deadlocking.
+ * Selects the newest of `messageIds` for each conversation and recipient, who is joined as `member`.
+ * The fixed order keeps concurrent upserts from deadlocking.
  */
-function buildBatchTable(messages: MessageReference[]) {
-  return sql<MessageReference>`(
-    select "conversationId", "recipientId", max(sequence) as sequence
-    from json_to_recordset(${JSON.stringify(messages)})
-      as message ("conversationId" uuid, "recipientId" uuid, sequence integer)
-    group by 1, 2
-    order by 1, 2
-  )`.as('batch');
-}
-
-/** Selects those of `messages` that their recipient has not read, muted or blocked. */
-function selectUnreadMessages(db: Database, messages: MessageReference[]) {
+function selectReceivedMessages(db: Database, messageIds: IdList) {
   return db
-    .selectFrom(buildBatchTable(messages))
+    .selectFrom('messages')
     .innerJoin('conversation_members as member', (join) =>
       join
-        .onRef('member.conversationId', '=', 'batch.conversationId')
-        .onRef('member.userId', '=', 'batch.recipientId'),
+        .onRef('member.conversationId', '=', 'messages.conversationId')
+        .onRef('member.userId', '<>', 'messages.senderId'),
     )
-    .crossJoinLateral((eb) =>
-      eb
-        .selectFrom('messages')
-        .select(['senderId', 'text'])
-        .whereRef('messages.conversationId', '=', 'batch.conversationId')
-        .whereRef('messages.sequence', '=', 'batch.sequence')
-        // In a plain join, PostgreSQL can choose to read the whole conversation for each message.
-        .limit(1)
-        .as('messages'),
-    )
+    .select(['messages.conversationId', 'member.userId as recipientId', 'messages.sequence'])
+    .where(isIdInList('messages.id', messageIds))
+    .distinctOn(['messages.conversationId', 'member.userId'])
+    .orderBy('messages.conversationId')
+    .orderBy('member.userId')
+    .orderBy('messages.sequence', 'desc');
+}
+
+/** Omits the messages that their recipient has read, muted or blocked. */
+function selectUnreadMessages(db: Database, messageIds: IdList) {
+  return selectReceivedMessages(db, messageIds)
     .innerJoin('users as sender', 'sender.id', 'messages.senderId')
-    .select(['batch.conversationId', 'batch.recipientId', 'batch.sequence'])
-    .select('sender.displayName as senderName')
-    .whereRef('batch.sequence', '>', 'member.lastReadSequence')
+    .select(['messages.id', 'sender.displayName as senderName'])
+    .whereRef('messages.sequence', '>', 'member.lastReadSequence')
     .where('member.isMuted', '=', false)
     .where('sender.bannedAt', 'is', null)
-    .where((eb) => eb.not(isBlockedBetween(eb.ref('batch.recipientId'), eb.ref('sender.id'))));
+    .where((eb) => eb.not(isBlockedBetween(eb.ref('member.userId'), eb.ref('sender.id'))));
 }
 
 /** Also omits those that were pushed to any device. */
-function selectUnannouncedMessages(db: Database, messages: MessageReference[]) {
-  return selectUnreadMessages(db, messages)
+function selectUnannouncedMessages(db: Database, messageIds: IdList) {
+  return selectUnreadMessages(db, messageIds)
     .leftJoin('message_notifications as announced', (join) =>
       join
-        .onRef('announced.conversationId', '=', 'batch.conversationId')
-        .onRef('announced.recipientId', '=', 'batch.recipientId'),
+        .onRef('announced.conversationId', '=', 'member.conversationId')
+        .onRef('announced.recipientId', '=', 'member.userId'),
     )
-    .where('batch.sequence', '>', sql<number>`coalesce(announced."lastPushedSequence", 0)`);
+    .where('messages.sequence', '>', sql<number>`coalesce(announced."lastPushedSequence", 0)`);
 }
 
-export function findUnreadMessages(db: Database, messages: MessageReference[]) {
-  return selectUnreadMessages(db, messages).execute();
+export function findUnreadMessages(db: Database, messageIds: string[]) {
+  return selectUnreadMessages(db, messageIds).execute();
 }
 
-export function findMessagesToPush(db: Database, messages: MessageReference[]) {
-  return selectUnannouncedMessages(db, messages).select('messages.text').execute();
-}
+export const findMessagesToPush = prepareQuery(
+  (db, bind: BindParameter<{ messageIds: string[] }>) =>
+    selectUnannouncedMessages(db, bind('messageIds'))
+      .select('messages.text')
+      .where((eb) => hasDeviceToken(eb.ref('member.userId'))),
+);
 
-export function findMessagesToMail(db: Database, messages: MessageReference[]) {
-  return selectUnannouncedMessages(db, messages)
-    .innerJoin('users as recipient', 'recipient.id', 'batch.recipientId')
+export function findMessagesToMail(db: Database, messageIds: string[]) {
+  return selectUnannouncedMessages(db, messageIds)
+    .innerJoin('users as recipient', 'recipient.id', 'member.userId')
     .leftJoin('notification_settings', 'notification_settings.userId', 'recipient.id')
     .select(['recipient.email', 'member.lastReadSequence', 'notification_settings.overrides'])
     .where('recipient.bannedAt', 'is', null)
@@ -74,15 +67,14 @@ export function findMessagesToMail(db: Database, messages: MessageReference[]) {
     .execute();
 }
 
-export async function recordPushedMessages(
-  db: Database,
-  messages: MessageReference[],
-): Promise<void> {
-  if (messages.length === 0) return;
+export type MessageToMail = Awaited<ReturnType<typeof findMessagesToMail>>[number];
+
+export async function recordPushedMessages(db: Database, messageIds: string[]): Promise<void> {
+  if (messageIds.length === 0) return;
   await db
     .insertInto('message_notifications')
     .columns(['conversationId', 'recipientId', 'lastPushedSequence'])
-    .expression(db.selectFrom(buildBatchTable(messages)).selectAll())
+    .expression(selectReceivedMessages(db, messageIds))
     .onConflict((conflict) =>
       conflict.columns(['conversationId', 'recipientId']).doUpdateSet({
         lastPushedSequence: sql`greatest(message_notifications."lastPushedSequence", excluded."lastPushedSequence")`,
@@ -94,8 +86,7 @@ export async function recordPushedMessages(
 /** Returns false, and records nothing, while the previously mailed message is still unread. */
 export async function recordMailedMessage(
   db: Database,
-  { conversationId, recipientId, sequence }: MessageReference,
-  lastReadSequence: number,
+  { conversationId, recipientId, sequence, lastReadSequence }: MessageToMail,
 ): Promise<boolean> {
   const row = await db
     .insertInto('message_notifications')

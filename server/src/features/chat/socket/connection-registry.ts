@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import type { WebSocket } from 'ws';
 import type { Viewer } from '../../../http/viewer';
 import type { Clock } from '../../../ports';
-import type { SerializedDelivery } from '../deliveries';
+import type { Delivery } from '../deliveries';
 import type { Author } from '../write/chat-write';
 import { sendSerializedFrame } from './send-frame';
 
@@ -58,11 +58,13 @@ export function createConnectionRegistry(clock: Clock) {
     if (clock.now().getTime() >= expiresAtMs) socket.close(closeCodes.reconnectRequired);
   }
 
-  function deliverFrame({ userIds, frame, excludedSocketId }: SerializedDelivery): void {
-    for (const connection of userIds.flatMap(getConnections)) {
-      if (connection.socketId === excludedSocketId) continue;
-      closeIfExpired(connection);
-      sendSerializedFrame(connection.socket, frame);
+  function deliverFrame({ userIds, frameJson, excludedSocketId }: Delivery): void {
+    for (const userId of userIds) {
+      for (const connection of getConnections(userId)) {
+        if (connection.socketId === excludedSocketId) continue;
+        closeIfExpired(connection);
+        sendSerializedFrame(connection.socket, frameJson);
+      }
     }
   }
 

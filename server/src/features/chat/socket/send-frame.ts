@@ -1,5 +1,6 @@
 import type { ServerFrame } from '@quadlet/core/chat/frames';
 import type { WebSocket } from 'ws';
+import { serializeFrame } from '../serialize-frame';
 
 const MAX_BUFFERED_BYTES = 512 * 1024;
 
@@ -11,5 +12,5 @@ export function sendSerializedFrame(socket: WebSocket, json: string): void {
 }
 
 export function sendFrame(socket: WebSocket, frame: ServerFrame): void {
-  sendSerializedFrame(socket, JSON.stringify(frame));
+  sendSerializedFrame(socket, serializeFrame(frame));
 }

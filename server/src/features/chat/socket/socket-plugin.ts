@@ -5,7 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 import { WebSocketServer } from 'ws';
 import type { Context } from '../../../context';
 import { createAuthenticator } from '../../accounts/authenticate';
-import { sessionRevokedChannel } from '../../accounts/sessions';
+import { subscribeToRevocations } from '../../accounts/sessions';
 import { subscribeToDeliveries } from '../deliveries';
 import type { ChatWriter } from '../write/chat-writer';
 import { acceptSocket, type SocketServices } from './accept-socket';
@@ -53,7 +53,7 @@ export function registerChatSocket(scope: FastifyInstance, context: Context, wri
   };
 
   subscribeToDeliveries(events, services.registry.deliverFrame);
-  events.subscribe(sessionRevokedChannel, services.registry.closeSession);
+  subscribeToRevocations(events, services.registry.closeSession);
   // Deliveries and revocations were missed, so each client authenticates again and catches up.
   events.onReconnect(() => closeAllSockets(server, closeCodes.reconnectRequired));
 

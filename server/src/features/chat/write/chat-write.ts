@@ -1,4 +1,4 @@
-import type { Message, MessageContent } from '@quadlet/core/chat/message';
+import type { MessageContent } from '@quadlet/core/chat/message';
 import type { ProblemError } from '@quadlet/core/contract/errors';
 
 export interface Author {
@@ -26,5 +26,5 @@ export interface ReadWrite {
 
 export type ChatWrite = MessageWrite | ReadWrite;
 
-/** The stored message, null for a read, or the reason that the write was refused. */
-export type WriteResult = Message | null | ProblemError;
+/** The JSON of a stored message's frame, null for a read, or the reason for a refusal. */
+export type WriteResult = string | null | ProblemError;

@@ -10,7 +10,15 @@ import { createChatWriter } from './chat-writer';
 const server = setUpTestServer();
 
 /** Each writer acts as one more node on the server's database. */
-const createWriter = () => createChatWriter({ ...server, log: pino({ level: 'silent' }) });
+function createWriter() {
+  const writer = createChatWriter({ ...server, log: pino({ level: 'silent' }) });
+  return {
+    async storeMessage(write: MessageWrite) {
+      const frameJson = await writer.enqueueWrite(write);
+      return JSON.parse(frameJson ?? '').message;
+    },
+  };
+}
 
 function buildWrite(
   { seeker, conversationId }: Awaited<ReturnType<typeof createConversation>>,
@@ -31,7 +39,7 @@ it('commits what arrived during one commit as one batch', async () => {
   const writer = createWriter();
 
   await Promise.all(
-    Array.from({ length: 100 }, () => writer.enqueueWrite(buildWrite(conversation))),
+    Array.from({ length: 100 }, () => writer.storeMessage(buildWrite(conversation))),
   );
 
   const { rows: transactionIds } = await sql`
@@ -47,7 +55,7 @@ it('fails only the message that PostgreSQL refuses, and leaves no gap', async ()
 
   const results = await Promise.allSettled(
     ['One', 'Two', '\0', 'Three'].map((text) =>
-      writer.enqueueWrite(buildWrite(conversation, text)),
+      writer.storeMessage(buildWrite(conversation, text)),
     ),
   );
 
@@ -63,8 +71,8 @@ it('stores a message once when two nodes get it at once', async () => {
   const write = buildWrite(await createConversation(server));
 
   const [first, second] = await Promise.all([
-    createWriter().enqueueWrite(write),
-    createWriter().enqueueWrite(write),
+    createWriter().storeMessage(write),
+    createWriter().storeMessage(write),
   ]);
 
   expect(second).toEqual(first);
@@ -75,11 +83,11 @@ it('gives out each sequence once across nodes', async () => {
 
   const messages = await Promise.all(
     [createWriter(), createWriter(), createWriter()].flatMap((writer) =>
-      Array.from({ length: 20 }, () => writer.enqueueWrite(buildWrite(conversation))),
+      Array.from({ length: 20 }, () => writer.storeMessage(buildWrite(conversation))),
     ),
   );
 
-  expect(new Set(messages.map((message) => message?.sequence))).toEqual(
+  expect(new Set(messages.map((message) => message.sequence))).toEqual(
     new Set(Array.from({ length: 60 }, (_, index) => index + 1)),
   );
 });
@@ -91,7 +99,7 @@ it('delivers a large batch, in order, to a socket on another node', async () => 
 
   const messages = await Promise.all(
     Array.from({ length: 20 }, () =>
-      writer.enqueueWrite(buildWrite(conversation, '房'.repeat(2000))),
+      writer.storeMessage(buildWrite(conversation, '房'.repeat(2000))),
     ),
   );
   await chat.waitForFrame((frame) => frame.type === 'message' && frame.message.sequence === 20);
@@ -104,11 +112,26 @@ it('delivers a large batch, in order, to a socket on another node', async () => 
 it('delivers a text with tabs and line breaks unchanged', async () => {
   const conversation = await createConversation(server);
   const chat = await connectChat(server, conversation.poster);
-  const text = 'Rent\t900\nDeposit\t450 🏠';
+  const text = 'Rent\t900\r\nDeposit\t450 🏠';
 
-  await createWriter().enqueueWrite(buildWrite(conversation, text));
+  await createWriter().storeMessage(buildWrite(conversation, text));
 
   expect(await chat.waitForFrame((frame) => frame.type === 'message')).toMatchObject({
     message: { text },
   });
 });
+
+it.each(['', 'a'])(
+  'delivers emoji across chunks unchanged, after the prefix "%s"',
+  async (prefix) => {
+    const conversation = await createConversation(server);
+    const chat = await connectChat(server, conversation.poster);
+    const text = prefix + '🏠'.repeat(1999);
+
+    await createWriter().storeMessage(buildWrite(conversation, text));
+
+    expect(await chat.waitForFrame((frame) => frame.type === 'message')).toMatchObject({
+      message: { text },
+    });
+  },
+);

@@ -1,9 +1,8 @@
-import type { Message } from '@quadlet/core/chat/message';
 import { commonErrors, ProblemError } from '@quadlet/core/contract/errors';
 import pg from 'pg';
 import type { Context } from '../../../context';
 import { createBatchQueue } from './batch-queue';
-import type { ChatWrite, WriteResult } from './chat-write';
+import type { ChatWrite } from './chat-write';
 import { writeBatch } from './write-batch';
 
 const MAX_QUEUE_LENGTH = 10_000;
@@ -19,8 +18,8 @@ const WRITE_ERROR_PATTERN = /^(22|23|40)/;
 
 /** The only path by which messages and read state change. */
 export interface ChatWriter {
-  /** Resolves after the commit, with the message or null for a read. Rejects with a `ProblemError`. */
-  enqueueWrite(write: ChatWrite): Promise<Message | null>;
+  /** Settles after the commit with the `WriteResult`, and rejects if that is a `ProblemError`. */
+  enqueueWrite(write: ChatWrite): Promise<string | null>;
   waitUntilIdle(): Promise<void>;
 }
 
@@ -28,7 +27,8 @@ type WriterContext = Pick<Context, 'db' | 'clock' | 'log'>;
 
 interface QueueEntry {
   write: ChatWrite;
-  resolve: (result: WriteResult) => void;
+  resolve: (frameJson: string | null) => void;
+  reject: (error: ProblemError) => void;
 }
 
 function isWriteError(error: unknown): boolean {
@@ -43,7 +43,10 @@ export function createChatWriter({ db, clock, log }: WriterContext): ChatWriter 
       const results = await db
         .transaction()
         .execute((transaction) => writeBatch(transaction, writes, clock.now()));
-      results.forEach((result, index) => batch[index]?.resolve(result));
+      results.forEach((result, index) => {
+        if (result instanceof ProblemError) batch[index]?.reject(result);
+        else batch[index]?.resolve(result);
+      });
     } catch (error) {
       if (batch.length > 1 && isWriteError(error)) {
         // Bisecting isolates the write that caused the error, so that it fails alone.
@@ -53,7 +56,7 @@ export function createChatWriter({ db, clock, log }: WriterContext): ChatWriter 
         return;
       }
       log.error({ err: error, batchSize: batch.length }, 'Chat batch failed');
-      for (const entry of batch) entry.resolve(new ProblemError(commonErrors.unavailable));
+      for (const entry of batch) entry.reject(new ProblemError(commonErrors.unavailable));
     }
   }
 
@@ -63,13 +66,11 @@ export function createChatWriter({ db, clock, log }: WriterContext): ChatWriter 
     processBatch: commitBatch,
   });
 
-  async function enqueueWrite(write: ChatWrite): Promise<Message | null> {
+  function enqueueWrite(write: ChatWrite): Promise<string | null> {
     if (queue.getWaitingCount() >= MAX_QUEUE_LENGTH) {
-      throw new ProblemError(commonErrors.unavailable);
+      return Promise.reject(new ProblemError(commonErrors.unavailable));
     }
-    const result = await new Promise<WriteResult>((resolve) => queue.addItem({ write, resolve }));
-    if (result instanceof ProblemError) throw result;
-    return result;
+    return new Promise((resolve, reject) => queue.addItem({ write, resolve, reject }));
   }
 
   return { enqueueWrite, waitUntilIdle: queue.waitUntilIdle };

@@ -3,7 +3,8 @@ import type { Message } from '@quadlet/core/chat/message';
 import { answerViewing, proposeViewing, type Viewing } from '@quadlet/core/chat/viewing';
 import { describeViewing } from '@quadlet/core/chat/viewing-text';
 import { createNotFoundError, ProblemError } from '@quadlet/core/contract/errors';
-import type { MessageWrite } from './chat-write';
+import { serializeFrame } from '../serialize-frame';
+import type { MessageWrite, WriteResult } from './chat-write';
 
 interface LockedConversation {
   id: string;
@@ -22,6 +23,7 @@ interface StoredState {
 
 export interface NewMessage {
   message: Message;
+  frameJson: string;
   recipientId: string;
   socketId: string | undefined;
 }
@@ -67,7 +69,7 @@ export function createMessageSequencer(stored: StoredState, now: Date) {
     return { text: describeViewing(viewing, author.timeZone), viewing, ...header };
   }
 
-  function appendMessage(write: MessageWrite, conversation: LockedConversation): Message {
+  function appendMessage(write: MessageWrite, conversation: LockedConversation): string {
     const message = buildMessage(write, conversation.lastSequence + 1);
     const { seekerId, posterId } = conversation;
     conversation.lastSequence = message.sequence;
@@ -76,25 +78,26 @@ export function createMessageSequencer(stored: StoredState, now: Date) {
       viewingByKey.set(getViewingKey(conversation.id, message.viewing.id), message.viewing);
     }
     const recipientId = message.senderId === seekerId ? posterId : seekerId;
-    newMessages.push({ message, recipientId, socketId: write.author.socketId });
-    return message;
+    const frameJson = serializeFrame({ type: 'message', message });
+    newMessages.push({ message, frameJson, recipientId, socketId: write.author.socketId });
+    return frameJson;
   }
 
-  function acceptWrite(write: MessageWrite): Message {
+  function acceptWrite(write: MessageWrite): string {
     const { userId } = write.author;
     const conversation = conversationById.get(write.conversationId);
     if (!conversation || !isMember(conversation, userId)) throw createNotFoundError();
 
     const existing = messageById.get(write.id);
     const isRetry = existing?.conversationId === conversation.id && existing.senderId === userId;
-    if (isRetry) return existing;
+    if (isRetry) return serializeFrame({ type: 'message', message: existing });
     if (existing) throw new ProblemError(chatErrors.messageIdTaken);
     if (conversation.isRestricted) throw new ProblemError(chatErrors.recipientUnavailable);
     return appendMessage(write, conversation);
   }
 
-  /** Returns the message, which for a retry is the stored one, or the reason for its refusal. */
-  function addWrite(write: MessageWrite): Message | ProblemError {
+  /** The result of a retry is the message as it was first stored. */
+  function addWrite(write: MessageWrite): WriteResult {
     try {
       return acceptWrite(write);
     } catch (error) {

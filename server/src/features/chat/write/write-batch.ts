@@ -1,17 +1,13 @@
 import type { Database } from '../../../db/database';
+import { disableSequentialScans } from '../../../db/prepared-query';
 import { enqueueMessageNotifications } from '../../notifications/message-notifications';
 import { publishDeliveries, type Delivery } from '../deliveries';
 import { getViewings } from '../messages';
+import { serializeFrame } from '../serialize-frame';
 import { enqueueViewingReminders } from '../viewing-reminder-job';
 import type { ChatWrite, MessageWrite, ReadWrite, WriteResult } from './chat-write';
 import { createMessageSequencer, type NewMessage } from './message-sequencer';
-import {
-  advanceReadState,
-  disableSequentialScans,
-  getMessagesById,
-  insertMessages,
-  lockConversations,
-} from './queries';
+import { advanceReadState, getMessagesById, insertMessages, lockConversations } from './queries';
 
 function getViewingIds(writes: MessageWrite[]): string[] {
   return writes.flatMap(({ content }) => ('viewingId' in content ? [content.viewingId] : []));
@@ -23,19 +19,18 @@ async function storeMessages(
 ): Promise<Delivery[]> {
   if (newMessages.length === 0) return [];
   const messages = newMessages.map(({ message }) => message);
-  await insertMessages(transaction, messages);
+  await insertMessages(
+    transaction,
+    newMessages.map(({ frameJson }) => frameJson),
+  );
   await enqueueViewingReminders(transaction, messages);
   await enqueueMessageNotifications(
     transaction,
-    newMessages.map(({ message: { conversationId, sequence }, recipientId }) => ({
-      conversationId,
-      sequence,
-      recipientId,
-    })),
+    messages.map(({ id }) => id),
   );
-  return newMessages.map(({ message, recipientId, socketId }) => ({
+  return newMessages.map(({ message, frameJson, recipientId, socketId }) => ({
     userIds: [recipientId, message.senderId],
-    frame: { type: 'message', message },
+    frameJson,
     excludedSocketId: socketId,
   }));
 }
@@ -43,7 +38,10 @@ async function storeMessages(
 async function storeReads(transaction: Database, reads: ReadWrite[]): Promise<Delivery[]> {
   if (reads.length === 0) return [];
   const changes = await advanceReadState(transaction, reads);
-  return changes.map(({ userIds, ...read }) => ({ userIds, frame: { type: 'read', ...read } }));
+  return changes.map(({ userIds, ...read }) => ({
+    userIds,
+    frameJson: serializeFrame({ type: 'read', ...read }),
+  }));
 }
 
 /** Returns one result for each of `writes`, in the same order. */
