@@ -128,7 +128,7 @@ export interface Ports {
   links: Links;
   permissions: Permissions;
   push: PushGateway;
-  /** Returns a random UUID. */
+  /** Returns a new UUID that cannot be guessed. */
   createId: () => string;
   /** Needs the location permission. Rejects when the device has no fix. */
   getCurrentLocation: () => Promise<Point>;
