@@ -13,7 +13,7 @@ import { storePhoto } from './store-photo';
 import { createUploadBudget, MEGABYTE } from './upload-budget';
 
 const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * MEGABYTE;
-/** Each upload in progress holds its decoded pixels in memory. */
+/** One upload is stored while the next is encoded. */
 const MAX_CONCURRENT_UPLOADS = 2;
 const DOWNLOAD_HEADERS = {
   'content-type': 'image/jpeg',

@@ -49,39 +49,37 @@ function throwDamagedError(): never {
   throw new ProblemError(photoErrors.damaged);
 }
 
-/** Returns upright sRGB pixels on white. Raw pixels carry no metadata, so none can be stored. */
-async function decodePixels(upload: Buffer) {
+/** Yields upright sRGB pixels on white. sharp writes no metadata unless it is asked to. */
+function openUpload(upload: Buffer): Sharp {
   // Some phones write JPEGs that decode fully but with warnings, which sharp refuses by default.
-  const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(throwDamagedError);
-  if (width * height > MAX_UPLOAD_MEGAPIXELS * 1e6) throw new ProblemError(photoErrors.tooLarge);
-  return image
+  return sharp(upload, { failOn: 'error', limitInputPixels: false })
     .autoOrient()
+    .flatten({ background: 'white' })
+    .toColourspace('srgb');
+}
+
+async function assertWithinPixelLimit(upload: Buffer): Promise<void> {
+  const { width, height } = await openUpload(upload).metadata().catch(throwDamagedError);
+  if (width * height > MAX_UPLOAD_MEGAPIXELS * 1e6) throw new ProblemError(photoErrors.tooLarge);
+}
+
+function encodeFullSize(upload: Buffer) {
+  return openUpload(upload)
     .resize(MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
+    .jpeg(FULL_JPEG_OPTIONS)
     .toBuffer({ resolveWithObject: true })
     .catch(throwDamagedError);
 }
 
-function openPixels({ data, info }: Awaited<ReturnType<typeof decodePixels>>): Sharp {
-  const { width, height, channels } = info;
-  return sharp(data, { raw: { width, height, channels } });
-}
-
-function encodeFullSize(image: Sharp): Promise<Buffer> {
-  return image.jpeg(FULL_JPEG_OPTIONS).toBuffer();
-}
-
-function encodeCard(image: Sharp): Promise<Buffer> {
-  return image
+function encodeCard(upload: Buffer): Promise<Buffer> {
+  return openUpload(upload)
     .resize({ ...CARD_SIZE, withoutEnlargement: true })
     .jpeg(CARD_JPEG_OPTIONS)
-    .toBuffer();
+    .toBuffer()
+    .catch(throwDamagedError);
 }
 
 async function computeBlurhash(image: Sharp): Promise<string> {
@@ -90,25 +88,30 @@ async function computeBlurhash(image: Sharp): Promise<string> {
   return encode(new Uint8ClampedArray(pixels), side, side, 4, 3);
 }
 
-async function computeHashes(image: Sharp) {
-  const thumbnail = await image
+/** A JPEG decodes at an eighth of its size in a fraction of the time, whatever was uploaded. */
+async function computeHashes(jpeg: Buffer) {
+  const { data, info } = await sharp(jpeg)
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'fill' })
     .raw()
     .toBuffer({ resolveWithObject: true });
   return {
-    blurhash: await computeBlurhash(openPixels(thumbnail)),
-    perceptualHash: await computePerceptualHash(openPixels(thumbnail)),
+    blurhash: await computeBlurhash(sharp(data, { raw: info })),
+    perceptualHash: await computePerceptualHash(sharp(data, { raw: info })),
   };
 }
 
+async function encodeAndHash(upload: Buffer) {
+  const { data, info } = await encodeFullSize(upload);
+  return { full: data, width: info.width, height: info.height, ...(await computeHashes(data)) };
+}
+
+/** Each size streams from its own decoder, which is faster than holding all pixels for both. */
 export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
   assertSupportedFormat(upload);
-  const pixels = await runPipeline(decodePixels, upload);
-  const [card, full, hashes] = await Promise.all([
-    runPipeline(encodeCard, openPixels(pixels)),
-    runPipeline(encodeFullSize, openPixels(pixels)),
-    runPipeline(computeHashes, openPixels(pixels)),
+  await assertWithinPixelLimit(upload);
+  const [card, { full, ...attributes }] = await Promise.all([
+    runPipeline(encodeCard, upload),
+    runPipeline(encodeAndHash, upload),
   ]);
-  const { width, height } = pixels.info;
-  return { contentBySize: { full, card }, width, height, ...hashes };
+  return { contentBySize: { full, card }, ...attributes };
 }

@@ -28,9 +28,9 @@ export async function storePhoto(
       .executeTakeFirst();
 
     if (insertedRow) {
-      for (const size of photoSizes) {
-        await files.writeFile(getStorageKey(photo, size), contentBySize[size]);
-      }
+      await Promise.all(
+        photoSizes.map((size) => files.writeFile(getStorageKey(photo, size), contentBySize[size])),
+      );
     } else {
       await transaction
         .updateTable('photos')
@@ -45,8 +45,10 @@ export async function storePhoto(
 /** Stores a copy of `source`, with the same id, as an unattached photo of `targetListingId`. */
 export async function copyPhoto(context: Context, source: PhotoRow, targetListingId: string) {
   const sourceReference = { listingId: source.listingId, photoId: source.id };
-  const full = await context.files.readFile(getStorageKey(sourceReference, 'full'));
-  const card = await context.files.readFile(getStorageKey(sourceReference, 'card'));
+  const [full, card] = await Promise.all([
+    context.files.readFile(getStorageKey(sourceReference, 'full')),
+    context.files.readFile(getStorageKey(sourceReference, 'card')),
+  ]);
   if (!full || !card) throw createNotFoundError();
 
   const target = { listingId: targetListingId, photoId: source.id };
