@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@quadlet/core/dates';
 import type { Amenity, ListingType, SpaceKind } from '@quadlet/core/listings/attributes';
 import type { ListingStatus } from '@quadlet/core/listings/status';
+import type { RoommateProfile } from '@quadlet/core/roommates/roommate-profile';
 import type { Generated } from 'kysely';
 import type { Timestamp } from './common';
 
@@ -53,6 +54,9 @@ export interface ListingsTables {
     /** Set while an operator hides the listing, and shown to its owner. */
     hiddenReason: string | null;
     isOwnerBanned: Generated<boolean>;
+    /** For a roommate listing, triggers copy these two from its owner's roommate profile. */
+    ownerAnswers: RoommateProfile['answers'] | null;
+    ownerDealBreakers: RoommateProfile['dealBreakers'] | null;
     createdAt: Timestamp;
     updatedAt: Timestamp;
     /** First publication. Pausing and resuming leave it unchanged. */

@@ -1,6 +1,6 @@
 import { computeFit, UNKNOWN_FIT_SCORE } from '@quadlet/core/roommates/fit';
 import { createStudent } from '@quadlet/dev/testing/fixtures/accounts';
-import { insertListing } from '@quadlet/dev/testing/fixtures/listings';
+import { insertListing, updateListing } from '@quadlet/dev/testing/fixtures/listings';
 import {
   createRoommateProfile,
   roommateProfileArbitrary,
@@ -8,14 +8,14 @@ import {
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import fc from 'fast-check';
 import { buildFitScore, getFitsByUserId } from './fit';
-import { saveRoommateProfile } from './roommate-profiles';
+import { deleteRoommateProfile, saveRoommateProfile } from './roommate-profiles';
 
 const server = setUpTestServer();
 
 async function createListingAndViewer() {
   const owner = await createStudent(server);
   const viewer = await createStudent(server, { campus: owner.campus });
-  return { owner, viewer, listing: await insertListing(server, owner) };
+  return { owner, viewer, listing: await insertListing(server, owner, { type: 'roommate' }) };
 }
 
 async function queryFitScore(viewerId: string, listingId: string) {
@@ -52,6 +52,33 @@ describe('buildFitScore', () => {
 
     expect(await queryFitScore(viewer.id, listing.id)).toBe(UNKNOWN_FIT_SCORE);
   });
+
+  it('is neutral once the owner has deleted their profile', async () => {
+    const { owner, viewer, listing } = await createListingAndViewer();
+    await createRoommateProfile(viewer);
+    await createRoommateProfile(owner);
+
+    await deleteRoommateProfile(server.db, owner.id);
+
+    expect(await queryFitScore(viewer.id, listing.id)).toBe(UNKNOWN_FIT_SCORE);
+  });
+
+  it.each([
+    { oldType: 'sublet', newType: 'roommate', expectedScore: 4 },
+    { oldType: 'roommate', newType: 'sublet', expectedScore: UNKNOWN_FIT_SCORE },
+  ] as const)(
+    'is $expectedScore once a $oldType listing becomes a $newType listing',
+    async ({ oldType, newType, expectedScore }) => {
+      const { owner, viewer } = await createListingAndViewer();
+      await createRoommateProfile(viewer);
+      await createRoommateProfile(owner);
+      const listing = await insertListing(server, owner, { type: oldType });
+
+      await updateListing(owner, listing.id, { type: newType });
+
+      expect(await queryFitScore(viewer.id, listing.id)).toBe(expectedScore);
+    },
+  );
 
   it("is neutral for the viewer's own listing", async () => {
     const { owner, listing } = await createListingAndViewer();

@@ -33,16 +33,19 @@ export async function getFitsByUserId(
 /** Tabulates `computeFit` for each answer to `habit`, so that SQL holds no copy of the rule. */
 function buildHabitScore(viewerProfile: RoommateProfile, habit: Habit): RawBuilder<number> {
   const branches = getAnswerOptions(habit).map((answer) => {
-    const buildScore = (dealBreakers: Habit[]) =>
-      sql.lit(computeFit(viewerProfile, { answers: { [habit]: answer }, dealBreakers }).score);
+    const computeScore = (dealBreakers: Habit[]) =>
+      computeFit(viewerProfile, { answers: { [habit]: answer }, dealBreakers }).score;
+    const score = computeScore([]);
+    const dealBreakerScore = computeScore([habit]);
+    if (score === dealBreakerScore) return sql`when ${sql.lit(answer)} then ${sql.lit(score)}`;
     return sql`when ${sql.lit(answer)} then case
-      when ${sql.lit(habit)} = any("dealBreakers") then ${buildScore([habit])}
-      else ${buildScore([])} end`;
+      when ${sql.lit(habit)} = any(listings."ownerDealBreakers") then ${sql.lit(dealBreakerScore)}
+      else ${sql.lit(score)} end`;
   });
-  return sql`case answers ->> ${sql.lit(habit)} ${sql.join(branches, sql` `)} else 0 end`;
+  return sql`case listings."ownerAnswers" ->> ${sql.lit(habit)} ${sql.join(branches, sql` `)} else 0 end`;
 }
 
-/** The viewer's fit score with `listings."ownerId"`, or null when the viewer has no profile. */
+/** The fit score that the viewer sees on a `listings` row, or null when the viewer has no profile. */
 export async function buildFitScore(
   db: Database,
   viewerId: string,
@@ -50,8 +53,7 @@ export async function buildFitScore(
   const viewerProfile = await findRoommateProfile(db, viewerId);
   if (!viewerProfile) return null;
   const habitScores = habits.map((habit) => buildHabitScore(viewerProfile, habit));
-  return sql<number>`coalesce((
-    select ${sql.join(habitScores, sql` + `)} from roommate_profiles
-    where "userId" = listings."ownerId" and "userId" <> ${viewerId}
-  ), ${sql.lit(UNKNOWN_FIT_SCORE)})`;
+  return sql<number>`case
+    when listings."ownerAnswers" is null or listings."ownerId" = ${viewerId} then ${sql.lit(UNKNOWN_FIT_SCORE)}
+    else ${sql.join(habitScores, sql` + `)} end`;
 }

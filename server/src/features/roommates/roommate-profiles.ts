@@ -15,6 +15,7 @@ export async function findRoommateProfile(
   return profile ?? null;
 }
 
+/** Call under `withStudentLock`, so that a concurrent edit of a listing cannot copy old habits. */
 export async function saveRoommateProfile(
   db: Database,
   userId: string,
@@ -27,6 +28,7 @@ export async function saveRoommateProfile(
     .execute();
 }
 
+/** Needs the same lock as `saveRoommateProfile`. */
 export async function deleteRoommateProfile(db: Database, userId: string): Promise<void> {
   await db.deleteFrom('roommate_profiles').where('userId', '=', userId).execute();
 }

@@ -26,7 +26,9 @@ export function createRoommateRoutes(context: Context): Route[] {
     }),
 
     createRoute(roommateEndpoints.deleteRoommateProfile, ({ viewer }) =>
-      deleteRoommateProfile(db, viewer.userId),
+      withStudentLock(context, viewer, (transaction, { userId }) =>
+        deleteRoommateProfile(transaction, userId),
+      ),
     ),
 
     createRoute(roommateEndpoints.getRoommateProfile, async ({ viewer, params }) => {

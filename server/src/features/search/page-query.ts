@@ -19,6 +19,7 @@ import {
   type CriterionName,
 } from './conditions';
 import { buildCriteria, type Criteria } from './criteria';
+import { isPublished } from './matching-listings';
 import type { Ordering, PagePosition } from './ordering';
 
 interface PageQuery {
@@ -38,6 +39,7 @@ function selectPage(db: Database, { viewer, predicate, ordering, position }: Pag
     .select(['listings.id', expression.as('sortValue')])
     .where(isVisibleTo(viewer))
     .where(predicate)
+    .$if(!ordering.isIndexed, (query) => query.where(isPublished))
     .orderBy('sortValue', direction)
     .orderBy('listings.id', direction)
     .limit(sql.lit(PAGE_SIZE + 1));

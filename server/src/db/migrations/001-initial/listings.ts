@@ -34,6 +34,8 @@ create table listings (
   "publicSummary" jsonb,
   "hiddenReason" text,
   "isOwnerBanned" boolean not null default false,
+  "ownerAnswers" jsonb,
+  "ownerDealBreakers" text[],
   "createdAt" timestamptz(3) not null,
   "updatedAt" timestamptz(3) not null,
   "publishedAt" timestamptz(3) check (status <> 'active' or "publishedAt" is not null),

@@ -21,7 +21,8 @@ const keywordPartitions = Array.from(
 
 export const searchSchema = `
 create index listings_by_newest on listings ("universityId", "publishedAt", id)
-  include ("priceMonthly", "distanceMeters", ${filterColumns}) where ${isPublic};
+  include ("priceMonthly", "distanceMeters", ${filterColumns}, "ownerAnswers", "ownerDealBreakers")
+  where ${isPublic};
 create index listings_by_price on listings ("universityId", "priceMonthly", id)
   include ("distanceMeters", ${filterColumns}) where ${isPublic};
 create index listings_by_distance on listings ("universityId", "distanceMeters", id)
