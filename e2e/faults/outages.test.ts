@@ -2,10 +2,12 @@ import { accountEndpoints } from '@quadlet/core/accounts/endpoints';
 import { closeCodes } from '@quadlet/core/chat/frames';
 import { notificationEndpoints } from '@quadlet/core/notifications/endpoints';
 import { signUpAndVerify } from '@quadlet/dev/sign-up';
+import { waitUntilBlockedOrSettled } from '@quadlet/dev/testing/concurrent-transaction';
 import { createStudent, TEST_PASSWORD } from '@quadlet/dev/testing/fixtures/accounts';
 import { createConversation, sendMessage } from '@quadlet/dev/testing/fixtures/chat';
 import { connectChat } from '@quadlet/dev/testing/fixtures/chat-socket';
 import type { ServerProcess } from '@quadlet/dev/testing/server-process';
+import { sql } from 'kysely';
 import waitFor from 'p-wait-for';
 import { setUpDeployment } from './deployment';
 
@@ -57,6 +59,22 @@ describe('a database outage', () => {
 
     expect(await chat.closeCode).toBe(closeCodes.reconnectRequired);
   });
+});
+
+it('releases the locks of a node whose connection stalls during a transaction', async () => {
+  const { seeker, conversationId } = await createConversation(deployment);
+  const chat = await connectChat(node, seeker);
+  const lockConversations = sql`select id from conversations for update`;
+  // The node's transaction waits for this one, and so gets its lock once it can no longer commit.
+  await deployment.db.transaction().execute(async (transaction) => {
+    await lockConversations.execute(transaction);
+    await waitUntilBlockedOrSettled(deployment.db, chat.sendMessage(conversationId, 'Hello'));
+    deployment.proxies.database.stallConnections();
+  });
+
+  const { rows } = await lockConversations.execute(deployment.db);
+
+  expect(rows).toEqual([{ id: conversationId }]);
 });
 
 it('accepts a sign-up during an SMTP outage and sends its mail afterwards', async () => {

@@ -12,6 +12,8 @@ export interface TcpProxy {
   port: number;
   /** Drops the open connections. New ones succeed. */
   dropConnections: () => void;
+  /** Leaves the open connections open, but stops forwarding what their clients send. */
+  stallConnections: () => void;
   /** Drops the open connections, and each new one until `endOutage`. */
   startOutage: () => void;
   endOutage: () => void;
@@ -38,6 +40,9 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
     // A listening TCP server always has an `AddressInfo`.
     port: (server.address() as AddressInfo).port,
     dropConnections,
+    stallConnections() {
+      for (const socket of sockets) socket.pause();
+    },
     startOutage() {
       isOutage = true;
       dropConnections();

@@ -9,6 +9,8 @@ import { prepareDatabase } from './prepare-database';
 import { createServer } from './server';
 
 const QUERY_TIMEOUT_MS = 20 * SECOND_MS;
+/** A node that loses power or its network would otherwise hold its row locks for hours. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 try {
@@ -19,6 +21,7 @@ try {
   const db = connectDatabase(config.DATABASE_URL, {
     maxConnections: config.DATABASE_POOL_SIZE,
     queryTimeoutMs: QUERY_TIMEOUT_MS,
+    settingsSql: `set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`,
   });
   const server = await createServer({
     config,
