@@ -10,7 +10,7 @@ const RATE_WINDOW_MS = 10 * SECOND_MS;
  * per node and in memory, because a database write for each frame would undo the batching.
  */
 export function createFrameRateLimit(clock: Clock): (key: string) => boolean {
-  const windowByKey = new LRUCache<string, { endMs: number; frameCount: number }>({ max: 50_000 });
+  const windowByKey = new LRUCache<string, { endMs: number; frameCount: number }>({ max: 25_000 });
   return (key) => {
     const nowMs = clock.now().getTime();
     let window = windowByKey.get(key);
