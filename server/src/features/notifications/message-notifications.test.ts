@@ -35,6 +35,13 @@ async function markReadByPoster(sequence: number) {
   await chat.markRead(conversationId, sequence);
 }
 
+async function setMutedByPoster(isMuted: boolean) {
+  await poster.api.request(chatEndpoints.updateConversation, {
+    params: { id: conversationId },
+    body: { isMuted },
+  });
+}
+
 describe('message push', () => {
   let device: Awaited<ReturnType<typeof registerDevice>>;
 
@@ -115,10 +122,7 @@ describe('message push', () => {
 
   test('is skipped for a muted conversation', async () => {
     await markReadByPoster((await sendToPoster()).sequence);
-    await poster.api.request(chatEndpoints.updateConversation, {
-      params: { id: conversationId },
-      body: { isMuted: true },
-    });
+    await setMutedByPoster(true);
     await sendToPoster('Are you there?');
     await advanceToPushTime();
 
@@ -195,6 +199,16 @@ describe('unread mail', () => {
     const { sequence } = await sendToPoster();
     await advanceToPushTime();
     await markReadByPoster(sequence);
+    await advanceToMailTime();
+
+    expect(await server.getMails(poster.email)).toEqual([]);
+  });
+
+  test('is skipped for a message that arrived while its conversation was muted', async () => {
+    await sendToPoster();
+    await setMutedByPoster(true);
+    await advanceToPushTime();
+    await setMutedByPoster(false);
     await advanceToMailTime();
 
     expect(await server.getMails(poster.email)).toEqual([]);

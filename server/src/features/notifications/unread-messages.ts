@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database';
 import { isIdInList, prepareQuery, type BindParameter, type IdList } from '../../db/prepared-query';
 import { isBlockedBetween } from '../safety/blocked-users';
@@ -50,11 +51,21 @@ export function findUnreadMessages(db: Database, messageIds: string[]) {
   return selectUnreadMessages(db, messageIds).execute();
 }
 
-export const findMessagesToPush = prepareQuery(
+/** `push` is null for a recipient who has no device. */
+export const findUnannouncedMessages = prepareQuery(
   (db, bind: BindParameter<{ messageIds: string[] }>) =>
     selectUnannouncedMessages(db, bind('messageIds'))
-      .select('messages.text')
-      .where((eb) => hasDeviceToken(eb.ref('member.userId'))),
+      .clearSelect()
+      .select((eb) => {
+        const push = jsonBuildObject({
+          conversationId: eb.ref('messages.conversationId'),
+          recipientId: eb.ref('member.userId'),
+          senderName: eb.ref('sender.displayName'),
+          text: eb.ref('messages.text'),
+        });
+        const hasDevice = hasDeviceToken(eb.ref('member.userId'));
+        return ['messages.id', eb.case().when(hasDevice).then(push).end().as('push')];
+      }),
 );
 
 export function findMessagesToMail(db: Database, messageIds: string[]) {

@@ -18,7 +18,10 @@ const WRITE_ERROR_PATTERN = /^(22|23|40)/;
 
 /** The only path by which messages and read state change. */
 export interface ChatWriter {
-  /** Settles after the commit with the `WriteResult`, and rejects if that is a `ProblemError`. */
+  /**
+   * Resolves after the commit, with the JSON of the message's frame or null for a read.
+   * Rejects with a `ProblemError`.
+   */
   enqueueWrite(write: ChatWrite): Promise<string | null>;
   waitUntilIdle(): Promise<void>;
 }

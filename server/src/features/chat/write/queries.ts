@@ -44,7 +44,10 @@ const insertMessagesJson = prepareQuery((db, bind: BindParameter<{ json: string 
       from added where member."conversationId" = added."conversationId"`.compile(db),
 }));
 
-/** Also updates both members. An incoming message unarchives a conversation that is not muted. */
+/**
+ * Stores the `message` of each frame as a row, and updates both members. An incoming message
+ * unarchives a conversation that is not muted.
+ */
 export async function insertMessages(transaction: Database, frameJsons: string[]): Promise<void> {
   await insertMessagesJson(transaction, { json: `[${frameJsons.join()}]` });
 }
