@@ -202,6 +202,35 @@ describe('cleanup', () => {
     expect(await listFiles()).toEqual(expect.arrayContaining(getFileNames(photo.photoId)));
   });
 
+  test('a failed upload keeps its lock until its other write has finished', async () => {
+    const { listing } = await createListingWithPhotos();
+    const photo = { listingId: listing.id, photoId: randomUUID() };
+    const firstUpload = await processPhoto(await createTestPhoto());
+    const secondUpload = await processPhoto(await createTestPhoto());
+    const fullKey = getStorageKey(photo, 'full');
+    const pendingOperations: Promise<void>[] = [];
+    async function writeAfterRetryStarts(content: Buffer) {
+      const retry = storePhoto(server, photo, secondUpload);
+      pendingOperations.push(retry);
+      await waitUntilBlockedOrSettled(server.db, retry);
+      await server.files.writeFile(fullKey, content);
+    }
+    async function writeFile(key: string, content: Buffer) {
+      if (key !== fullKey) throw new Error('Disk is full');
+      const write = writeAfterRetryStarts(content);
+      pendingOperations.push(write);
+      await write;
+    }
+    const files = { ...server.files, writeFile };
+
+    await expect(storePhoto({ ...server, files }, photo, firstUpload)).rejects.toThrow(
+      'Disk is full',
+    );
+    await Promise.all(pendingOperations);
+
+    expect(await server.files.readFile(fullKey)).toEqual(secondUpload.contentBySize.full);
+  });
+
   test('an abandoned upload is swept, and an attached one is kept', async () => {
     const { owner, listing, photoIds, listFiles } = await createListingWithPhotos();
     await uploadListingPhoto(owner.api, listing.id, await createTestPhoto());

@@ -2,16 +2,11 @@ import { photoErrors } from '@quadlet/core/photos/errors';
 import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
 import { isBlurhashValid } from 'blurhash';
 import sharp, { type Color } from 'sharp';
+import { photoSizes } from './photo-url';
 import { processPhoto } from './process-photo';
 
 function createImage(width: number, height: number, background: Color = 'red') {
   return sharp({ create: { width, height, channels: 4, background } });
-}
-
-async function getStoredColor(upload: Buffer) {
-  const { contentBySize } = await processPhoto(upload);
-  const [red, green, blue] = await sharp(contentBySize.full).raw().toBuffer();
-  return { red, green, blue };
 }
 
 async function getHammingDistance(first: Buffer, second: Buffer) {
@@ -37,29 +32,56 @@ test('the card copy is a 720×540 JPEG', async () => {
   });
 });
 
-test('GPS tags are in neither stored file', async () => {
-  const gpsTags = { GPSLatitudeRef: 'N', GPSLatitude: '43/1 4/1 35/1' };
-  const upload = await createImage(64, 48).withExif({ IFD3: gpsTags }).jpeg().toBuffer();
-  const { contentBySize } = await processPhoto(upload);
-  expect((await sharp(upload).metadata()).exif).toBeDefined();
-  expect((await sharp(contentBySize.full).metadata()).exif).toBeUndefined();
-  expect((await sharp(contentBySize.card).metadata()).exif).toBeUndefined();
-});
+describe.each(photoSizes)('the %s size', (size) => {
+  async function openStoredFile(upload: Buffer) {
+    return sharp((await processPhoto(upload)).contentBySize[size]);
+  }
 
-test.each([
-  ['PNG', createImage(64, 48).png()],
-  ['16-bit PNG', createImage(64, 48).toColourspace('rgb16').png()],
-  ['WebP', createImage(64, 48).webp()],
-  ['CMYK JPEG', createImage(64, 48).removeAlpha().toColourspace('cmyk').jpeg()],
-])('a red %s stays red', async (_name, image) => {
-  const { red, green, blue } = await getStoredColor(await image.toBuffer());
-  expect(red).toBeGreaterThan(200);
-  expect(Math.max(green, blue)).toBeLessThan(70);
-});
+  /** Returns the color of the top left pixel. */
+  async function getStoredColor(upload: Buffer) {
+    const [red, green, blue] = await (await openStoredFile(upload)).raw().toBuffer();
+    return { red, green, blue };
+  }
 
-test('a transparent PNG is put on white', async () => {
-  const upload = await createImage(64, 48, 'transparent').png().toBuffer();
-  expect(await getStoredColor(upload)).toEqual({ red: 255, green: 255, blue: 255 });
+  test.each(['exif', 'xmp', 'icc'] as const)('has no %s metadata', async (metadataName) => {
+    const upload = await createImage(64, 48)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '43/1 4/1 35/1' } })
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">43,4.58N</x:xmpmeta>')
+      .withIccProfile('p3')
+      .jpeg()
+      .toBuffer();
+
+    const storedFile = await openStoredFile(upload);
+
+    expect(await sharp(upload).metadata()).toHaveProperty(metadataName);
+    expect(await storedFile.metadata()).not.toHaveProperty(metadataName);
+  });
+
+  test('is rotated clockwise for orientation 6', async () => {
+    const upload = await createImage(64, 32)
+      .extend({ bottom: 32, background: 'white' })
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
+
+    expect(await getStoredColor(upload)).toEqual({ red: 255, green: 255, blue: 255 });
+  });
+
+  test.each([
+    ['PNG', createImage(64, 48).png()],
+    ['16-bit PNG', createImage(64, 48).toColourspace('rgb16').png()],
+    ['WebP', createImage(64, 48).webp()],
+    ['CMYK JPEG', createImage(64, 48).removeAlpha().toColourspace('cmyk').jpeg()],
+  ])('a red %s stays red', async (_name, image) => {
+    const { red, green, blue } = await getStoredColor(await image.toBuffer());
+    expect(red).toBeGreaterThan(200);
+    expect(Math.max(green, blue)).toBeLessThan(70);
+  });
+
+  test('a transparent PNG is put on white', async () => {
+    const upload = await createImage(64, 48, 'transparent').png().toBuffer();
+    expect(await getStoredColor(upload)).toEqual({ red: 255, green: 255, blue: 255 });
+  });
 });
 
 test.each([

@@ -49,7 +49,7 @@ function throwDamagedError(): never {
   throw new ProblemError(photoErrors.damaged);
 }
 
-/** Yields upright sRGB pixels on white. sharp writes no metadata unless it is asked to. */
+/** Yields upright sRGB pixels on white. sharp writes no metadata without `keepMetadata`. */
 function openUpload(upload: Buffer): Sharp {
   // Some phones write JPEGs that decode fully but with warnings, which sharp refuses by default.
   return sharp(upload, { failOn: 'error', limitInputPixels: false })
@@ -88,9 +88,9 @@ async function computeBlurhash(image: Sharp): Promise<string> {
   return encode(new Uint8ClampedArray(pixels), side, side, 4, 3);
 }
 
-/** A JPEG decodes at an eighth of its size in a fraction of the time, whatever was uploaded. */
-async function computeHashes(jpeg: Buffer) {
-  const { data, info } = await sharp(jpeg)
+/** Reads the stored file and not the upload, because a JPEG decodes quickly at reduced size. */
+async function computeHashes(fullSizeJpeg: Buffer) {
+  const { data, info } = await sharp(fullSizeJpeg)
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'fill' })
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -100,7 +100,7 @@ async function computeHashes(jpeg: Buffer) {
   };
 }
 
-async function encodeAndHash(upload: Buffer) {
+async function encodeFullSizeWithHashes(upload: Buffer) {
   const { data, info } = await encodeFullSize(upload);
   return { full: data, width: info.width, height: info.height, ...(await computeHashes(data)) };
 }
@@ -111,7 +111,7 @@ export async function processPhoto(upload: Buffer): Promise<ProcessedPhoto> {
   await assertWithinPixelLimit(upload);
   const [card, { full, ...attributes }] = await Promise.all([
     runPipeline(encodeCard, upload),
-    runPipeline(encodeAndHash, upload),
+    runPipeline(encodeFullSizeWithHashes, upload),
   ]);
   return { contentBySize: { full, card }, ...attributes };
 }

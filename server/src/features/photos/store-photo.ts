@@ -28,9 +28,12 @@ export async function storePhoto(
       .executeTakeFirst();
 
     if (insertedRow) {
-      await Promise.all(
-        photoSizes.map((size) => files.writeFile(getStorageKey(photo, size), contentBySize[size])),
+      const writes = photoSizes.map((size) =>
+        files.writeFile(getStorageKey(photo, size), contentBySize[size]),
       );
+      // When one write fails, the other must not outlast the lock and overwrite a later upload.
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
     } else {
       await transaction
         .updateTable('photos')
