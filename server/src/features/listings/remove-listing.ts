@@ -19,6 +19,8 @@ export async function removeListing(
       approxLon: null,
       distanceMeters: null,
       onBehalfName: null,
+      ownerAnswers: null,
+      ownerDealBreakers: null,
       photoCount: 0,
       coverPhotoId: null,
       coverBlurhash: null,

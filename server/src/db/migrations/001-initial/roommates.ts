@@ -20,7 +20,7 @@ create trigger copy_owner_habits before insert or update of type on listings
 create function refresh_owner_habits() returns trigger language plpgsql as $$
 begin
   update listings set "ownerAnswers" = new.answers, "ownerDealBreakers" = new."dealBreakers"
-  where "ownerId" = coalesce(new."userId", old."userId") and type = 'roommate';
+  where "ownerId" = coalesce(new."userId", old."userId") and type = 'roommate' and status <> 'removed';
   return null;
 end $$;
 create trigger refresh_owner_habits after insert or update or delete on roommate_profiles
