@@ -46,9 +46,10 @@ export async function findOrCreateListing(
       updatedAt: now,
     })
     .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
+    .returningAll()
     .executeTakeFirst();
 
-  if (insertedRow) await consumeThrottle(transaction, creationThrottle, viewer.userId, now);
-  return requireOwnListing(transaction, viewer, listingId);
+  if (!insertedRow) return requireOwnListing(transaction, viewer, listingId);
+  await consumeThrottle(transaction, creationThrottle, viewer.userId, now);
+  return insertedRow;
 }

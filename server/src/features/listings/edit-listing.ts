@@ -26,15 +26,15 @@ async function assertBelowActiveLimit(transaction: Database, viewer: Viewer): Pr
   if (activeCount >= MAX_ACTIVE_LISTINGS) throw new ProblemError(listingErrors.activeLimit);
 }
 
-/** Call once the photos of `content` are attached. */
-async function resolveContentColumns(
+/** Attaches the photos of `content`, and returns the columns to update. */
+async function applyContent(
   transaction: Database,
   viewer: Viewer,
   listing: ListingRow,
   content: ListingContent,
 ): Promise<Partial<ListingRow>> {
   const { photoIds, ...columns } = content;
-  const [coverPhoto] = await listPhotos(transaction, { listingId: listing.id });
+  const coverPhoto = await replacePhotos(transaction, listing.id, photoIds);
   const hasPinMoved = content.lat !== listing.lat || content.lon !== listing.lon;
   const location = hasPinMoved ? await resolvePublicLocation(transaction, viewer, content) : {};
 
@@ -89,9 +89,8 @@ export async function editListing(
   if (plan.isActivation) await assertBelowActiveLimit(transaction, viewer);
   if (plan.isNewDraft) await assertBelowDraftLimit(transaction, viewer);
 
-  if (plan.hasContentChanged) await replacePhotos(transaction, listing.id, plan.content.photoIds);
   const contentColumns = plan.hasContentChanged
-    ? await resolveContentColumns(transaction, viewer, listing, plan.content)
+    ? await applyContent(transaction, viewer, listing, plan.content)
     : {};
   const publicationColumns = plan.isPublic
     ? buildPublicationColumns({ ...listing, ...contentColumns }, now)

@@ -33,19 +33,22 @@ export function buildPhoto(context: Context, row: PhotoRow): Photo {
   };
 }
 
-/** Makes `photoIds` the listing's ordered set, and deletes the attached photos that it omits. */
+/**
+ * Makes `photoIds` the listing's ordered set, and deletes the attached photos that it omits.
+ * Returns the cover photo, if there is one.
+ */
 export async function replacePhotos(
   transaction: Database,
   listingId: string,
   photoIds: string[],
-): Promise<void> {
+): Promise<PhotoRow | undefined> {
   const isInSet = sql<boolean>`id = any(${photoIds}::uuid[])`;
   const attachedRows = await transaction
     .updateTable('photos')
     .set({ order: sql`array_position(${photoIds}::uuid[], id) - 1` })
     .where('listingId', '=', listingId)
     .where(isInSet)
-    .returning('id')
+    .returningAll()
     .execute();
   if (attachedRows.length < photoIds.length) {
     throw createFieldError({ photoIds: "A photo didn't upload. Remove it and add it again" });
@@ -59,6 +62,7 @@ export async function replacePhotos(
     .returning(['listingId', 'id as photoId'])
     .execute();
   for (const photo of deletedPhotos) await enqueueFileDeletion(transaction, photo);
+  return attachedRows.find(({ order }) => order === 0);
 }
 
 /** Deletes the unattached uploads of the listing too. */
