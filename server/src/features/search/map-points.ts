@@ -19,8 +19,8 @@ function buildCellSize(axis: Axis) {
 }
 
 function buildCentroid(axis: Axis) {
-  const precision = sql`${MAP_PRECISION_DEGREES}::numeric`;
-  return sql<number>`round(avg(${sql.ref(axis)})::numeric / ${precision}) * ${precision}`;
+  const stepsPerDegree = sql.lit(Math.round(1 / MAP_PRECISION_DEGREES));
+  return sql<number>`round(avg(${sql.ref(axis)}) * ${stepsPerDegree}) / ${stepsPerDegree}`;
 }
 
 export async function getMapPoints(
