@@ -6,7 +6,7 @@ import { permissions } from './permissions';
 import { PhoneImage } from './PhoneImage';
 import { PhoneMap } from './PhoneMap';
 import { photoPicker } from './photo-picker';
-import { createId } from './random-id';
+import { createId } from './create-id';
 import { secureStorage, storage } from './storage';
 
 /** Every port but `push`, which differs between the release entry and the dev entry. */

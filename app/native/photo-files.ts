@@ -1,5 +1,5 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
-import { createId } from './random-id';
+import { createId } from './create-id';
 
 // A stored URI holds only the file name, because iOS moves the app's directory on each update.
 const PICKED_PHOTO_SCHEME = 'picked-photo:';

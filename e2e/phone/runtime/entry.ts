@@ -5,7 +5,7 @@ import { putFile } from '@quadlet/app/features/photos/put-file';
 import { links } from '@quadlet/app/native/links';
 import { permissions } from '@quadlet/app/native/permissions';
 import { photoPicker } from '@quadlet/app/native/photo-picker';
-import { createId } from '@quadlet/app/native/random-id';
+import { createId } from '@quadlet/app/native/create-id';
 import { secureStorage } from '@quadlet/app/native/storage';
 
 /** The app's own code, bundled by Metro over React Native's `fetch`, `URL` and `WebSocket`. */
