@@ -11,7 +11,7 @@ const batchLimits = {
   /** PostgreSQL stores some batches while this process delivers another. */
   maxConcurrentBatches: 3,
   /** Each batch has a fixed cost of one transaction and one job, which small batches multiply. */
-  intervalMs: 15,
+  intervalMs: 10,
 };
 /** SQLSTATE classes that one write can cause: bad data, a violated constraint, a deadlock. */
 const WRITE_ERROR_PATTERN = /^(22|23|40)/;
