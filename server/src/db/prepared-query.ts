@@ -36,9 +36,7 @@ export function prepareQuery<Parameters extends object, Row>(
       value instanceof Placeholder ? Reflect.get(parameters, value.name) : value,
     );
     const { rows } = await db.executeQuery<Row>({ ...template, parameters: values });
-    // Under load V8 allocates pg's array in the old generation, where it would keep its rows
-    // alive until a full collection. `splice` moves them to a short-lived array.
-    return rows.splice(0);
+    return rows;
   };
 }
 

@@ -41,10 +41,14 @@ export function acceptSocket(socket: WebSocket, services: SocketServices): void 
   const closeForViolation = () =>
     socket.close(closeCodes.protocolViolation, 'Send authenticate first, then wait for ready');
   const timer = setTimeout(closeForViolation, AUTHENTICATION_TIMEOUT_MS);
-  socket.once('close', () => clearTimeout(timer));
+  function clearTimer(): void {
+    clearTimeout(timer);
+    socket.off('close', clearTimer);
+  }
+  socket.on('close', clearTimer);
 
   socket.once('message', (data: Buffer) => {
-    clearTimeout(timer);
+    clearTimer();
     const frame = clientFrameSchema.safeParse(tryParseJson(data.toString())).data;
     if (frame?.type !== 'authenticate') {
       closeForViolation();
