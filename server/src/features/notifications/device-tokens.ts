@@ -1,5 +1,5 @@
 import type { NotificationSettings } from '@quadlet/core/notifications/settings';
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { applyOverrides } from './settings';
 
@@ -57,11 +57,6 @@ export async function getTokensBySessionId(
     .where('sessions.expiresAt', '>', now.toISOString())
     .execute();
   return new Map(rows.map(({ sessionId, token }) => [sessionId, token]));
-}
-
-export function hasDeviceToken(userId: Expression<string>): RawBuilder<boolean> {
-  return sql`exists (select from sessions join device_tokens on "sessionId" = sessions.id
-    where sessions."userId" = ${userId})`;
 }
 
 interface PushRecipient {

@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../../db/database';
 import { isIdInList, prepareQuery, type BindParameter, type IdList } from '../../db/prepared-query';
 import { isBlockedBetween } from '../safety/blocked-users';
-import { hasDeviceToken } from './device-tokens';
 
 /**
  * Selects the newest of `messageIds` for each conversation and recipient, who is joined as `member`.
@@ -51,21 +49,9 @@ export function findUnreadMessages(db: Database, messageIds: string[]) {
   return selectUnreadMessages(db, messageIds).execute();
 }
 
-/** `push` is null for a recipient who has no device. */
-export const findUnannouncedMessages = prepareQuery(
+export const findMessagesToPush = prepareQuery(
   (db, bind: BindParameter<{ messageIds: string[] }>) =>
-    selectUnannouncedMessages(db, bind('messageIds'))
-      .clearSelect()
-      .select((eb) => {
-        const push = jsonBuildObject({
-          conversationId: eb.ref('messages.conversationId'),
-          recipientId: eb.ref('member.userId'),
-          senderName: eb.ref('sender.displayName'),
-          text: eb.ref('messages.text'),
-        });
-        const hasDevice = hasDeviceToken(eb.ref('member.userId'));
-        return ['messages.id', eb.case().when(hasDevice).then(push).end().as('push')];
-      }),
+    selectUnannouncedMessages(db, bind('messageIds')).select('messages.text'),
 );
 
 export function findMessagesToMail(db: Database, messageIds: string[]) {
