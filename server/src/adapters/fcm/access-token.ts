@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@quadlet/core/dates';
 import { SignJWT } from 'jose';
+import { request } from 'undici';
 import { z } from 'zod';
 import type { ServiceAccount } from './service-account';
 
@@ -28,19 +29,20 @@ async function requestAccessToken(account: ServiceAccount): Promise<AccessToken>
     .setIssuedAt()
     .setExpirationTime('30m')
     .sign(account.private_key);
-  const response = await fetch(account.token_uri, {
+  const { statusCode, body } = await request(account.token_uri, {
     method: 'POST',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
     body: new URLSearchParams({
       grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
       assertion,
-    }),
+    }).toString(),
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
-  if (!response.ok) {
-    throw new Error(`OAuth token request returned ${response.status}: ${await response.text()}`);
+  if (statusCode !== 200) {
+    throw new Error(`OAuth token request returned ${statusCode}: ${await body.text()}`);
   }
-  const body = tokenResponseSchema.parse(await response.json());
-  return { value: body.access_token, expiresAtMs: Date.now() + body.expires_in * SECOND_MS };
+  const token = tokenResponseSchema.parse(await body.json());
+  return { value: token.access_token, expiresAtMs: Date.now() + token.expires_in * SECOND_MS };
 }
 
 /** Reuses a token until shortly before it expires. Concurrent callers share one request. */

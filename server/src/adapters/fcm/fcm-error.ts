@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@quadlet/core/dates';
+import type { Dispatcher } from 'undici';
 import { z } from 'zod';
 import type { PushResult } from '../../ports';
 
@@ -13,9 +14,9 @@ const errorResponseSchema = z.object({
 });
 type FcmError = z.infer<typeof errorResponseSchema>['error'];
 
-async function readError(response: Response): Promise<FcmError> {
+async function readError(response: Dispatcher.ResponseData): Promise<FcmError> {
   // A proxy's error page is not JSON.
-  const body: unknown = await response.json().catch(() => null);
+  const body: unknown = await response.body.json().catch(() => null);
   return (
     errorResponseSchema.safeParse(body).data?.error ?? { message: response.statusText, details: [] }
   );
@@ -31,8 +32,8 @@ function isUnregisteredToken({ message, details }: FcmError): boolean {
 }
 
 /** `header` holds either seconds or an HTTP date. Returns 0 when it is absent or malformed. */
-function parseRetryAfterMs(header: string | null): number {
-  if (header === null) return 0;
+function parseRetryAfterMs(header: unknown): number {
+  if (typeof header !== 'string') return 0;
   const delayMs = /^\d+$/.test(header)
     ? Number(header) * SECOND_MS
     : Date.parse(header) - Date.now();
@@ -40,20 +41,20 @@ function parseRetryAfterMs(header: string | null): number {
 }
 
 /** Follows https://firebase.google.com/docs/reference/fcm/rest/v1/ErrorCode. */
-export async function convertErrorResponse(response: Response): Promise<PushResult> {
+export async function convertErrorResponse(response: Dispatcher.ResponseData): Promise<PushResult> {
+  const { statusCode, headers } = response;
   const error = await readError(response);
-  const reason = `FCM returned ${response.status}: ${error.message}`;
-  const retryAfterMs = parseRetryAfterMs(response.headers.get('retry-after'));
+  const reason = `FCM returned ${statusCode}: ${error.message}`;
+  const retryAfterMs = parseRetryAfterMs(headers['retry-after']);
   const isApnsFailure = error.details.some(
     ({ errorCode }) => errorCode === 'THIRD_PARTY_AUTH_ERROR',
   );
-  const isAccessTokenInvalid = response.status === 401 && !isApnsFailure;
+  const isAccessTokenInvalid = statusCode === 401 && !isApnsFailure;
 
   if (isUnregisteredToken(error)) return { status: 'unregistered' };
-  if (response.status === 429) {
+  if (statusCode === 429) {
     return { status: 'retry', retryAfterMs: Math.max(retryAfterMs, MIN_QUOTA_DELAY_MS), reason };
   }
-  if (response.status >= 500 || isAccessTokenInvalid)
-    return { status: 'retry', retryAfterMs, reason };
+  if (statusCode >= 500 || isAccessTokenInvalid) return { status: 'retry', retryAfterMs, reason };
   return { status: 'rejected', reason };
 }

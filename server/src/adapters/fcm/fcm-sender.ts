@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@quadlet/core/dates';
 import { buildPushData, type PushNotification } from '@quadlet/core/notifications/notification';
+import { request } from 'undici';
 import type { PushResult, PushSender } from '../../ports';
 import { createAccessTokenCache } from './access-token';
 import { convertErrorResponse } from './fcm-error';
@@ -24,7 +25,8 @@ export function createFcmSender(fcmUrl: string, account: ServiceAccount): PushSe
   const { getAccessToken, clearAccessToken } = createAccessTokenCache(account);
 
   async function postMessage(message: object): Promise<PushResult> {
-    const response = await fetch(`${fcmUrl}/v1/projects/${account.project_id}/messages:send`, {
+    // `fetch` takes four times the CPU time, and one listing can cause thousands of pushes.
+    const response = await request(`${fcmUrl}/v1/projects/${account.project_id}/messages:send`, {
       method: 'POST',
       headers: {
         authorization: `Bearer ${await getAccessToken()}`,
@@ -33,10 +35,10 @@ export function createFcmSender(fcmUrl: string, account: ServiceAccount): PushSe
       body: JSON.stringify({ message }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (response.status === 401) clearAccessToken();
-    if (!response.ok) return convertErrorResponse(response);
+    if (response.statusCode === 401) clearAccessToken();
+    if (response.statusCode !== 200) return convertErrorResponse(response);
     // The connection is reused only after its body has been read.
-    await response.arrayBuffer();
+    await response.body.dump();
     return { status: 'sent' };
   }
 
