@@ -46,6 +46,21 @@ const DISMISSAL = joinAlternatives(
     stop messaging`),
 );
 
+// Sharing one copy of a group's long pattern keeps the compiled expression small.
+const PROHIBITION_PREFIX = joinAlternatives(
+  `${NONE} ${EARLIER_LIST_ITEMS}(${LINKING_WORD} ){0,6}`,
+  `(nobody|no one|no ${PERSON}) (with|who|that|on|suffering) ~4 `,
+  `(who|that) (${NOT}|(is|are|do|does) not) ~2 `,
+  '(extra|additional|higher) ~5 (per|for each) ',
+  'no ~5 (includes|including|even|goes for|means|applies to) ~1 ',
+);
+const PROHIBITION_SUFFIX = joinAlternatives(
+  " (are not|aren't)(?=[.!,]|$)",
+  ' pay ~1 (more|extra)',
+  `\\?\\n(\\w{1,9} ~2 )?${DISMISSAL}`,
+  `[ -]free ${listWords('building, home, house, household, community, complex, property, zone')}`,
+);
+
 const PREFERENCE = joinAlternatives(
   listVerbs(`prefer, look for, search for, seek, want, hope, require, reserve for, restrict to,
     limit to`),
@@ -99,15 +114,7 @@ const sameGroupRequest = defineSignal(SAME_GROUP_REQUEST);
 
 const rules = protectedGroups.flatMap(({ label, excluded, preferred }): Rule[] => {
   const reason = `Fair housing law doesn't allow an ad that excludes people ${label}.`;
-  const prohibition = defineSignal(
-    `${NONE} ${EARLIER_LIST_ITEMS}(${LINKING_WORD} ){0,6}${excluded}`,
-    `(nobody|no one|no ${PERSON}) (with|who|that|on|suffering) ~4 ${excluded}`,
-    `(who|that) (${NOT}|(is|are|do|does) not) ~2 ${excluded}|${excluded} (are not|aren't)(?=[.!,]|$)`,
-    `(extra|additional|higher) ~5 (per|for each) ${excluded}|${excluded} pay ~1 (more|extra)`,
-    `${excluded}\\?\\n(\\w{1,9} ~2 )?${DISMISSAL}`,
-    `no ~5 (includes|including|even|goes for|means|applies to) ~1 ${excluded}`,
-    `${excluded}[ -]free ${listWords('building, home, house, household, community, complex, property, zone')}`,
-  );
+  const prohibition = defineSignal(PROHIBITION_PREFIX + excluded, excluded + PROHIBITION_SUFFIX);
   const refusal = defineSignal(joinNearby(REFUSAL, excluded, 7));
   const preference = defineSignal(
     `${PREFERENCE} ~6 ${preferred}`,
