@@ -29,6 +29,8 @@ const runPipeline = pLimit(2);
 
 // No image is processed twice, so the cache of operations would only hold memory.
 sharp.cache(false);
+// At these sizes, coordinating the threads of one pipeline takes more time than they save.
+sharp.concurrency(1);
 
 export interface ProcessedPhoto {
   contentBySize: Record<PhotoSize, Buffer>;
@@ -94,10 +96,11 @@ async function computeHashes(fullSizeJpeg: Buffer) {
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'fill' })
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return {
-    blurhash: await computeBlurhash(sharp(data, { raw: info })),
-    perceptualHash: await computePerceptualHash(sharp(data, { raw: info })),
-  };
+  const [blurhash, perceptualHash] = await Promise.all([
+    computeBlurhash(sharp(data, { raw: info })),
+    computePerceptualHash(sharp(data, { raw: info })),
+  ]);
+  return { blurhash, perceptualHash };
 }
 
 async function encodeFullSizeWithHashes(upload: Buffer) {
