@@ -2,6 +2,8 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+// A new connection plans each statement again. This is below the 4 minutes after which NATs drop one.
+const IDLE_TIMEOUT_MS = 180_000;
 // Recycling connections bounds the memory that their prepared statements hold.
 const CONNECTION_LIFETIME_SECONDS = 1800;
 
@@ -46,6 +48,7 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     query_timeout: queryTimeoutMs,
     keepAlive: true,
