@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import type { Viewer } from '../../http/viewer';
 import { withStudentLock } from '../accounts/student-lock';
 import { listPhotos } from '../photos/photo-set';
-import { copyPhoto } from '../photos/store-photo';
+import { copyPhotos } from '../photos/store-photo';
 import { findOrCreateListing } from './drafts';
 import { editListing } from './edit-listing';
 import { extractContent, requireOwnListing, type ListingRow } from './own-listing';
@@ -28,7 +28,7 @@ export async function copyListing(
   if (version !== BLANK_DRAFT_VERSION) return;
 
   const photos = await listPhotos(db, { listingId: source.id });
-  for (const photo of photos) await copyPhoto(context, photo, draftId);
+  await copyPhotos(context, photos, draftId);
 
   const content = {
     ...extractContent(source, photos),

@@ -1,6 +1,7 @@
 import { addDays, getDateInTimeZone, HOUR_MS } from '@quadlet/core/dates';
 import { listingEndpoints } from '@quadlet/core/listings/endpoints';
 import { listingErrors } from '@quadlet/core/listings/errors';
+import { MAX_PHOTOS } from '@quadlet/core/photos/limits';
 import { createStudent, type TestStudent } from '@quadlet/dev/testing/fixtures/accounts';
 import { createCampus } from '@quadlet/dev/testing/fixtures/campuses';
 import {
@@ -9,6 +10,7 @@ import {
   publishListing,
   updateListing,
 } from '@quadlet/dev/testing/fixtures/listings';
+import { createTestPhoto } from '@quadlet/dev/testing/fixtures/photos';
 import { setUpTestServer } from '@quadlet/dev/testing/set-up-test-server';
 import { randomUUID } from 'node:crypto';
 
@@ -174,6 +176,18 @@ describe('Post again', () => {
     await owner.api.request(listingEndpoints.deleteListing, { params: { id } });
     await server.waitForJobs();
     expect((await fetch(draft.photos[0].url, { method: 'HEAD' })).status).toBe(200);
+  });
+
+  test('keeps every photo in its order', async () => {
+    const uploads = await Promise.all(Array.from({ length: MAX_PHOTOS }, () => createTestPhoto()));
+    const listing = await publishListing(server, owner, {}, uploads);
+    await updateListing(owner, listing.id, { status: 'rented' });
+
+    const draft = await copyListing(listing.id);
+
+    expect(draft.photos).toMatchObject(
+      listing.photos.map(({ id, blurhash }) => ({ id, blurhash })),
+    );
   });
 
   test('drops dates that have passed', async () => {

@@ -1,10 +1,14 @@
 import { createNotFoundError } from '@quadlet/core/contract/errors';
+import pLimit from 'p-limit';
 import type { Context } from '../../context';
 import { enqueueUploadSweep } from './cleanup-job';
 import { withPhotoLock } from './photo-lock';
 import type { PhotoRow } from './photo-set';
 import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
 import type { ProcessedPhoto } from './process-photo';
+
+/** Shared by all requests, because each copy holds a database connection while it writes files. */
+const copyQueue = pLimit(4);
 
 /**
  * Stores an unattached photo. Its row commits only after both files are written.
@@ -45,8 +49,7 @@ export async function storePhoto(
   });
 }
 
-/** Stores a copy of `source`, with the same id, as an unattached photo of `targetListingId`. */
-export async function copyPhoto(context: Context, source: PhotoRow, targetListingId: string) {
+async function copyPhoto(context: Context, source: PhotoRow, targetListingId: string) {
   const sourceReference = { listingId: source.listingId, photoId: source.id };
   const [full, card] = await Promise.all([
     context.files.readFile(getStorageKey(sourceReference, 'full')),
@@ -56,4 +59,9 @@ export async function copyPhoto(context: Context, source: PhotoRow, targetListin
 
   const target = { listingId: targetListingId, photoId: source.id };
   await storePhoto(context, target, { ...source, contentBySize: { full, card } });
+}
+
+/** Stores copies of `sources`, with the same ids, as unattached photos of `targetListingId`. */
+export async function copyPhotos(context: Context, sources: PhotoRow[], targetListingId: string) {
+  await copyQueue.map(sources, (source) => copyPhoto(context, source, targetListingId));
 }
