@@ -78,11 +78,17 @@ export function matchesFilterCriteria(filter: ListingFilter): RawBuilder<boolean
 
 /** True for a `listings` row of the campus `universityId` that `filter` selects. */
 export function matchesFilter(universityId: string, filter: ListingFilter): RawBuilder<boolean> {
-  const predicate = matchesFilterCriteria(filter);
-  if (!filter.q) return predicate;
-  // The subquery hides the words from the planner, which would skip the index for a common one.
-  const keywordQuery = sql`(select build_search_query(${filter.q}))`;
-  return sql`(${predicate} and ${matchesKeywordQuery(universityId, keywordQuery)})`;
+  const predicates = [matchesFilterCriteria(filter)];
+  // Redundant, but the planner must see it in order to use `roommate_listings_by_newest`.
+  if (filter.types?.length === 1 && filter.types[0] === 'roommate') {
+    predicates.push(sql`listings.type = 'roommate'`);
+  }
+  if (filter.q) {
+    // The subquery hides the words from the planner, which would skip the index for a common one.
+    const keywordQuery = sql`(select build_search_query(${filter.q}))`;
+    predicates.push(matchesKeywordQuery(universityId, keywordQuery));
+  }
+  return sql`(${sql.join(predicates, sql` and `)})`;
 }
 
 /** True for a `listings` row that the filter of the joined `saved_searches` row selects. */

@@ -5,6 +5,9 @@ const isPublic = `status = 'active' and "hiddenReason" is null and not "isOwnerB
 const filterColumns = `"ownerId", "availableFrom", "availableTo", "approxLat", "approxLon",
   bathrooms, bedrooms, "needsRoom", "utilitiesIncluded", type, space, amenities`;
 
+const newestIndexColumns = `("universityId", "publishedAt", id)
+  include ("priceMonthly", "distanceMeters", ${filterColumns}, "ownerAnswers", "ownerDealBreakers")`;
+
 /** The columns that a `listing_keywords` row depends on, those of `isPublic` included. */
 function listKeywordInputs(rowName: 'old' | 'new'): string {
   return ['universityId', 'title', 'description', 'status', 'hiddenReason', 'isOwnerBanned']
@@ -20,9 +23,9 @@ const keywordPartitions = Array.from(
 );
 
 export const searchSchema = `
-create index listings_by_newest on listings ("universityId", "publishedAt", id)
-  include ("priceMonthly", "distanceMeters", ${filterColumns}, "ownerAnswers", "ownerDealBreakers")
-  where ${isPublic};
+create index listings_by_newest on listings ${newestIndexColumns} where ${isPublic};
+create index roommate_listings_by_newest on listings ${newestIndexColumns}
+  where ${isPublic} and type = 'roommate';
 create index listings_by_price on listings ("universityId", "priceMonthly", id)
   include ("distanceMeters", ${filterColumns}) where ${isPublic};
 create index listings_by_distance on listings ("universityId", "distanceMeters", id)
