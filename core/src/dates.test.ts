@@ -15,6 +15,14 @@ it.each([
   expect(getDateInTimeZone(new Date('2027-08-16T01:00:00Z'), timeZone)).toBe(expected);
 });
 
+it('changes the date at the first millisecond after midnight', () => {
+  const instants = ['2027-08-15T18:14:59.999Z', '2027-08-15T18:15:00.000Z'];
+
+  const dates = instants.map((instant) => getDateInTimeZone(new Date(instant), 'Asia/Kathmandu'));
+
+  expect(dates).toEqual(['2027-08-15', '2027-08-16']);
+});
+
 it.each([
   ['2027-06-01', '2027-08-15', 'Jun 1 – Aug 15'],
   ['2027-08-20', '2028-05-15', 'Aug 20, 2027 – May 15, 2028'],

@@ -49,11 +49,10 @@ export function formatDateRange(
   return to ? `Until ${formatDate(to, today)}` : 'Any dates';
 }
 
-// Constructing a formatter costs about 50 times as much as using one, and every request needs one.
+// Constructing a formatter costs about 50 times as much as using one.
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
-/** Returns the calendar date of `instant` in the IANA zone `timeZone`. */
-export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
+function formatDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
   let formatter = formatterByTimeZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
@@ -65,4 +64,18 @@ export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate
     formatterByTimeZone.set(timeZone, formatter);
   }
   return formatter.format(instant).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+}
+
+// Every request needs today's date. A date changes only on a whole minute, in any zone.
+const lastDateByTimeZone = new Map<string, { epochMinute: number; date: CalendarDate }>();
+
+/** Returns the calendar date of `instant` in the IANA zone `timeZone`. */
+export function getDateInTimeZone(instant: Date, timeZone: string): CalendarDate {
+  const epochMinute = Math.floor(instant.getTime() / MINUTE_MS);
+  const last = lastDateByTimeZone.get(timeZone);
+  if (last?.epochMinute === epochMinute) return last.date;
+
+  const date = formatDateInTimeZone(instant, timeZone);
+  lastDateByTimeZone.set(timeZone, { epochMinute, date });
+  return date;
 }
