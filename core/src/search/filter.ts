@@ -74,18 +74,22 @@ export type ListingFilter = z.output<typeof listingFilterSchema>;
 export function normalizeFilter(filter: ListingFilter): ListingFilter {
   const hasDates = Boolean(filter.from ?? filter.to);
   return {
-    ...filter,
     q: filter.q?.trim() || undefined,
     minPrice: filter.minPrice || undefined,
+    maxPrice: filter.maxPrice,
     minBedrooms: filter.minBedrooms || undefined,
     minBathrooms: filter.minBathrooms || undefined,
     types: filter.types?.length ? filter.types : undefined,
+    from: filter.from,
+    to: filter.to,
     wholeStay: (hasDates && filter.wholeStay) || undefined,
     flexDays: (hasDates && filter.flexDays) || undefined,
     spaces: filter.spaces?.length ? filter.spaces : undefined,
     amenities: filter.amenities?.length ? filter.amenities : undefined,
     utilitiesIncluded: filter.utilitiesIncluded || undefined,
-  };
+    maxMiles: filter.maxMiles,
+    bbox: filter.bbox,
+  } satisfies Record<keyof ListingFilter, unknown>;
 }
 
 export function isEmptyFilter(filter: ListingFilter): boolean {
