@@ -10,12 +10,15 @@ const substitutesByLetter: Record<string, string> = {
   u: '[u*]',
 };
 
+/** Below 5, V8 unrolls each repetition, which makes a list very slow to compile. */
+const MAX_LETTER_REPEAT_COUNT = 5;
+
 /** Matches any entry of a comma-separated list, with substituted, repeated or separated letters. */
 function allowObfuscation(list: string): string {
   const words = list.replace(/,\s+/g, '|');
   const substituted = words.replace(
     /[a-z]/g,
-    (letter) => `${substitutesByLetter[letter] ?? letter}{1,4}`,
+    (letter) => `${substitutesByLetter[letter] ?? letter}{1,${MAX_LETTER_REPEAT_COUNT}}`,
   );
   const separated = words.replace(/[a-z](?=[a-z])/g, '$&[ ._-]');
   return `(${substituted}|${separated})`;
