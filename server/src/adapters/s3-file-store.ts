@@ -4,7 +4,7 @@ import { Agent, request, RetryAgent } from 'undici';
 import type { FileStore } from '../ports';
 
 const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
-const RETRY_OPTIONS = { maxRetries: 2, minTimeout: 50, maxTimeout: SECOND_MS, throwOnError: false };
+const RETRY_OPTIONS = { maxRetries: 2, minTimeout: 50, maxTimeout: SECOND_MS };
 
 /** `s3Url` is `https://ACCESS_KEY:SECRET_KEY@HOST/BUCKET`, with an optional `?region=`. */
 export function createS3FileStore(s3Url: string): FileStore {
@@ -26,7 +26,7 @@ export function createS3FileStore(s3Url: string): FileStore {
     const { statusCode, body } = await request(url, {
       dispatcher,
       method,
-      headers,
+      headers: Object.fromEntries(headers),
       body: content,
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
