@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import type { Viewer } from '../../http/viewer';
 import { withStudentLock } from '../accounts/student-lock';
 import { listPhotos } from '../photos/photo-set';
-import { copyPhotos } from '../photos/store-photo';
+import { copyPhotos } from '../photos/store-photos';
 import { findOrCreateListing } from './drafts';
 import { editListing } from './edit-listing';
 import { extractContent, requireOwnListing, type ListingRow } from './own-listing';

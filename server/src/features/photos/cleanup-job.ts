@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { createJobHandler, enqueueJob, type Job, type JobHandler } from '../../jobs/job';
-import { withPhotoLock } from './photo-lock';
+import { withPhotoLocks } from './photo-lock';
 import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
 
 /** An upload that no edit attaches within this time is abandoned. */
@@ -42,7 +42,7 @@ export async function cleanUpPhoto(
     .where('createdAt', '<=', cutoff.toISOString())
     .execute();
 
-  await withPhotoLock(db, photo, async (transaction) => {
+  await withPhotoLocks(db, [photo], async (transaction) => {
     const remainingRow = await transaction
       .selectFrom('photos')
       .select('id')

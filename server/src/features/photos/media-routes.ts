@@ -9,7 +9,7 @@ import type { Context } from '../../context';
 import { consumeThrottle, type Throttle } from '../../throttle';
 import { getStorageKey, hasValidSignature, type PhotoReference } from './photo-url';
 import { processPhoto } from './process-photo';
-import { storePhoto } from './store-photo';
+import { storePhotos } from './store-photos';
 import { createUploadBudget, MEGABYTE } from './upload-budget';
 
 const MAX_UPLOAD_BYTES = MAX_UPLOAD_MEGABYTES * MEGABYTE;
@@ -73,7 +73,8 @@ function registerUploadRoute(scope: FastifyInstance, context: Context): void {
       await limitConcurrency(async () => {
         // The client disconnected while its upload was queued.
         if (reply.raw.destroyed) return;
-        await storePhoto(context, params, await processPhoto(body));
+        const photo = await processPhoto(body);
+        await storePhotos(context, [{ ...params, ...photo }]);
       });
       return reply.code(204).send();
     },

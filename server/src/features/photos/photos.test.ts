@@ -18,7 +18,7 @@ import path from 'node:path';
 import { cleanUpPhoto } from './cleanup-job';
 import { getStorageKey } from './photo-url';
 import { processPhoto } from './process-photo';
-import { storePhoto } from './store-photo';
+import { storePhotos } from './store-photos';
 
 const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 
@@ -196,7 +196,8 @@ describe('cleanup', () => {
     }
     const files = { ...server.files, writeFile: writeFileAndStartCleanup };
 
-    await storePhoto({ ...server, files }, photo, await processPhoto(await createTestPhoto()));
+    const upload = await processPhoto(await createTestPhoto());
+    await storePhotos({ ...server, files }, [{ ...photo, ...upload }]);
     await cleanup;
 
     expect(await listFiles()).toEqual(expect.arrayContaining(getFileNames(photo.photoId)));
@@ -210,7 +211,7 @@ describe('cleanup', () => {
     const fullKey = getStorageKey(photo, 'full');
     const pendingOperations: Promise<void>[] = [];
     async function writeAfterRetryStarts(content: Buffer) {
-      const retry = storePhoto(server, photo, secondUpload);
+      const retry = storePhotos(server, [{ ...photo, ...secondUpload }]);
       pendingOperations.push(retry);
       await waitUntilBlockedOrSettled(server.db, retry);
       await server.files.writeFile(fullKey, content);
@@ -223,7 +224,7 @@ describe('cleanup', () => {
     }
     const files = { ...server.files, writeFile };
 
-    await expect(storePhoto({ ...server, files }, photo, firstUpload)).rejects.toThrow(
+    await expect(storePhotos({ ...server, files }, [{ ...photo, ...firstUpload }])).rejects.toThrow(
       'Disk is full',
     );
     await Promise.all(pendingOperations);
