@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
-// A new connection plans each statement again. This is below the 4 minutes after which NATs drop one.
+// Far above pg's default, because a new connection plans each statement again.
 const IDLE_TIMEOUT_MS = 180_000;
 // Recycling connections bounds the memory that their prepared statements hold.
 const CONNECTION_LIFETIME_SECONDS = 1800;
@@ -51,7 +51,9 @@ export function createPool(
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
     query_timeout: queryTimeoutMs,
+    // TCP probes remove an idle connection that was lost, before a request can take it.
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, which its types omit.
     onConnect: (client) => client.query(`${SESSION_SETTINGS}; ${settingsSql}`),
     types,
