@@ -19,6 +19,7 @@ export function getStatementName(statement: string): string | undefined {
 /**
  * For hot paths: Kysely compiles the query once, and PostgreSQL parses it once per connection.
  * `buildQuery` runs on the first call only, so every value that varies must come from `bind`.
+ * It must name its columns, because a prepared `select *` fails once a migration adds one.
  */
 export function prepareQuery<Parameters extends object, Row>(
   buildQuery: (db: Kysely<Tables>, bind: BindParameter<Parameters>) => Compilable<Row>,

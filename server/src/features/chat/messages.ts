@@ -1,9 +1,11 @@
 import { MESSAGE_PAGE_SIZE } from '@quadlet/core/chat/endpoints';
-import { MAX_SEQUENCE, type Thread } from '@quadlet/core/chat/message';
+import { MAX_SEQUENCE, messageSchema, type Thread } from '@quadlet/core/chat/message';
 import { createNotFoundError } from '@quadlet/core/contract/errors';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../db/database';
 import { prepareQuery, type BindParameter } from '../../db/prepared-query';
+
+export const messageColumns = messageSchema.keyof().options;
 
 const selectMembers = prepareQuery((db, bind: BindParameter<{ conversationId: string }>) =>
   db
@@ -17,7 +19,7 @@ const selectMessagesBefore = prepareQuery(
   (db, bind: BindParameter<{ conversationId: string; before: number }>) =>
     db
       .selectFrom('messages')
-      .selectAll()
+      .select(messageColumns)
       .where('conversationId', '=', bind('conversationId'))
       .where('sequence', '<', bind('before'))
       .orderBy('sequence', 'desc')

@@ -14,7 +14,8 @@ export type PhotoRow = Selectable<Tables['photos']>;
 export const listPhotos = prepareQuery((db, bind: BindParameter<{ listingId: string }>) =>
   db
     .selectFrom('photos')
-    .selectAll()
+    .select(['listingId', 'id', 'order', 'createdAt'])
+    .select(['width', 'height', 'blurhash', 'perceptualHash'])
     .where('listingId', '=', bind('listingId'))
     .where('order', 'is not', null)
     .orderBy('order'),

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import { isIdInList, prepareQuery, type BindParameter } from '../../../db/prepared-query';
+import { messageColumns } from '../messages';
 import { isRestricted } from '../restriction';
 import type { ReadWrite } from './chat-write';
 
@@ -18,16 +19,19 @@ export const lockConversations = prepareQuery(
 export const getMessagesById = prepareQuery((db, bind: BindParameter<{ messageIds: string[] }>) =>
   db
     .selectFrom('messages')
-    .selectAll()
+    .select(messageColumns)
     .where(isIdInList('id', bind('messageIds'))),
 );
+
+const messageColumnList = sql.join(messageColumns.map((column) => sql.id(column)));
 
 const insertMessagesJson = prepareQuery((db, bind: BindParameter<{ json: string }>) => ({
   compile: () =>
     sql`
-      with inserted as (
-        insert into messages
+      with input as (
         select (message).* from json_to_recordset(${bind('json')}) as frames (message messages)
+      ), inserted as (
+        insert into messages (${messageColumnList}) select ${messageColumnList} from input
         returning "conversationId", sequence, "senderId", "sentAt"
       ), added as (
         select "conversationId", max(sequence) as sequence, max("sentAt") as "sentAt",

@@ -11,6 +11,7 @@ const MAX_PLACE_COUNT = 250;
 const MAX_RANGES_PER_STREET = 16;
 
 const placeColumns = ['id', 'kind', 'name', 'city', 'state', 'lat', 'lon', 'zipCount'] as const;
+const rangeColumns = ['streetId', 'fromNumber', 'toNumber', 'side', 'zip', 'path'] as const;
 
 /** Finds the towns, neighborhoods and ZIP codes that have one of `keys`. */
 export const findLocalities = prepareQuery<{ keys: string[] }, Place>((db, bind) =>
@@ -63,5 +64,5 @@ export const findNearestRanges = prepareQuery<
       limit ${sql.lit(MAX_RANGES_PER_STREET)}
     ) as ranges
   )`;
-  return db.selectFrom(ranges.as('ranges')).selectAll();
+  return db.selectFrom(ranges.as('ranges')).select(rangeColumns);
 });
