@@ -49,7 +49,11 @@ export function selectListingCards(db: Database, viewerId: string | Expression<s
 type ListingCardRow = InferResult<ReturnType<typeof selectListingCards>>[number];
 
 /** Names each field, because spreading `row` would take a twentieth of a Browse request's time. */
-export function buildListingCard(context: Context, row: ListingCardRow): ListingCard {
+export function buildListingCard(
+  context: Context,
+  row: ListingCardRow,
+  now = context.clock.now(),
+): ListingCard {
   const coverPhoto = { listingId: row.id, photoId: row.coverPhotoId };
   return {
     id: row.id,
@@ -67,8 +71,11 @@ export function buildListingCard(context: Context, row: ListingCardRow): Listing
     availableFrom: row.availableFrom,
     availableTo: row.availableTo,
     distanceMiles: Math.round((row.distanceMeters / METERS_PER_MILE) * 10) / 10,
-    coverPhoto: { url: buildPhotoUrl(context, coverPhoto, 'card'), blurhash: row.coverBlurhash },
-    isStale: isListingStale(row.confirmationRequestedAt, context.clock.now()),
+    coverPhoto: {
+      url: buildPhotoUrl(context, coverPhoto, 'card', now),
+      blurhash: row.coverBlurhash,
+    },
+    isStale: isListingStale(row.confirmationRequestedAt, now),
     isSaved: row.isSaved,
   };
 }

@@ -51,8 +51,9 @@ export function buildPhotoUrl(
   context: SigningContext,
   photo: PhotoReference,
   size: PhotoSize,
+  now = context.clock.now(),
 ): string {
-  const period = Math.floor(context.clock.now().getTime() / ROTATION_PERIOD_MS);
+  const period = Math.floor(now.getTime() / ROTATION_PERIOD_MS);
   const expires = (period + VALID_PERIOD_COUNT) * ROTATION_PERIOD_MS;
   const cached = lastUrlByPhotoId.get(photo.photoId);
   const isSameFile = cached?.listingId === photo.listingId && cached.size === size;

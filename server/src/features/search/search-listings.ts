@@ -33,7 +33,8 @@ export async function searchListings(
   const rows = await listPageRows(db, viewer, filter, ordering, position);
   const page = buildPage(rows, PAGE_SIZE, ({ sortValue, id }) => ({ sortValue, listingId: id }));
 
-  const cards = page.items.map((row) => buildListingCard(context, row));
+  const now = context.clock.now();
+  const cards = page.items.map((row) => buildListingCard(context, row, now));
   const isRoommateSearch = sort === 'roommateFit' || filter.types?.includes('roommate');
   return { ...page, items: isRoommateSearch ? await addFits(db, viewer.userId, cards) : cards };
 }
