@@ -23,8 +23,11 @@ export async function collectEvidence(
 ): Promise<CollectedEvidence> {
   const evidence: Evidence = { ...content, photos: [] };
   const photoContentByDigest = new Map<string, Buffer>();
-  for (const photo of photos) {
-    const photoContent = await files.readFile(getStorageKey(photo, 'full'));
+  const photoContents = await Promise.all(
+    photos.map((photo) => files.readFile(getStorageKey(photo, 'full'))),
+  );
+  for (const [index, photo] of photos.entries()) {
+    const photoContent = photoContents[index];
     if (!photoContent) continue;
     const digest = hash('sha256', photoContent);
     evidence.photos.push({ digest, caption: photo.caption });
