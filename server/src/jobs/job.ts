@@ -21,21 +21,33 @@ interface EnqueueOptions {
   key?: string;
 }
 
+/** Queues one job for each of `payloads`. Call with the transaction that causes them. */
+export async function enqueueJobs<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payloads: Payload[],
+  { delayMs = 0, key }: EnqueueOptions = {},
+): Promise<void> {
+  if (payloads.length === 0) return;
+  await sql`
+    select from json_array_elements(${JSON.stringify(payloads)}) as payloads,
+      graphile_worker.add_job(
+        ${job.name},
+        payloads.value,
+        run_at => now() + ${delayMs} * interval '1 millisecond',
+        job_key => ${key ?? null},
+        job_key_mode => 'preserve_run_at'
+      )`.execute(db);
+}
+
 /** Call with the transaction that causes the job, so that both commit or neither does. */
-export async function enqueueJob<Payload>(
+export function enqueueJob<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delayMs = 0, key }: EnqueueOptions = {},
+  options?: EnqueueOptions,
 ): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload)}::json,
-      run_at => now() + ${delayMs} * interval '1 millisecond',
-      job_key => ${key ?? null},
-      job_key_mode => 'preserve_run_at'
-    )`.execute(db);
+  return enqueueJobs(db, job, [payload], options);
 }
 
 export function createJobHandler<Payload>(

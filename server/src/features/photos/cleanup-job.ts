@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@quadlet/core/dates';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { createJobHandler, enqueueJob, type Job, type JobHandler } from '../../jobs/job';
+import { createJobHandler, enqueueJobs, type Job, type JobHandler } from '../../jobs/job';
 import { withPhotoLocks } from './photo-lock';
 import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
 
@@ -16,15 +16,18 @@ const photoCleanupJob: Job<PhotoReference> = {
   payloadSchema: z.object({ listingId: z.string(), photoId: z.string() }),
 };
 
-/** Call in the transaction that deletes the row of `photo`. */
-export function enqueueFileDeletion(transaction: Database, photo: PhotoReference): Promise<void> {
-  return enqueueJob(transaction, photoCleanupJob, photo);
+/** Call in the transaction that deletes the rows of `photos`. */
+export function enqueueFileDeletions(
+  transaction: Database,
+  photos: PhotoReference[],
+): Promise<void> {
+  return enqueueJobs(transaction, photoCleanupJob, photos);
 }
 
-/** Call before writing the files of `photo`, so that an interrupted write is swept too. */
-export function enqueueUploadSweep(db: Database, photo: PhotoReference): Promise<void> {
+/** Call before writing the files of `photos`, so that an interrupted write is swept too. */
+export function enqueueUploadSweeps(db: Database, photos: PhotoReference[]): Promise<void> {
   const delayMs = UPLOAD_RETENTION_MS + CLOCK_SKEW_MARGIN_MS;
-  return enqueueJob(db, photoCleanupJob, photo, { delayMs });
+  return enqueueJobs(db, photoCleanupJob, photos, { delayMs });
 }
 
 /** Deletes the row of `photo` if it is abandoned, and then its files if it has no row. */

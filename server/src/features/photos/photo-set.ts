@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/database';
 import { prepareQuery, type BindParameter } from '../../db/prepared-query';
 import type { Tables } from '../../db/tables/tables';
-import { enqueueFileDeletion } from './cleanup-job';
+import { enqueueFileDeletions } from './cleanup-job';
 import { buildPhotoUrl } from './photo-url';
 
 export type PhotoRow = Selectable<Tables['photos']>;
@@ -62,7 +62,7 @@ export async function replacePhotos(
     .where((eb) => eb.not(isInSet))
     .returning(['listingId', 'id as photoId'])
     .execute();
-  for (const photo of deletedPhotos) await enqueueFileDeletion(transaction, photo);
+  await enqueueFileDeletions(transaction, deletedPhotos);
   return attachedRows.find(({ order }) => order === 0);
 }
 
@@ -73,5 +73,5 @@ export async function deleteAllPhotos(transaction: Database, listingId: string):
     .where('listingId', '=', listingId)
     .returning(['listingId', 'id as photoId'])
     .execute();
-  for (const photo of deletedPhotos) await enqueueFileDeletion(transaction, photo);
+  await enqueueFileDeletions(transaction, deletedPhotos);
 }

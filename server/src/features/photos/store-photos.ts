@@ -1,7 +1,7 @@
 import { createNotFoundError } from '@quadlet/core/contract/errors';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
-import { enqueueUploadSweep } from './cleanup-job';
+import { enqueueUploadSweeps } from './cleanup-job';
 import { withPhotoLocks } from './photo-lock';
 import type { PhotoRow } from './photo-set';
 import { getStorageKey, photoSizes, type PhotoReference } from './photo-url';
@@ -50,9 +50,10 @@ export async function storePhotos(
   photos: NewPhoto[],
 ): Promise<void> {
   const createdAt = clock.now();
-  for (const { listingId, photoId } of photos) await enqueueUploadSweep(db, { listingId, photoId });
+  const references = photos.map(({ listingId, photoId }) => ({ listingId, photoId }));
+  await enqueueUploadSweeps(db, references);
 
-  await withPhotoLocks(db, photos, async (transaction) => {
+  await withPhotoLocks(db, references, async (transaction) => {
     const insertedPhotos: NewPhoto[] = [];
     for (const photo of photos) {
       if (await insertRow(transaction, photo, createdAt)) insertedPhotos.push(photo);
