@@ -21,7 +21,7 @@ interface EnqueueOptions {
   key?: string;
 }
 
-/** Queues one job for each of `payloads`. Call with the transaction that causes them. */
+/** Has the effect of `enqueueJob` for each of `payloads`, in one statement. */
 export async function enqueueJobs<Payload>(
   db: Database,
   job: Job<Payload>,
